@@ -1,0 +1,22 @@
+package: contract
+output: contract.gen.go
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+  client: true
+  embedded-spec: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  prefer-skip-optional-pointer: true
+  prefer-skip-optional-pointer-with-omitzero: true
+  overlay:
+    path: go-types.overlay.yaml
+  exclude-operation-ids:
+    - exportStoryPdf
+    - listSleepSounds
+    - listTalkActivities
+    - startTalkActivity
+    - submitReceipt
+compatibility:
+  always-prefix-enum-values: true
