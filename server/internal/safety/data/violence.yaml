@@ -1,0 +1,1 @@
+refused: {en: "kill, gun"}

@@ -1,0 +1,88 @@
+package writer
+
+import (
+	"slices"
+
+	"lullaleaf/server/internal/book"
+	"lullaleaf/server/internal/lexicon"
+)
+
+// preferences is what the lexicon reads in a request. No list holds a subject twice.
+type preferences struct {
+	// mentions holds the parts of the custom theme and the setting note.
+	mentions []lexicon.Mention
+	// requested and excluded hold the subjects of the plain and the negated mentions.
+	requested []*lexicon.Subject
+	excluded  []*lexicon.Subject
+	// topics holds the subjects of the custom theme that belong to a plot topic.
+	topics []*lexicon.Subject
+	// places holds the subjects of the familiar places that name a setting.
+	places []*lexicon.Subject
+}
+
+func (w *Writer) parsePreferences(request book.Request) preferences {
+	names := []string{request.Child.Name}
+	for _, person := range filterItems(request.Items, book.ItemKindPerson) {
+		names = append(names, person.Label)
+	}
+
+	var parsed preferences
+	if request.Theme == book.ThemeCustom {
+		parsed.mentions = w.lexicon.FindMentions(request.CustomTheme, names...)
+		parsed.topics = collectSubjects(parsed.mentions, func(mention lexicon.Mention) bool {
+			return !mention.IsNegated && mention.Subject.Topic != ""
+		})
+	}
+	parsed.mentions = append(parsed.mentions, w.lexicon.FindMentions(request.SettingNote, names...)...)
+	parsed.requested = collectSubjects(parsed.mentions, func(mention lexicon.Mention) bool {
+		return !mention.IsNegated
+	})
+	parsed.excluded = collectSubjects(parsed.mentions, func(mention lexicon.Mention) bool {
+		return mention.IsNegated
+	})
+
+	var placeMentions []lexicon.Mention
+	for _, place := range filterItems(request.Items, book.ItemKindPlace) {
+		placeMentions = append(placeMentions, w.lexicon.FindMentions(place.Label, names...)...)
+	}
+	parsed.places = collectSubjects(placeMentions, func(mention lexicon.Mention) bool {
+		return len(mention.Subject.Settings) > 0
+	})
+	return parsed
+}
+
+// findWordSubject returns the first subject of label that has a figure, or nil.
+func (w *Writer) findWordSubject(label string) *lexicon.Subject {
+	for _, mention := range w.lexicon.FindMentions(label) {
+		if mention.Subject != nil && !mention.IsNegated && hasFigure(mention.Subject) {
+			return mention.Subject
+		}
+	}
+	return nil
+}
+
+// collectSubjects returns the distinct subjects of the known mentions that satisfy isIncluded.
+func collectSubjects(mentions []lexicon.Mention, isIncluded func(lexicon.Mention) bool) []*lexicon.Subject {
+	var subjects []*lexicon.Subject
+	for _, mention := range mentions {
+		if mention.Subject != nil && isIncluded(mention) {
+			subjects = appendDistinct(subjects, mention.Subject)
+		}
+	}
+	return subjects
+}
+
+func filterItems(items []book.Item, kind book.ItemKind) []book.Item {
+	return filterElements(items, func(item book.Item) bool { return item.Kind == kind })
+}
+
+func filterElements[Element any](elements []Element, isKept func(Element) bool) []Element {
+	return slices.DeleteFunc(slices.Clone(elements), func(element Element) bool { return !isKept(element) })
+}
+
+func appendDistinct[Element comparable](elements []Element, element Element) []Element {
+	if slices.Contains(elements, element) {
+		return elements
+	}
+	return append(elements, element)
+}
