@@ -12,7 +12,6 @@ import (
 	"sync"
 
 	"lullaleaf/server/internal/book"
-	"lullaleaf/server/internal/raster"
 )
 
 //go:embed assets
@@ -140,21 +139,4 @@ func readDirectoryIDs(directory string) ([]string, error) {
 // ListIDs returns the sorted keys of one of the maps of a Kit.
 func ListIDs[Value any](valueByID map[string]Value) []string {
 	return slices.Sorted(maps.Keys(valueByID))
-}
-
-// LoadPart returns the drawing at path, such as "props/kite". It parses each part on first use.
-func (k *Kit) LoadPart(path string) (raster.Drawing, error) {
-	if drawing, isCached := k.drawingByPath.Load(path); isCached {
-		return drawing.(raster.Drawing), nil
-	}
-	document, err := assets.ReadFile("assets/" + path + ".svg")
-	if err != nil {
-		return nil, fmt.Errorf("read part %s: %w", path, err)
-	}
-	drawing, err := raster.ParseSVG(document)
-	if err != nil {
-		return nil, fmt.Errorf("parse part %s: %w", path, err)
-	}
-	k.drawingByPath.Store(path, drawing)
-	return drawing, nil
 }

@@ -14,6 +14,9 @@ type Prop struct {
 	IsAirborne bool          `json:"isAirborne"`
 }
 
+// Moods lists the mood ids, which every companion has.
+var Moods = []string{"calm", "happy", "sad", "surprised", "walking", "asleep"}
+
 // Mood is the metadata of one companion in one mood.
 type Mood struct {
 	Face raster.Circle `json:"face"`

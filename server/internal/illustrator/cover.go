@@ -1,0 +1,82 @@
+package illustrator
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+
+	"lullaleaf/server/internal/book"
+	"lullaleaf/server/internal/illustrator/composer"
+	"lullaleaf/server/internal/illustrator/stage"
+	"lullaleaf/server/internal/raster"
+)
+
+const (
+	coverWidth       = 600
+	coverHeight      = 750
+	coverQuality     = 86
+	coverAspectRatio = float64(coverWidth) / coverHeight
+	// narrowAspectRatio is the centered crop in which the app also shows a cover.
+	narrowAspectRatio = 2.0 / 3
+	coverMargin       = 45
+)
+
+var coverScoreByExpression = map[string]int{"happy": 10, "laugh": 9, "smile": 8, "wonder": 6, "content": 6, "determined": 2}
+
+// IllustrateCover returns a 600×750 JPEG of the most cheerful of scenes, cropped on the child.
+func (i *Illustrator) IllustrateCover(ctx context.Context, sheet book.CharacterSheet, scenes []book.Scene) ([]byte, error) {
+	if len(scenes) == 0 {
+		return nil, errors.New("illustrate cover: scenes is empty")
+	}
+	if err := renderLimit.Acquire(ctx, 1); err != nil {
+		return nil, fmt.Errorf("wait to illustrate cover: %w", err)
+	}
+	defer renderLimit.Release(1)
+
+	page, err := composer.ComposePage(i.kit, sheet, selectCoverScene(scenes))
+	if err != nil {
+		return nil, fmt.Errorf("compose cover: %w", err)
+	}
+	canvas := raster.NewCanvas(coverWidth, coverHeight)
+	canvas.Render(page.Drawing, computeCoverViewport(page))
+	return canvas.EncodeJPEG(i.fineGrain, coverQuality)
+}
+
+func selectCoverScene(scenes []book.Scene) book.Scene {
+	return slices.MaxFunc(scenes, func(first, second book.Scene) int {
+		return cmp.Compare(computeCoverScore(first), computeCoverScore(second))
+	})
+}
+
+// computeCoverScore prefers a happy child with the companion and the story's object, and no crowd.
+func computeCoverScore(scene book.Scene) int {
+	const maxUncrowdedCount = 3
+	score := coverScoreByExpression[composer.FindChild(scene).Expression]
+	if slices.ContainsFunc(scene.Figures, func(entry book.Figure) bool { return entry.Mood != "" && entry.Mood != "sad" }) {
+		score += 3
+	}
+	if slices.ContainsFunc(scene.Figures, func(entry book.Figure) bool { return entry.Prop != "" || entry.HeldProp != "" }) {
+		score += 2
+	}
+	return score - 2*max(0, len(scene.Figures)+len(scene.People)+len(scene.Extras)-maxUncrowdedCount)
+}
+
+// computeCoverViewport returns the smallest region of page whose narrow crop holds the child and
+// every face and prop, limited to the width of the page.
+func computeCoverViewport(page composer.Page) raster.Rect {
+	subject := page.Child.Drawing.Bounds()
+	for _, placed := range page.Layout.Actors {
+		for _, region := range slices.Concat(placed.Sprite.Faces, placed.Sprite.Details) {
+			subject = subject.Union(region.Bounds().Expand(region.Radius / 4))
+		}
+	}
+	subject = subject.Expand(coverMargin)
+	height := min(max(subject.Height(), subject.Width()/narrowAspectRatio), stage.Page.Width()/coverAspectRatio)
+	width := height * coverAspectRatio
+	left := min(max(subject.Center().X-width/2, 0), stage.Page.Right-width)
+	// Most of the spare height goes above the subject, where the setting is.
+	top := subject.Top - 0.7*(height-subject.Height())
+	return raster.Rect{Left: left, Top: top, Right: left + width, Bottom: top + height}
+}

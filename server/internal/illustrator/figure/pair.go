@@ -1,0 +1,54 @@
+package figure
+
+import (
+	"slices"
+
+	"lullaleaf/server/internal/book"
+	"lullaleaf/server/internal/raster"
+)
+
+// The poses in which the child touches a partner.
+const (
+	PoseEmbrace    = "embrace"
+	PoseHandInHand = "hand-in-hand"
+)
+
+// PartnerPoseSuffix marks the variant of a contact pose for a partner who is also a child.
+const PartnerPoseSuffix = "-partner"
+
+const (
+	// maxCuddledFaceHeight and cuddledFaceX put a cuddled partner's face beside the child's chin.
+	maxCuddledFaceHeight = 178
+	cuddledFaceX         = 158
+	maxCuddledScale      = 0.85
+)
+
+// BuildPair returns child and partner in the contact pose child.Pose. The partner is a child, an
+// adult or an elder.
+func (b Builder) BuildPair(child, partner Person) Sprite {
+	partner.Pose = child.Pose
+	if partner.Avatar.AgeGroup == book.AgeGroupChild {
+		partner.Pose += PartnerPoseSuffix
+	}
+	direction := 1.0
+	if child.Pose == PoseEmbrace {
+		direction = -1
+	}
+	partnerX := b.getPose(child).ContactAnchor.X - direction*b.getPose(partner).ContactAnchor.X
+	back := b.buildLayers(partner).applyTransform(raster.Identity.Translate(partnerX, 0).Scale(direction, 1))
+	front := b.buildLayers(child)
+	return Sprite{
+		Drawing: slices.Concat(
+			back.hairBack, front.hairBack, back.body, front.body, back.head, front.head, back.bodyFront, front.bodyFront),
+		Faces: []raster.Circle{front.face, back.face},
+	}
+}
+
+// BuildCuddle returns child kneeling with both arms around partner, an animal or a baby.
+func (b Builder) BuildCuddle(child Person, partner Sprite) Sprite {
+	child.Pose = "hug"
+	face := partner.Faces[0]
+	scale := min(maxCuddledScale, maxCuddledFaceHeight/-face.Y)
+	toArms := raster.Identity.Translate(cuddledFaceX, 0).Scale(-scale, scale).Translate(-face.X, 0)
+	return b.buildLayers(child).buildSprite(partner.Transform(toArms))
+}

@@ -1,0 +1,76 @@
+package figure
+
+import (
+	"slices"
+
+	"lullaleaf/server/internal/illustrator/kit"
+	"lullaleaf/server/internal/raster"
+)
+
+// rimHeight is the height of a seat's front layer above the companion's anchor, in companion units.
+const rimHeight = 84
+
+// uprightPoseByPose replaces the poses that would put the face behind the seat or a leg through it.
+var uprightPoseByPose = map[string]string{
+	"walk": "stand", "run": "stand", "push": "point", "kneel": "stand", "sit": "stand", "sit-slumped": "shy", "hug": "hold",
+}
+
+// The anchors on the quilt of the bed: for a held prop, and for a companion who is too tall to lie
+// under the child's chin.
+var (
+	quiltPropAnchor      = kit.PropAnchor{Point: raster.Point{X: 165, Y: -250}, MaxSize: 160}
+	quiltCompanionAnchor = kit.Anchor{Point: raster.Point{X: -185, Y: -118}, Scale: 0.72}
+)
+
+// BuildSeat returns the seat with child in it, and with companion unless that is nil.
+func (b Builder) BuildSeat(seatID string, child Person, companion *Sprite) Sprite {
+	seat := b.parts.Seats[seatID]
+	var sprite Sprite
+	var aboveFront raster.Drawing
+	if seat.Child.IsHeadOnly {
+		sprite = b.buildHeadLayers(child).buildSprite(Sprite{}).Transform(seat.Child.Matrix())
+		if child.HeldProp != "" {
+			prop := fitCarriedProp(b.BuildProp(child.HeldProp), quiltPropAnchor)
+			aboveFront, sprite.Details = prop.Drawing, prop.Details
+		}
+	} else {
+		child.Pose = GetSeatedPose(child.Pose)
+		sprite = b.BuildPerson(child).Transform(seat.Child.Matrix())
+		sprite.Hand = nil
+	}
+	if companion != nil {
+		occupant := companion.Transform(computeCompanionMatrix(seat, *companion))
+		sprite.Faces = append(sprite.Faces, occupant.Faces...)
+		if seat.Companion.IsAboveFront {
+			aboveFront = slices.Concat(aboveFront, occupant.Drawing)
+		} else {
+			sprite.Drawing = slices.Concat(sprite.Drawing, occupant.Drawing)
+		}
+	}
+	path := "seats/" + seatID
+	sprite.Drawing = slices.Concat(b.parts.ReadPart(path+".back"), sprite.Drawing, b.parts.ReadPart(path+".front"), aboveFront)
+	return sprite
+}
+
+// GetSeatedPose returns the pose that a child is drawn in when a scene with a seat specifies pose.
+func GetSeatedPose(pose string) string {
+	if uprightPose, isReplaced := uprightPoseByPose[pose]; isReplaced {
+		return uprightPose
+	}
+	return pose
+}
+
+// computeCompanionMatrix keeps the companion's face above the rim, inside any window, and clear of
+// the child's face.
+func computeCompanionMatrix(seat kit.Seat, companion Sprite) raster.Matrix {
+	const maxLyingHeight = 260
+	face := companion.Faces[0]
+	switch {
+	case !seat.Companion.IsAboveFront:
+		return seat.Companion.Matrix().Translate(-0.6*face.X, min(0, -rimHeight-face.Bounds().Bottom))
+	case companion.Drawing.Bounds().Height() > maxLyingHeight:
+		return quiltCompanionAnchor.Matrix().Translate(-0.6*face.X, 0)
+	default:
+		return seat.Companion.Matrix()
+	}
+}

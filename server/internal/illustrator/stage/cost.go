@@ -1,0 +1,67 @@
+package stage
+
+import "math"
+
+// The weights of the layout cost. Shrinking the whole group by 10% costs about 0.5.
+const (
+	zoomWeight = 5
+	// undersizeCost applies once when the camera scale is below Shot.MinScale.
+	undersizeCost = 1.2
+	shrinkWeight  = 1.3
+	// forbiddenCost exceeds the cost of any layout in which the actors stand apart in one row.
+	forbiddenCost = 1000
+	detailWeight  = 5
+	// hiddenFeetWeight keeps a character from appearing to stand on the figure in front.
+	hiddenFeetWeight = 1.6
+	// collisionCost applies when two standing actors overlap at a depth difference under minRowGap.
+	collisionCost = 0.8
+	minRowGap     = 2
+	// crowdingCost applies in full when the gap between two bounding boxes is 0, and not at all
+	// from preferredGap.
+	crowdingCost = 0.06
+	preferredGap = 45
+	// distanceWeight is the cost per stage unit between two actors, which keeps a group together.
+	distanceWeight = 0.0002
+)
+
+func computeCameraCost(camera Camera, shot Shot) float64 {
+	cost := zoomWeight * math.Log(shot.MaxScale/camera.Scale)
+	if camera.Scale < shot.MinScale {
+		cost += undersizeCost
+	}
+	return cost
+}
+
+// computeOverlapCost returns the cost of two actors' relative position. At equal depths first is
+// painted before second.
+func computeOverlapCost(first, second placement) float64 {
+	back, front := first, second
+	if compareDepth(first, second) > 0 {
+		back, front = second, first
+	}
+	cost := distanceWeight * math.Abs(front.getFocusX()-back.getFocusX())
+	backBounds, frontBounds := back.bounds.Translate(back.getOrigin()), front.bounds.Translate(front.getOrigin())
+	gap := max(frontBounds.Left-backBounds.Right, backBounds.Left-frontBounds.Right,
+		frontBounds.Top-backBounds.Bottom, backBounds.Top-frontBounds.Bottom)
+	if gap >= preferredGap {
+		return cost
+	}
+	cost += crowdingCost * min(1, 1-gap/preferredGap)
+
+	measureHidden := func(region *mask) float64 {
+		return region.measureCoverage(&front.body, front.column-back.column, front.row-back.row)
+	}
+	if hiddenFaces := measureHidden(&back.faces); hiddenFaces > 0 {
+		return forbiddenCost * (1 + hiddenFaces)
+	}
+	hiddenBody := measureHidden(&back.body)
+	cost += back.actor.OcclusionWeight*hiddenBody*(1+3*hiddenBody) + detailWeight*measureHidden(&back.details)
+	if back.actor.Layer != LayerStanding {
+		return cost
+	}
+	if hiddenBody > 0 && front.row-back.row < minRowGap {
+		cost += collisionCost
+	}
+	hiddenFeet := measureHidden(&back.feet)
+	return cost + hiddenFeetWeight*hiddenFeet*hiddenFeet
+}

@@ -1,0 +1,67 @@
+package stage
+
+import "math"
+
+const (
+	// minFocusGap is the horizontal distance from which one actor reads as beside another.
+	minFocusGap = 110
+	// touchDepth is how far a touching hand extends past the edge of its target.
+	touchDepth = 22
+)
+
+// Rule is a cost on the relative position of two actors.
+type Rule struct {
+	subject, target *Actor
+	computeCost     func(subject, target placement) float64
+}
+
+// NewOrderRule requires subject to be on the left of target.
+func NewOrderRule(subject, target *Actor) Rule {
+	return Rule{subject, target, func(subject, target placement) float64 {
+		if target.getFocusX()-subject.getFocusX() < minFocusGap {
+			return forbiddenCost
+		}
+		return 0
+	}}
+}
+
+// NewGazeRule costs weight unless subject faces target.
+func NewGazeRule(subject, target *Actor, weight float64) Rule {
+	return Rule{subject, target, func(subject, target placement) float64 {
+		if subject.direction*(target.getFocusX()-subject.getFocusX()) < minFocusGap {
+			return weight
+		}
+		return 0
+	}}
+}
+
+// NewOffsetRule costs weight per 100 units that subject is away from offsetX, which is measured from
+// the face of target in the direction that target faces.
+func NewOffsetRule(subject, target *Actor, offsetX, weight float64) Rule {
+	return Rule{subject, target, func(subject, target placement) float64 {
+		return weight * math.Abs(subject.getFocusX()-target.getFocusX()-target.direction*offsetX) / 100
+	}}
+}
+
+// NewHoverRule keeps the airborne subject directly above the head of target.
+func NewHoverRule(subject, target *Actor) Rule {
+	return Rule{subject, target, func(subject, target placement) float64 {
+		gap := target.getOrigin().Y + target.bounds.Top - subject.getOrigin().Y
+		return (math.Abs(subject.getFocusX()-target.getFocusX()) + math.Abs(gap-CellSize)) / 100
+	}}
+}
+
+// NewTouchRule costs up to weight unless the hand of subject lies on the near edge of target.
+// The sprite of subject must have a Hand.
+func NewTouchRule(subject, target *Actor, weight float64) Rule {
+	return Rule{subject, target, func(subject, target placement) float64 {
+		handX := subject.getOrigin().X + subject.sprite.Hand.X - target.getOrigin().X
+		handY := subject.getOrigin().Y + subject.sprite.Hand.Y - target.getOrigin().Y
+		contactX := target.body.findEdge(handY, -subject.direction) + subject.direction*touchDepth
+		cost := weight * min(1, math.Abs(handX-contactX)/100)
+		if compareDepth(subject, target) < 0 {
+			cost += weight / 4
+		}
+		return cost
+	}}
+}
