@@ -22,6 +22,7 @@ var (
 		book.AgeGroupBaby, book.AgeGroupChild, book.AgeGroupChild,
 		book.AgeGroupAdult, book.AgeGroupAdult, book.AgeGroupAdult, book.AgeGroupElder, book.AgeGroupElder,
 	}
+	glasses         = []string{"round-glasses", "square-glasses"}
 	elderHairColors = []string{"grey", "white"}
 )
 
@@ -42,18 +43,22 @@ func (g *Generator) GenerateAvatar(ageGroup book.AgeGroup) book.Avatar {
 	hairColors := slices.DeleteFunc(kit.ListOptionIDs(options.HairColors), func(id string) bool {
 		return slices.Contains(elderHairColors, id) != (ageGroup == book.AgeGroupElder)
 	})
-	excludedGlasses := pickElement(g.random, []string{"round-glasses", "square-glasses"})
-	return book.Avatar{
+	avatar := book.Avatar{
 		AgeGroup:    ageGroup,
 		SkinTone:    pickElement(g.random, options.SkinTones).ID,
 		HairStyle:   pickElement(g.random, options.HairStyles).ID,
 		HairColor:   pickElement(g.random, hairColors),
 		Outfit:      pickElement(g.random, options.Outfits).ID,
 		OutfitColor: pickElement(g.random, options.OutfitColors).ID,
-		Accessories: slices.DeleteFunc(kit.ListOptionIDs(options.Accessories), func(id string) bool {
-			return id == excludedGlasses || g.random.Float64() >= accessoryProbability
-		}),
 	}
+	excluded := []string{pickElement(g.random, glasses)}
+	if avatar.Outfit == "sari" || avatar.Outfit == "skirt" || avatar.HairStyle == "hijab" {
+		excluded = append(excluded, "beard", "moustache")
+	}
+	avatar.Accessories = slices.DeleteFunc(kit.ListOptionIDs(options.Accessories), func(id string) bool {
+		return slices.Contains(excluded, id) || g.random.Float64() >= accessoryProbability
+	})
+	return avatar
 }
 
 // GeneratePerson returns a familiar person: a human of any age group, or a pet.

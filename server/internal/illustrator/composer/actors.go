@@ -1,6 +1,7 @@
 package composer
 
 import (
+	"cmp"
 	"slices"
 
 	"lullaleaf/server/internal/illustrator/figure"
@@ -12,6 +13,15 @@ const (
 	backY  = -90
 	frontY = 60
 )
+
+// The weights of the distance from an actor's preferred level.
+const (
+	depthWeight    = 0.012
+	altitudeWeight = 0.001
+)
+
+// feetWeight is the stage.Actor.FeetWeight of characters and airborne props.
+const feetWeight = 1.5
 
 const (
 	seatBoat    = "boat"
@@ -32,30 +42,38 @@ const (
 // flatProps lie in the ground plane.
 var flatProps = []string{"puddle", "stepping-stones", "footprints-dinosaur", "footprints-paint", "paint-spilled"}
 
+// shadowlessProps are upright but not solid.
+var shadowlessProps = []string{"shadow-giant", "sea-wave"}
+
 var bothDirections = []float64{stage.Right, stage.Left}
 
 func newChildActor(sprite figure.Sprite) *stage.Actor {
-	return &stage.Actor{Sprite: sprite, HasShadow: true, Levels: []stage.Level{{}}, Scales: []float64{1}, OcclusionWeight: 7}
+	return &stage.Actor{
+		Sprite: sprite, HasShadow: true, Levels: []stage.Level{{}}, Scales: []float64{1}, OcclusionWeight: 7, FeetWeight: feetWeight,
+	}
 }
 
 // newCharacterActor returns an animal or a baby of the main row.
 func newCharacterActor(sprite figure.Sprite) *stage.Actor {
 	return &stage.Actor{
-		Sprite: sprite, HasShadow: true, Levels: stage.NewLevels(backY, frontY, 0, 0.02),
-		Scales: []float64{0.96, 0.86, 0.76}, OcclusionWeight: 4, SideOverflow: 0.04,
+		Sprite: sprite, HasShadow: true, Levels: stage.NewLevels(backY, frontY, 0, depthWeight),
+		Scales: []float64{0.96, 0.86, 0.76}, OcclusionWeight: 4, FeetWeight: feetWeight, SideOverflow: 0.04,
 	}
 }
 
-func newPersonActor(sprite figure.Sprite) *stage.Actor {
+// newPersonActor matches the scale of the child, which a seat changes.
+func (c *cast) newPersonActor(sprite figure.Sprite) *stage.Actor {
+	scale := cmp.Or(c.parts.Seats[c.scene.Seat].Child.Scale, 1)
 	return &stage.Actor{
-		Sprite: sprite, HasShadow: true, Levels: stage.NewLevels(backY, frontY, -30, 0.02),
-		Scales: []float64{1, 0.92, 0.84}, Directions: bothDirections, OcclusionWeight: 2, SideOverflow: 0.04,
+		Sprite: sprite, HasShadow: true, Levels: stage.NewLevels(backY, frontY, -30, depthWeight),
+		Scales: []float64{0.97 * scale, 0.9 * scale, 0.83 * scale}, Directions: bothDirections,
+		OcclusionWeight: 2, FeetWeight: feetWeight, SideOverflow: 0.04,
 	}
 }
 
 func (c *cast) newSeatActor(sprite figure.Sprite) *stage.Actor {
 	actor := newChildActor(sprite)
-	actor.OcclusionWeight, actor.SideOverflow = 1.5, shotByID[c.scene.Shot].seatOverflow
+	actor.OcclusionWeight, actor.FeetWeight, actor.SideOverflow = 1.5, 0, shotByID[c.scene.Shot].seatOverflow
 	switch c.scene.Seat {
 	case seatBoat:
 		actor.Levels, actor.HasShadow = []stage.Level{{Y: -120}}, false
@@ -69,20 +87,20 @@ func (c *cast) newSeatActor(sprite figure.Sprite) *stage.Actor {
 func (c *cast) newPropActor(propID string) *stage.Actor {
 	sprite := c.builder.BuildProp(propID)
 	actor := &stage.Actor{
-		Sprite: sprite, HasShadow: true, Levels: stage.NewLevels(-45, frontY, 30, 0.03),
-		Scales: []float64{1, 0.86, 0.72}, Directions: []float64{stage.Right}, OcclusionWeight: 5,
+		Sprite: sprite, HasShadow: !slices.Contains(shadowlessProps, propID), Levels: stage.NewLevels(-45, frontY, 30, depthWeight),
+		Scales: []float64{1, 0.9, 0.8}, Directions: []float64{stage.Right}, OcclusionWeight: 5, FeetWeight: 0.3,
 	}
 	switch bounds := sprite.Drawing.Bounds(); {
 	case c.parts.Props[propID].IsAirborne:
-		actor.Layer, actor.HasShadow = stage.LayerAirborne, false
-		actor.Levels = stage.NewLevels(-750, -240, -450, 0.015)
+		actor.Layer, actor.HasShadow, actor.FeetWeight = stage.LayerAirborne, false, feetWeight
+		actor.Levels = stage.NewLevels(-750, -240, -450, altitudeWeight)
 	case slices.Contains(flatProps, propID):
 		actor.Layer, actor.HasShadow, actor.OcclusionWeight = stage.LayerFlat, false, 3
-		actor.Levels = stage.NewLevels(0, frontY, frontY, 0.03)
+		actor.Levels = stage.NewLevels(0, frontY, frontY, depthWeight)
 	case bounds.Height() > minSceneryHeight:
-		actor.Levels, actor.OcclusionWeight, actor.SideOverflow = stage.NewLevels(backY, -45, -60, 0.02), 1, 0.1
+		actor.Levels, actor.OcclusionWeight, actor.SideOverflow = stage.NewLevels(backY, -45, -60, depthWeight), 1, 0.1
 	case bounds.Height() > minBulkyHeight:
-		actor.Levels, actor.OcclusionWeight = stage.NewLevels(backY, frontY, 0, 0.02), 3.5
+		actor.Levels, actor.OcclusionWeight = stage.NewLevels(backY, frontY, 0, depthWeight), 3.5
 	}
 	return actor
 }
@@ -107,9 +125,9 @@ func (c *cast) restrictLevelsBesideSeat() {
 	var levels []stage.Level
 	switch c.scene.Seat {
 	case seatBoat:
-		levels = stage.NewLevels(45, 75, 45, 0.02)
+		levels = stage.NewLevels(45, 75, 45, depthWeight)
 	case seatTrain:
-		levels = stage.NewLevels(90, 120, 90, 0.02)
+		levels = stage.NewLevels(90, 120, 90, depthWeight)
 	default:
 		return
 	}

@@ -89,7 +89,7 @@ func (c *cast) addReachRule(neighbor *stage.Actor) {
 		const rainMargin = 110
 		c.rules = append(c.rules, stage.NewOffsetRule(neighbor, c.child, sprite.Shelter.Right-sprite.Faces[0].X+rainMargin, 1))
 	case sprite.Hand != nil && FindChild(c.scene).Pose != "point" && neighbor.Layer != stage.LayerAirborne:
-		c.rules = append(c.rules, stage.NewTouchRule(c.child, neighbor, 1.2))
+		c.rules = append(c.rules, stage.NewTouchRule(c.child, neighbor, 2))
 	}
 }
 

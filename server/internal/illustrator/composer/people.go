@@ -20,7 +20,10 @@ func (c *cast) addPerson(person book.PersonFigure) {
 	if person.HeldProp != "" && (avatar.Animal != "" || !c.builder.CanHold(c.buildHuman(person))) {
 		groundProp, person.HeldProp = person.HeldProp, ""
 	}
-	actor := newPersonActor(c.buildPersonSprite(person))
+	actor := c.newPersonActor(c.buildPersonSprite(person))
+	if avatar.Animal != "" {
+		actor.Scales = []float64{0.9, 0.8, 0.7}
+	}
 	c.actors = append(c.actors, actor)
 	if person.Pose == figure.PoseHandInHand && avatar.Animal != "" {
 		actor.Directions = c.child.Directions

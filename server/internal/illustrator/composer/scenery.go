@@ -1,6 +1,7 @@
 package composer
 
 import (
+	"cmp"
 	"slices"
 
 	"lullaleaf/server/internal/book"
@@ -11,55 +12,63 @@ import (
 
 const (
 	defaultSettingGroundY = 1490
-	glowRadius            = 620
+	horizonY              = 880
 	// roomGlowOpacity fades the furniture behind the figures.
 	roomGlowOpacity = 0.3
 )
 
 var (
-	// groundYBySetting holds the y of the middle of the walkable ground, where it is not the default.
-	groundYBySetting = map[string]float64{"station": 1440, "railway": 1480, "pond": 1505}
-	// shoreYBySetting holds the y of the water's near edge in each setting that has water.
-	shoreYBySetting = map[string]float64{"pond": 1375, "beach": 1150}
 	// settingPans are the offsets that Scene.Seed cycles through, as shares of the available range.
 	settingPans = []float64{-0.95, 0.95, 0.15}
+	// skyParallaxBySky is the share of the horizon's movement that a sky with low features follows.
+	skyParallaxBySky = map[string]float64{"sunset": 1, "morning": 0.8, "dusk": 0.6, "night": 0.5}
 
 	roomGlowColorByVariant = map[string]raster.Color{"day": {R: 0xff, G: 0xf8, B: 0xe4}, "night": {R: 0xff, G: 0xc8, B: 0x88}}
 )
 
-// IsDark reports whether sky is one of the skies after sunset.
-func IsDark(sky string) bool { return sky == "dusk" || sky == "night" }
-
 // drawScenery returns everything that is painted behind the figures, and the lighting for them.
 // Weather is part of it, so that rain and fireflies never cross a face.
 func drawScenery(parts *kit.PartReader, scene book.Scene, page Page) (raster.Drawing, kit.Lighting) {
-	mirror := computeMirrorMatrix(scene.Seed)
-	toPage := mirror.Mult(computeSettingMatrix(scene, page.Layout.Camera))
-	face := page.Child.Faces[0]
-	glow := raster.Circle{Point: raster.Point{X: (face.X + stage.Page.Center().X) / 2, Y: face.Y + face.Radius/2}, Radius: glowRadius}
-
-	if parts.Settings[scene.Setting].IsIndoor {
-		variant := "day"
-		if IsDark(scene.Sky) {
-			variant = "night"
-		}
-		room := parts.ReadPart("indoors/" + scene.Setting + "." + variant).Transform(toPage)
-		return slices.Concat(room, raster.NewGlow(glow, roomGlowColorByVariant[variant], roomGlowOpacity)), parts.RoomLighting[variant]
+	toPage := computeSettingMatrix(parts.Settings[scene.Setting], scene, page.Layout.Camera)
+	if !parts.Settings[scene.Setting].IsIndoor {
+		return drawOutdoors(parts, scene, page, toPage), parts.Skies[scene.Sky]
 	}
+	variant := "day"
+	if scene.Sky == "dusk" || scene.Sky == "night" {
+		variant = "night"
+	}
+	backdrop := cmp.Or(parts.Seats[scene.Seat].BackdropBySetting[scene.Setting], scene.Setting)
+	room := parts.ReadPart("indoors/" + backdrop + "." + variant).Transform(toPage)
+	return slices.Concat(room, drawGlow(page, roomGlowColorByVariant[variant], roomGlowOpacity)), parts.RoomLighting[variant]
+}
 
-	lighting := parts.Skies[scene.Sky]
+func drawOutdoors(parts *kit.PartReader, scene book.Scene, page Page, toPage raster.Matrix) raster.Drawing {
+	lighting, mirror := parts.Skies[scene.Sky], computeMirrorMatrix(scene.Seed)
 	path := "outdoors/settings/" + scene.Setting
 	// The front layer frames the narration band, so it is not zoomed.
 	setting := slices.Concat(parts.ReadPart(path+".back").Transform(toPage), parts.ReadPart(path+".front").Transform(mirror))
-	layers := []raster.Drawing{
-		parts.ReadPart("outdoors/skies/" + scene.Sky).Transform(mirror),
-		slices.Concat(setting.MapColors(lighting.Setting.Apply), raster.NewGlow(glow, lighting.Glow.Color, lighting.Glow.Opacity)),
-		drawWeather(parts, scene.Weather, page.Layout),
+	var sky raster.Drawing
+	if !parts.Settings[scene.Setting].HasOwnSky {
+		offsetY := min(0, raster.Point{Y: horizonY}.Transform(toPage).Y-horizonY) * skyParallaxBySky[scene.Sky]
+		sky = parts.ReadPart("outdoors/skies/" + scene.Sky).Transform(mirror.Translate(0, offsetY))
+		setting = setting.MapColors(lighting.Setting.Apply)
 	}
+	glow, weather := drawGlow(page, lighting.Glow.Color, lighting.Glow.Opacity), drawWeather(parts, scene.Weather, page.Layout)
 	if parts.Weathers[scene.Weather].Layer == "behind-setting" {
-		slices.Reverse(layers[1:])
+		return slices.Concat(sky, weather, setting, glow)
 	}
-	return slices.Concat(layers...), lighting
+	return slices.Concat(sky, setting, glow, weather)
+}
+
+// drawGlow returns a halo that separates the child's hair from the background, and light on the ground.
+func drawGlow(page Page, color raster.Color, opacity float64) raster.Drawing {
+	halo := page.Child.Faces[0]
+	halo.Radius *= 3.2
+	toGround := raster.Identity.Translate(stage.Page.Center().X, page.Layout.Camera.Origin.Y-20).Scale(1, 0.3)
+	return slices.Concat(
+		raster.NewGlow(halo, color, opacity),
+		raster.NewGlow(raster.Circle{Radius: 580}, color, opacity).Transform(toGround),
+	)
 }
 
 // drawWeather omits the raindrops under each held umbrella.
@@ -85,13 +94,10 @@ func computeMirrorMatrix(seed uint32) raster.Matrix {
 }
 
 // computeSettingMatrix zooms and pans the setting so that it covers the page with its ground under the figures.
-func computeSettingMatrix(scene book.Scene, camera stage.Camera) raster.Matrix {
-	settingY, hasOverride := groundYBySetting[scene.Setting]
-	if !hasOverride {
-		settingY = defaultSettingGroundY
-	}
-	if shoreY, hasWater := shoreYBySetting[scene.Setting]; hasWater && scene.Seat == seatBoat {
-		settingY = shoreY
+func computeSettingMatrix(setting kit.Setting, scene book.Scene, camera stage.Camera) raster.Matrix {
+	settingY := cmp.Or(setting.GroundY, defaultSettingGroundY)
+	if scene.Seat == seatBoat {
+		settingY = cmp.Or(setting.ShoreY, settingY)
 	}
 	pageY, height, centerX := camera.Origin.Y, stage.Page.Height(), stage.Page.Center().X
 	zoom := max(shotByID[scene.Shot].settingZoom, pageY/settingY, (height-pageY)/(height-settingY))

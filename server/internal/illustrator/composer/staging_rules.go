@@ -37,8 +37,8 @@ func validateSeatSetting(artKit *kit.Kit, scene book.Scene) error {
 		return errors.New(`setting "railway" puts figures on the track: add seat "steam-train", or use setting "station"`)
 	case scene.Setting == "station" && scene.Seat == seatTrain:
 		return errors.New(`setting "station" puts seat "steam-train" on the platform: use setting "railway"`)
-	case scene.Seat == seatBoat:
-		return prefixError(kit.ValidateID("setting", scene.Setting, kit.ListIDs(shoreYBySetting)), `seat "boat" needs water`)
+	case scene.Seat == seatBoat && artKit.Settings[scene.Setting].ShoreY == 0:
+		return fmt.Errorf(`seat "boat" has no water in setting %q: use setting "pond" or "beach"`, scene.Setting)
 	case isIndoor && slices.Contains(outdoorSeats, scene.Seat):
 		return fmt.Errorf("seat %q does not fit in setting %q: use an outdoor setting", scene.Seat, scene.Setting)
 	case !isIndoor && scene.Seat == "bed":

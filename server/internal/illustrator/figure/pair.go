@@ -17,10 +17,10 @@ const (
 const PartnerPoseSuffix = "-partner"
 
 const (
-	// maxCuddledFaceHeight and cuddledFaceX put a cuddled partner's face beside the child's chin.
-	maxCuddledFaceHeight = 178
-	cuddledFaceX         = 158
-	maxCuddledScale      = 0.85
+	// maxCuddledFaceHeight and cuddledFaceX put a cuddled partner's face beside the child's cheek.
+	maxCuddledFaceHeight = 232
+	cuddledFaceX         = 198
+	maxCuddledScale      = 0.95
 )
 
 // BuildPair returns child and partner in the contact pose child.Pose. The partner is a child, an

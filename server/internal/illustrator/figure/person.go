@@ -81,14 +81,21 @@ func (b Builder) buildHeadLayers(person Person) personLayers {
 		}
 		return drawing
 	}
+	drawHair := func(layer string) raster.Drawing {
+		if avatar.HairStyle == "bald" && avatar.AgeGroup == book.AgeGroupChild {
+			// The parts of this style show an adult's receding hair.
+			return nil
+		}
+		return b.readPersonPart("hair/"+avatar.HairStyle+"."+layer, palette)
+	}
 	return personLayers{
-		hairBack: b.readPersonPart("hair/"+avatar.HairStyle+".back", palette),
+		hairBack: drawHair("back"),
 		head: slices.Concat(
 			b.readPersonPart("heads/"+string(avatar.AgeGroup), palette),
 			drawAccessories("beneath-expression"),
 			b.readPersonPart("expressions/"+person.Expression, buildExpressionPalette(palette)),
 			drawAccessories("beneath-hair"),
-			b.readPersonPart("hair/"+avatar.HairStyle+".front", palette),
+			drawHair("front"),
 			drawAccessories("above-hair"),
 		),
 		face: headFace,

@@ -1,6 +1,7 @@
 package figure
 
 import (
+	"cmp"
 	"slices"
 
 	"lullaleaf/server/internal/illustrator/kit"
@@ -15,12 +16,8 @@ var uprightPoseByPose = map[string]string{
 	"walk": "stand", "run": "stand", "push": "point", "kneel": "stand", "sit": "stand", "sit-slumped": "shy", "hug": "hold",
 }
 
-// The anchors on the quilt of the bed: for a held prop, and for a companion who is too tall to lie
-// under the child's chin.
-var (
-	quiltPropAnchor      = kit.PropAnchor{Point: raster.Point{X: 165, Y: -250}, MaxSize: 160}
-	quiltCompanionAnchor = kit.Anchor{Point: raster.Point{X: -185, Y: -118}, Scale: 0.72}
-)
+// tallCompanionAnchor replaces the anchor on the bed for a companion that would cover the child's chin.
+var tallCompanionAnchor = kit.Anchor{Point: raster.Point{X: -185, Y: -118}, Scale: 0.72}
 
 // BuildSeat returns the seat with child in it, and with companion unless that is nil.
 func (b Builder) BuildSeat(seatID string, child Person, companion *Sprite) Sprite {
@@ -30,13 +27,14 @@ func (b Builder) BuildSeat(seatID string, child Person, companion *Sprite) Sprit
 	if seat.Child.IsHeadOnly {
 		sprite = b.buildHeadLayers(child).buildSprite(Sprite{}).Transform(seat.Child.Matrix())
 		if child.HeldProp != "" {
-			prop := fitCarriedProp(b.BuildProp(child.HeldProp), quiltPropAnchor)
+			prop := fitCarriedProp(b.BuildProp(child.HeldProp), seat.Prop)
 			aboveFront, sprite.Details = prop.Drawing, prop.Details
 		}
 	} else {
-		child.Pose = GetSeatedPose(child.Pose)
+		child.Pose = cmp.Or(uprightPoseByPose[child.Pose], child.Pose)
 		sprite = b.BuildPerson(child).Transform(seat.Child.Matrix())
-		sprite.Hand = nil
+		torso := raster.Circle{Point: raster.Point{Y: -250}, Radius: 100}
+		sprite.Hand, sprite.Details = nil, append(sprite.Details, torso.Transform(seat.Child.Matrix()))
 	}
 	if companion != nil {
 		occupant := companion.Transform(computeCompanionMatrix(seat, *companion))
@@ -52,14 +50,6 @@ func (b Builder) BuildSeat(seatID string, child Person, companion *Sprite) Sprit
 	return sprite
 }
 
-// GetSeatedPose returns the pose that a child is drawn in when a scene with a seat specifies pose.
-func GetSeatedPose(pose string) string {
-	if uprightPose, isReplaced := uprightPoseByPose[pose]; isReplaced {
-		return uprightPose
-	}
-	return pose
-}
-
 // computeCompanionMatrix keeps the companion's face above the rim, inside any window, and clear of
 // the child's face.
 func computeCompanionMatrix(seat kit.Seat, companion Sprite) raster.Matrix {
@@ -69,7 +59,7 @@ func computeCompanionMatrix(seat kit.Seat, companion Sprite) raster.Matrix {
 	case !seat.Companion.IsAboveFront:
 		return seat.Companion.Matrix().Translate(-0.6*face.X, min(0, -rimHeight-face.Bounds().Bottom))
 	case companion.Drawing.Bounds().Height() > maxLyingHeight:
-		return quiltCompanionAnchor.Matrix().Translate(-0.6*face.X, 0)
+		return tallCompanionAnchor.Matrix().Translate(-0.6*face.X, 0)
 	default:
 		return seat.Companion.Matrix()
 	}

@@ -60,6 +60,10 @@ type Seat struct {
 		Anchor
 		IsAboveFront bool `json:"aboveFront"`
 	} `json:"companion"`
+	// Prop positions the child's held prop when Child.IsHeadOnly is true.
+	Prop PropAnchor `json:"prop"`
+	// BackdropBySetting replaces the part of a room that already shows this piece of furniture.
+	BackdropBySetting map[string]string `json:"backdropBySetting"`
 }
 
 // Tint is a color transform that relights a drawing.
@@ -88,6 +92,12 @@ type Lighting struct {
 type Setting struct {
 	ShadowColor raster.Color `json:"shadowColor"`
 	IsIndoor    bool         `json:"-"`
+	// HasOwnSky means that the parts include the sky and its lighting.
+	HasOwnSky bool `json:"hasOwnSky"`
+	// GroundY is the y of the middle of the walkable ground, or 0 for the default.
+	GroundY float64 `json:"groundY"`
+	// ShoreY is the y of the near edge of the water, or 0 for a setting without water.
+	ShoreY float64 `json:"shoreY"`
 }
 
 // Weather is the metadata of one weather layer.

@@ -43,16 +43,21 @@ type Actor struct {
 	Directions []float64
 	// OcclusionWeight multiplies the cost of other actors covering this one.
 	OcclusionWeight float64
+	// FeetWeight multiplies the cost of covering the lowest part, which makes a character appear to
+	// stand on the figure in front, and an airborne prop appear attached to it.
+	FeetWeight float64
 	// SideOverflow and TopOverflow are the shares of the sprite's width (on each side) and height
 	// that may lie outside the frame.
 	SideOverflow, TopOverflow float64
 }
 
-// NewLevels returns every level from minY to maxY, at costPerCell for each cell away from preferredY.
-func NewLevels(minY, maxY, preferredY, costPerCell float64) []Level {
+// NewLevels returns every level from minY to maxY. Each costs weight times the square of its
+// distance in cells from preferredY.
+func NewLevels(minY, maxY, preferredY, weight float64) []Level {
 	var levels []Level
 	for y := minY; y <= maxY; y += CellSize {
-		levels = append(levels, Level{Y: y, Cost: costPerCell * max(y-preferredY, preferredY-y) / CellSize})
+		distance := (y - preferredY) / CellSize
+		levels = append(levels, Level{Y: y, Cost: weight * distance * distance})
 	}
 	return levels
 }

@@ -158,8 +158,8 @@ func buildLayout(placements []placement, camera Camera) Layout {
 	for _, placed := range placements {
 		toPage := camera.Matrix().Translate(placed.getOrigin().X, placed.getOrigin().Y)
 		footprint := raster.Rect{
-			Left: placed.feet.findEdge(0, Left) - shadowMargin, Top: -shadowRadiusY,
-			Right: placed.feet.findEdge(0, Right) + shadowMargin, Bottom: shadowRadiusY,
+			Left: placed.feet.findEdge(0, Left).X - shadowMargin, Top: -shadowRadiusY,
+			Right: placed.feet.findEdge(0, Right).X + shadowMargin, Bottom: shadowRadiusY,
 		}
 		layout.Actors = append(layout.Actors, PlacedActor{
 			Actor: placed.actor, Sprite: placed.sprite.Transform(toPage), Footprint: footprint.Transform(toPage),

@@ -2,17 +2,16 @@ package stage
 
 import "math"
 
-// The weights of the layout cost. Shrinking the whole group by 10% costs about 0.5.
+// The weights of the layout cost. Shrinking the whole group by 10% costs about 0.4.
 const (
-	zoomWeight = 5
-	// undersizeCost applies once when the camera scale is below Shot.MinScale.
-	undersizeCost = 1.2
-	shrinkWeight  = 1.3
+	zoomWeight = 4
+	// undersizeCost applies once, and undersizeWeight adds to zoomWeight, below Shot.MinScale.
+	undersizeCost   = 1.2
+	undersizeWeight = 9
+	shrinkWeight    = 1.4
 	// forbiddenCost exceeds the cost of any layout in which the actors stand apart in one row.
 	forbiddenCost = 1000
 	detailWeight  = 5
-	// hiddenFeetWeight keeps a character from appearing to stand on the figure in front.
-	hiddenFeetWeight = 1.6
 	// collisionCost applies when two standing actors overlap at a depth difference under minRowGap.
 	collisionCost = 0.8
 	minRowGap     = 2
@@ -27,7 +26,7 @@ const (
 func computeCameraCost(camera Camera, shot Shot) float64 {
 	cost := zoomWeight * math.Log(shot.MaxScale/camera.Scale)
 	if camera.Scale < shot.MinScale {
-		cost += undersizeCost
+		cost += undersizeCost + undersizeWeight*math.Log(shot.MinScale/camera.Scale)
 	}
 	return cost
 }
@@ -56,12 +55,9 @@ func computeOverlapCost(first, second placement) float64 {
 	}
 	hiddenBody := measureHidden(&back.body)
 	cost += back.actor.OcclusionWeight*hiddenBody*(1+3*hiddenBody) + detailWeight*measureHidden(&back.details)
-	if back.actor.Layer != LayerStanding {
-		return cost
-	}
-	if hiddenBody > 0 && front.row-back.row < minRowGap {
+	if back.actor.Layer == LayerStanding && hiddenBody > 0 && front.row-back.row < minRowGap {
 		cost += collisionCost
 	}
 	hiddenFeet := measureHidden(&back.feet)
-	return cost + hiddenFeetWeight*hiddenFeet*hiddenFeet
+	return cost + back.actor.FeetWeight*hiddenFeet*(0.3+hiddenFeet)
 }

@@ -95,18 +95,19 @@ func (m *mask) measureCoverage(cover *mask, columnOffset, rowOffset int) float64
 	return float64(coveredCount) / float64(m.cellCount)
 }
 
-// findEdge returns the x of the left or right edge of m in the occupied row that is nearest to y.
-func (m *mask) findEdge(y, side float64) float64 {
+// findEdge returns the left or right edge of m in the occupied row that is nearest to y.
+func (m *mask) findEdge(y, side float64) raster.Point {
 	var nearestRow uint64
+	var edgeY float64
 	nearestDistance := math.MaxInt
 	for index, row := range m.rows {
 		offset := m.top + index - toCell(y)
 		if distance := max(offset, -offset); row != 0 && distance < nearestDistance {
-			nearestRow, nearestDistance = row, distance
+			nearestRow, nearestDistance, edgeY = row, distance, float64(m.top+index)*CellSize
 		}
 	}
 	if side == Left {
-		return float64(m.left+bits.TrailingZeros64(nearestRow)) * CellSize
+		return raster.Point{X: float64(m.left+bits.TrailingZeros64(nearestRow)) * CellSize, Y: edgeY}
 	}
-	return float64(m.left+bits.Len64(nearestRow)) * CellSize
+	return raster.Point{X: float64(m.left+bits.Len64(nearestRow)) * CellSize, Y: edgeY}
 }

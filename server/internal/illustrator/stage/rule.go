@@ -7,6 +7,8 @@ const (
 	minFocusGap = 110
 	// touchDepth is how far a touching hand extends past the edge of its target.
 	touchDepth = 22
+	// neighborGapWeight is the cost per stage unit between neighbors of the main row.
+	neighborGapWeight = 0.0008
 )
 
 // Rule is a cost on the relative position of two actors.
@@ -15,13 +17,14 @@ type Rule struct {
 	computeCost     func(subject, target placement) float64
 }
 
-// NewOrderRule requires subject to be on the left of target.
+// NewOrderRule requires subject to be on the left of target, and prefers the two close together.
 func NewOrderRule(subject, target *Actor) Rule {
 	return Rule{subject, target, func(subject, target placement) float64 {
-		if target.getFocusX()-subject.getFocusX() < minFocusGap {
+		gap := target.getFocusX() - subject.getFocusX()
+		if gap < minFocusGap {
 			return forbiddenCost
 		}
-		return 0
+		return neighborGapWeight * gap
 	}}
 }
 
@@ -51,16 +54,16 @@ func NewHoverRule(subject, target *Actor) Rule {
 	}}
 }
 
-// NewTouchRule costs up to weight unless the hand of subject lies on the near edge of target.
+// NewTouchRule costs about weight unless the hand of subject lies on the near edge of target.
 // The sprite of subject must have a Hand.
 func NewTouchRule(subject, target *Actor, weight float64) Rule {
 	return Rule{subject, target, func(subject, target placement) float64 {
 		handX := subject.getOrigin().X + subject.sprite.Hand.X - target.getOrigin().X
 		handY := subject.getOrigin().Y + subject.sprite.Hand.Y - target.getOrigin().Y
-		contactX := target.body.findEdge(handY, -subject.direction) + subject.direction*touchDepth
-		cost := weight * min(1, math.Abs(handX-contactX)/100)
+		edge := target.body.findEdge(handY, -subject.direction)
+		cost := weight * min(1, math.Hypot(edge.X+subject.direction*touchDepth-handX, edge.Y-handY)/150)
 		if compareDepth(subject, target) < 0 {
-			cost += weight / 4
+			cost += weight / 2
 		}
 		return cost
 	}}
