@@ -22,6 +22,7 @@ PLOT is a plot id or the path of a YAML file. "plot COMMAND -h" lists the flags.
 var commands = map[string]func(arguments []string) error{
 	"check": checkPlots,
 	"text":  printText,
+	"sheet": writeSheet,
 }
 
 func main() {

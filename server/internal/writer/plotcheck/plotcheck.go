@@ -6,8 +6,10 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strings"
 
 	"lullaleaf/server/internal/book"
+	"lullaleaf/server/internal/illustrator"
 	"lullaleaf/server/internal/illustrator/kit"
 	"lullaleaf/server/internal/safety"
 	"lullaleaf/server/internal/writer/plot"
@@ -15,20 +17,22 @@ import (
 
 // Checker checks plots. It is safe for concurrent use.
 type Checker struct {
-	kit      *kit.Kit
-	renderer *plot.Renderer
-	safety   *safety.Checker
+	kit         *kit.Kit
+	illustrator *illustrator.Illustrator
+	renderer    *plot.Renderer
+	safety      *safety.Checker
 }
 
 // New returns a Checker.
 func New() (*Checker, error) {
 	artKit, kitErr := kit.Load()
+	pageIllustrator, illustratorErr := illustrator.New()
 	renderer, rendererErr := plot.NewRenderer()
 	safetyChecker, safetyErr := safety.New()
-	if err := errors.Join(kitErr, rendererErr, safetyErr); err != nil {
+	if err := errors.Join(kitErr, illustratorErr, rendererErr, safetyErr); err != nil {
 		return nil, err
 	}
-	return &Checker{kit: artKit, renderer: renderer, safety: safetyChecker}, nil
+	return &Checker{kit: artKit, illustrator: pageIllustrator, renderer: renderer, safety: safetyChecker}, nil
 }
 
 // ListFaults returns one message per fault of checked. Each starts with the fault's location.
@@ -63,9 +67,13 @@ func (c *plotCheck) addFault(location, format string, arguments ...any) {
 	}
 }
 
+// addError adds one fault per line of err.
 func (c *plotCheck) addError(location string, err error) {
-	if err != nil {
-		c.addFault(location, "%v", err)
+	if err == nil {
+		return
+	}
+	for line := range strings.SplitSeq(err.Error(), "\n") {
+		c.addFault(location, "%s", line)
 	}
 }
 

@@ -42,7 +42,7 @@ func (c *plotCheck) checkVariant(variant plot.Variant) {
 			scene.People = append(scene.People, *person)
 			scene.People[len(scene.People)-1].PersonIndex = book.HelperIndex + 1
 		}
-		//VALIDATE
+		c.addError(fmt.Sprintf("scene %d", index+1), c.illustrator.ValidateScene(scene))
 	}
 	if len(views) < minViewCount {
 		c.addFault("scenes", "have %d different shots or settings; use at least %d", len(views), minViewCount)
