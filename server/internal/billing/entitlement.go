@@ -19,6 +19,11 @@ type Entitlement struct {
 	PeriodStart         time.Time
 	PeriodEnd           time.Time
 	StoriesUsedInPeriod int
+	SubscriptionID      string
+	// IsSuperseded is true once a later transaction has replaced this one.
+	IsSuperseded bool
+	// VerifyAt is when to query the store again, or nil for never.
+	VerifyAt *time.Time
 }
 
 // findCurrentEntitlement returns the entitlement with the highest tier among those whose period has

@@ -24,3 +24,13 @@ var storyQuotaByTier = map[Tier]int{Tier15: 15, Tier30: 30, Tier60: 60}
 func (t Tier) HasUnlimitedTalk() bool {
 	return t == Tier30 || t == Tier60
 }
+
+// HasSleepSounds reports whether the tier plays sleep sounds.
+func (t Tier) HasSleepSounds() bool {
+	return t != TierNone
+}
+
+// HasPDFExport reports whether the tier exports stories as PDF files.
+func (t Tier) HasPDFExport() bool {
+	return t == Tier60
+}
