@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+
+/** Returns to the previous screen, or to Home when a link opened the current one. */
+export function goBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}
+
+export function goHome(): void {
+  router.dismissTo('/');
+}

@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { colors, type SkyName, spacing } from '@/design-system';
+
+import { Backdrop } from './Backdrop';
+import { HeaderBar } from './HeaderBar';
+import { layoutStyles, useBottomPadding, useHeaderHeight } from './layout';
+import { useScrollState } from './useScrollState';
+
+export interface ScreenProps {
+  /** The content of the fixed header, usually a TitleRow. */
+  header: ReactNode;
+  sky?: SkyName;
+  /** How far the landscape extends below the header. */
+  landscapeHeight?: number;
+  /** The main action. It stays above the keyboard. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The screen shell: landscape, header, safe areas, scrolling, keyboard and footer. */
+export function Screen({
+  header,
+  sky = 'evening',
+  landscapeHeight = 36,
+  footer,
+  contentStyle,
+  children,
+}: ScreenProps): ReactNode {
+  const headerHeight = useHeaderHeight();
+  const bottomPadding = useBottomPadding();
+  const { isScrolled, handleScroll } = useScrollState();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <View style={styles.screen}>
+      <HeaderBar isScrolled={isScrolled}>{header}</HeaderBar>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxl}
+        keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={[
+          styles.scrollContent,
+          { paddingTop: headerHeight, paddingBottom: footer ? 0 : bottomPadding },
+        ]}
+      >
+        <Backdrop sky={sky} horizonY={headerHeight + landscapeHeight} />
+        <View style={[layoutStyles.column, styles.content, contentStyle]}>{children}</View>
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottomPadding - spacing.md }}
+          style={styles.footerBar}
+        >
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[layoutStyles.column, styles.footer, { paddingBottom: bottomPadding }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  footerBar: { backgroundColor: colors.background },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm },
+});

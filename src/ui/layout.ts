@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/design-system';
+
+export const layoutStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  /** The centred content column, with gutters and the tablet width limit. */
+  column: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.gutter,
+  },
+  wrapRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});
+
+/** Returns the distance from the top of the screen to the bottom of the header. */
+export function useHeaderHeight(): number {
+  return useSafeAreaInsets().top + sizes.header;
+}
+
+/** Returns the bottom padding that keeps content clear of the home indicator. */
+export function useBottomPadding(): number {
+  return Math.max(useSafeAreaInsets().bottom, spacing.md);
+}
