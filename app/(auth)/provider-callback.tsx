@@ -1,0 +1,1 @@
+export { ProviderCallbackScreen as default } from '@/features/auth/ProviderCallbackScreen';

@@ -1,0 +1,72 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { getErrorMessage } from '@/core/api/errors';
+import { useSessionRenewal } from '@/core/session/useSessionRenewal';
+import { colors } from '@/design-system';
+import { signOut } from '@/features/auth/sessionActions';
+import { useCatalogQuery } from '@/features/catalog/catalogQueries';
+import { HomeSkeleton } from '@/features/home/HomeSkeleton';
+import { useProfilesQuery } from '@/features/profiles/profileQueries';
+import { useStorySyncQuery, useUnfinishedStoryPolling } from '@/features/stories/storyQueries';
+import { Button, MessageScreen, TextButton, Wordmark } from '@/ui';
+
+import { STACK_OPTIONS } from './stackOptions';
+
+const NIGHT_OPTIONS = {
+  animation: 'fade',
+  contentStyle: { backgroundColor: colors.nightBackground },
+} as const;
+const SHEET_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+/** Runs the work of a session that no screen owns, without re-rendering the navigator. */
+function SessionEffects(): ReactNode {
+  useSessionRenewal();
+  useStorySyncQuery();
+  useUnfinishedStoryPolling();
+  return null;
+}
+
+function SignedInNavigator(): ReactNode {
+  const profiles = useProfilesQuery();
+  const catalog = useCatalogQuery();
+  const failedQuery = [profiles, catalog].find((query) => !query.data && query.error);
+
+  if (failedQuery) {
+    return (
+      <MessageScreen
+        header={<Wordmark fontSize={21} />}
+        picture="house"
+        title="We couldn’t load your family"
+        message={getErrorMessage(failedQuery.error)}
+      >
+        <Button
+          label="Try again"
+          onPress={() => Promise.all([profiles.refetch(), catalog.refetch()])}
+        />
+        <TextButton label="Sign out" onPress={signOut} />
+      </MessageScreen>
+    );
+  }
+  if (!profiles.data || !catalog.data) return <HomeSkeleton />;
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Protected guard={profiles.data.length > 0}>
+        <Stack.Screen name="index" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export function SignedInLayout(): ReactNode {
+  return (
+    <>
+      <SessionEffects />
+      <SignedInNavigator />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { AppState } from 'react-native';
+
+import { useConnectivityStore } from '@/core/network/connectivityStore';
+import { queryClient } from '@/core/query/queryClient';
+import { registerServices } from '@/core/services/registry';
+import { endLocalSession } from '@/features/auth/sessionActions';
+
+import { mockApi, resetApiState } from './mockApi';
+import { createTestServices } from './testServices';
+
+configure({ asyncUtilTimeout: 15_000 });
+notifyManager.setNotifyFunction(act);
+// Garbage collection timers would keep the Jest process alive.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
+queryClient.setDefaultOptions({
+  ...queryClient.getDefaultOptions(),
+  mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
+});
+
+beforeAll(() => mockApi.listen({ onUnhandledRequest: 'error' }));
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  registerServices(createTestServices());
+  resetApiState();
+  useConnectivityStore.setState(useConnectivityStore.getInitialState());
+});
+
+afterEach(async () => {
+  jest.useRealTimers();
+  cleanup();
+  await endLocalSession();
+  mockApi.resetHandlers();
+  jest.clearAllMocks();
+});
+
+afterAll(() => mockApi.close());
