@@ -65,11 +65,12 @@ func computePortraitViewport(sprite figure.Sprite, avatar book.Avatar, framing F
 	case framing == FramingFullBody:
 		region = raster.Circle{Point: bounds.Center(), Radius: 0.53 * max(bounds.Width(), bounds.Height())}
 	case avatar.Animal != "":
-		region.Radius *= 2.05
+		region.Radius *= 2.2
 	default:
-		// The face is off-center in a head that is turned three-quarters.
+		// The face is off-center in a head that is turned three-quarters, and the hair needs room above it.
 		region.X -= 0.12 * region.Radius
-		region.Radius *= 2.4
+		region.Y -= 0.2 * region.Radius
+		region.Radius *= 2.35
 	}
 	return region.Bounds()
 }

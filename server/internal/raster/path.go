@@ -2,6 +2,7 @@ package raster
 
 import (
 	"iter"
+	"strconv"
 
 	"github.com/srwiley/rasterx"
 )
@@ -42,6 +43,20 @@ func iterateSubpaths(path rasterx.Path) iter.Seq[rasterx.Path] {
 			start = index
 		}
 	}
+}
+
+// formatPath returns SVG path data. rasterx.Path.ToSVGPath writes each cubic command letter twice.
+func formatPath(path rasterx.Path) []byte {
+	var data []byte
+	for index := 0; index < len(path); {
+		end := index + 1 + 2*pointCountByCommand[path[index]]
+		data = append(data, "MLQCZ"[path[index]])
+		for _, coordinate := range path[index+1 : end] {
+			data = strconv.AppendFloat(append(data, ' '), float64(coordinate)/fixedUnit, 'f', 2, 64)
+		}
+		index = end
+	}
+	return data
 }
 
 func buildEllipsePath(center Point, radiusX, radiusY float64) rasterx.Path {

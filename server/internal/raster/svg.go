@@ -22,7 +22,7 @@ func EncodeSVG(drawing Drawing, viewport Rect) []byte {
 		}
 		m := shape.matrix
 		fmt.Fprintf(&document, `<path d="%s" transform="matrix(%g %g %g %g %g %g)" `,
-			shape.path.ToSVGPath(), m.A, m.B, m.C, m.D, m.E, m.F)
+			formatPath(shape.path), m.A, m.B, m.C, m.D, m.E, m.F)
 		if shape.strokeWidth == 0 {
 			fmt.Fprintf(&document, `fill="%s" fill-opacity="%g"/>`, paint, shape.opacity)
 		} else {

@@ -93,7 +93,7 @@ func computeMirrorMatrix(seed uint32) raster.Matrix {
 	return raster.Identity.Translate(stage.Page.Right, 0).Scale(-1, 1)
 }
 
-// computeSettingMatrix zooms and pans the setting so that it covers the page with its ground under the figures.
+// computeSettingMatrix zooms, pans and mirrors the setting. It covers the page, with its ground under the figures.
 func computeSettingMatrix(setting kit.Setting, scene book.Scene, camera stage.Camera) raster.Matrix {
 	settingY := cmp.Or(setting.GroundY, defaultSettingGroundY)
 	if scene.Seat == seatBoat {
@@ -102,5 +102,5 @@ func computeSettingMatrix(setting kit.Setting, scene book.Scene, camera stage.Ca
 	pageY, height, centerX := camera.Origin.Y, stage.Page.Height(), stage.Page.Center().X
 	zoom := max(shotByID[scene.Shot].settingZoom, pageY/settingY, (height-pageY)/(height-settingY))
 	pan := settingPans[int(scene.Seed)%len(settingPans)] * centerX * (zoom - 1)
-	return raster.Identity.Translate(centerX+pan, pageY).Scale(zoom, zoom).Translate(-centerX, -settingY)
+	return computeMirrorMatrix(scene.Seed).Translate(centerX+pan, pageY).Scale(zoom, zoom).Translate(-centerX, -settingY)
 }

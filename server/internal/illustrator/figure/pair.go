@@ -50,5 +50,10 @@ func (b Builder) BuildCuddle(child Person, partner Sprite) Sprite {
 	face := partner.Faces[0]
 	scale := min(maxCuddledScale, maxCuddledFaceHeight/-face.Y)
 	toArms := raster.Identity.Translate(cuddledFaceX, 0).Scale(-scale, scale).Translate(-face.X, 0)
-	return b.buildLayers(child).buildSprite(partner.Transform(toArms))
+	partner = partner.Transform(toArms)
+	layers := b.buildLayers(child)
+	return Sprite{
+		Drawing: slices.Concat(layers.hairBack, layers.body, partner.Drawing, layers.head, layers.bodyFront),
+		Faces:   []raster.Circle{layers.face, partner.Faces[0]},
+	}
 }

@@ -2,6 +2,7 @@ package figure
 
 import (
 	"cmp"
+	"math"
 	"slices"
 
 	"lullaleaf/server/internal/illustrator/kit"
@@ -50,14 +51,15 @@ func (b Builder) BuildSeat(seatID string, child Person, companion *Sprite) Sprit
 	return sprite
 }
 
-// computeCompanionMatrix keeps the companion's face above the rim, inside any window, and clear of
-// the child's face.
+// computeCompanionMatrix turns the companion towards the child, and keeps its face above the rim,
+// inside any window, and clear of the child's face.
 func computeCompanionMatrix(seat kit.Seat, companion Sprite) raster.Matrix {
 	const maxLyingHeight = 260
 	face := companion.Faces[0]
 	switch {
 	case !seat.Companion.IsAboveFront:
-		return seat.Companion.Matrix().Translate(-0.6*face.X, min(0, -rimHeight-face.Bounds().Bottom))
+		direction := math.Copysign(1, seat.Child.X-seat.Companion.X)
+		return seat.Companion.Matrix().Scale(direction, 1).Translate(-0.6*face.X, min(0, -rimHeight-face.Bounds().Bottom))
 	case companion.Drawing.Bounds().Height() > maxLyingHeight:
 		return tallCompanionAnchor.Matrix().Translate(-0.6*face.X, 0)
 	default:
