@@ -26,8 +26,8 @@ CREATE INDEX ON sessions (expires_at);
 
 -- One row per address: its latest code and its rate limit window.
 CREATE TABLE sign_in_codes (
-    email_hash     bytea PRIMARY KEY,
-    code_hash      bytea NOT NULL,
+    email_hash     text PRIMARY KEY,
+    code_hash      text NOT NULL,
     attempt_count  integer NOT NULL DEFAULT 0,
     expires_at     timestamptz NOT NULL,
     request_count  integer NOT NULL DEFAULT 1,

@@ -24,3 +24,7 @@ actions:
       x-go-type-skip-optional-pointer: false
   - target: $.components.schemas.*.properties.itemIds
     update: { x-go-name: ItemIDs }
+  - target: $.components.schemas.PersonDescription
+    update: { x-go-type-skip-optional-pointer: false }
+  - target: $.components.schemas.*.properties[?(@.nullable == true)]
+    update: { x-go-type-skip-optional-pointer: false }

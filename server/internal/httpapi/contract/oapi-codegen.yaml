@@ -4,7 +4,6 @@ generate:
   models: true
   gin-server: true
   strict-server: true
-  client: true
   embedded-spec: true
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
