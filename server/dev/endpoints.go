@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"lullaleaf/server/dev/standin"
+	"lullaleaf/server/internal/billing"
 	"lullaleaf/server/internal/httpapi/contract"
 )
 
@@ -16,6 +17,7 @@ import (
 type devEndpoints struct {
 	mailbox   *standin.Mailbox
 	generator *standin.FakeGenerator
+	store     *standin.FakeStore
 }
 
 // wrapAPI adds /dev to api, and CORS for the browser preview. /dev itself has no CORS headers, so a
@@ -25,6 +27,7 @@ func (e devEndpoints) wrapAPI(api http.Handler) http.Handler {
 	routes := router.Group("/dev", requireLoopback)
 	routes.GET("/mailbox", e.getMailbox)
 	routes.PUT("/generation", e.putGeneration)
+	routes.POST("/receipts", e.postReceipt)
 
 	corsConfig := cors.DefaultConfig()
 	corsConfig.AllowAllOrigins = true
@@ -56,10 +59,27 @@ func (e devEndpoints) putGeneration(c *gin.Context) {
 		AccountID uuid.UUID `json:"accountId" binding:"required"`
 		standin.Behavior
 	}
-	if err := c.ShouldBindJSON(&body); err != nil {
-		c.JSON(http.StatusBadRequest, contract.Error{Code: "malformed_request", Message: err.Error()})
-		return
+	if bindBody(c, &body) {
+		e.generator.SetBehavior(body.AccountID, body.Behavior)
+		c.Status(http.StatusNoContent)
 	}
-	e.generator.SetBehavior(body.AccountID, body.Behavior)
-	c.Status(http.StatusNoContent)
+}
+
+func (e devEndpoints) postReceipt(c *gin.Context) {
+	var body struct {
+		AccountID uuid.UUID    `json:"accountId" binding:"required"`
+		Tier      billing.Tier `json:"tier" binding:"oneof=t15 t30 t60"`
+	}
+	if bindBody(c, &body) {
+		c.JSON(http.StatusOK, e.store.SetSubscription(standin.NewSubscription(body.AccountID, body.Tier)))
+	}
+}
+
+// bindBody decodes the request into body. It answers 400 and returns false when that fails.
+func bindBody(c *gin.Context, body any) bool {
+	err := c.ShouldBindJSON(body)
+	if err != nil {
+		c.JSON(http.StatusBadRequest, contract.Error{Code: "malformed_request", Message: err.Error()})
+	}
+	return err == nil
 }

@@ -63,7 +63,9 @@ func run(ctx context.Context) error {
 	endpoints := devEndpoints{
 		mailbox:   mailbox,
 		generator: standin.WrapPipeline(&dependencies.Pipeline, db),
+		store:     &standin.FakeStore{},
 	}
+	dependencies.StoreByName = endpoints.store.GetStoreByName()
 	application, err := app.New(ctx, config, dependencies)
 	if err != nil {
 		return err

@@ -28,6 +28,9 @@ func run(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	if dependencies.StoreByName, err = app.NewStores(config); err != nil {
+		return err
+	}
 	application, err := app.New(ctx, config, dependencies)
 	if err != nil {
 		return err

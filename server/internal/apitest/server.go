@@ -26,6 +26,7 @@ type Server struct {
 	*Deployment
 	URL       string
 	Generator *standin.FakeGenerator
+	Store     *standin.FakeStore
 	// Log holds everything that the server has logged, at every level.
 	Log *devenv.LogBuffer
 }
@@ -55,10 +56,11 @@ func WithBuiltInIllustrator(setup *Setup) {
 // NewServer starts a Server that stops when the test ends.
 func NewServer(t *testing.T, options ...Option) *Server {
 	t.Helper()
-	server := &Server{Deployment: NewDeployment(t), Log: &devenv.LogBuffer{}}
+	server := &Server{Deployment: NewDeployment(t), Store: &standin.FakeStore{}, Log: &devenv.LogBuffer{}}
 	dependencies, err := loadDependencies()
 	require.NoError(t, err)
 	dependencies.Logger = slog.New(slog.NewTextHandler(server.Log, &slog.HandlerOptions{Level: slog.LevelDebug}))
+	dependencies.StoreByName = server.Store.GetStoreByName()
 
 	setup := Setup{Environment: server.Environment, Dependencies: dependencies}
 	for _, applyOption := range options {

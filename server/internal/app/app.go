@@ -17,8 +17,10 @@ import (
 	"lullaleaf/server/internal/generation"
 	"lullaleaf/server/internal/httpapi"
 	"lullaleaf/server/internal/media"
+	"lullaleaf/server/internal/pdfexport"
 	"lullaleaf/server/internal/profile"
 	"lullaleaf/server/internal/queue"
+	"lullaleaf/server/internal/sleep"
 	"lullaleaf/server/internal/story"
 )
 
@@ -69,6 +71,7 @@ func (a *App) wireServices(dependencies Dependencies) *httpapi.Handler {
 	a.queue = queue.New(a.redis, config.QueueName, a.logger)
 	signIn := auth.NewService(a.db, config.SessionSecret, config.SMTP, config.OIDCProviders)
 	stories := story.NewService(a.db, a.files, a.queue, dependencies.writer, dependencies.checker, a.logger)
+	plans := billing.NewService(a.db, dependencies.StoreByName, a.logger)
 
 	a.worker = generation.Worker{Pipeline: dependencies.Pipeline, Stories: stories, Logger: a.logger}
 	a.periodicJobs = []periodicJob{
@@ -76,18 +79,21 @@ func (a *App) wireServices(dependencies Dependencies) *httpapi.Handler {
 			return generation.ReconcileStories(ctx, stories)
 		}},
 		{"delete expired sign-in rows", time.Hour, signIn.DeleteExpiredRows},
+		{"verify subscriptions", billing.VerificationPollInterval, plans.VerifyDueSubscriptions},
 	}
 
 	return &httpapi.Handler{
-		Auth:     signIn,
-		Billing:  billing.NewService(a.db, nil, a.logger),
-		Profiles: profile.NewService(a.db, dependencies.checker, dependencies.lexicon, dependencies.kit),
-		Stories:  stories,
-		Erasure:  erasure.NewService(a.db, stories),
-		Writer:   dependencies.writer,
-		Kit:      dependencies.kit,
+		Auth:       signIn,
+		Billing:    plans,
+		Profiles:   profile.NewService(a.db, dependencies.checker, dependencies.lexicon, dependencies.kit),
+		Stories:    stories,
+		PDFExports: pdfexport.NewService(a.db, a.files, stories),
+		Erasure:    erasure.NewService(a.db, stories),
+		Writer:     dependencies.writer,
+		Kit:        dependencies.kit,
 		Media: media.NewLibrary(a.files,
 			avatar.NewPortraitGenerator(dependencies.illustrator),
+			sleep.NewAudioGenerator(),
 		),
 		Signer:      media.NewSigner(config.MediaURLSecret),
 		CheckHealth: a.checkHealth,

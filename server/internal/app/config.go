@@ -10,6 +10,8 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"lullaleaf/server/internal/auth"
+	"lullaleaf/server/internal/billing/appstore"
+	"lullaleaf/server/internal/billing/googleplay"
 )
 
 const (
@@ -47,6 +49,9 @@ type Config struct {
 	MediaURLSecret string                `env:"MEDIA_URL_SECRET,notEmpty"`
 	SMTP           auth.SMTPConfig       `envPrefix:"SMTP_"`
 	OIDCProviders  []auth.ProviderConfig `envPrefix:"OIDC_"`
+
+	AppStore   appstore.Config
+	GooglePlay googleplay.Config
 }
 
 // ParseConfig reads a Config from environment variables. Its error names each variable to correct.

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"log/slog"
 
+	"lullaleaf/server/internal/billing"
 	"lullaleaf/server/internal/generation"
 	"lullaleaf/server/internal/illustrator"
 	"lullaleaf/server/internal/illustrator/kit"
@@ -18,6 +19,8 @@ import (
 type Dependencies struct {
 	Logger   *slog.Logger
 	Pipeline generation.Pipeline
+	// StoreByName holds the app stores whose receipts are accepted. The entry point sets it.
+	StoreByName map[string]billing.Store
 
 	writer      *writer.Writer
 	checker     *safety.Checker

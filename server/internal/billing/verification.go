@@ -10,6 +10,9 @@ import (
 	"gorm.io/gorm/clause"
 )
 
+// VerificationPollInterval is how often each process calls VerifyDueSubscriptions.
+const VerificationPollInterval = 5 * time.Second
+
 const (
 	minVerificationInterval = time.Minute
 	// maxVerificationInterval bounds the time for which a refunded plan stays usable.

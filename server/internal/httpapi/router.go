@@ -16,6 +16,7 @@ import (
 	"lullaleaf/server/internal/httpapi/contract"
 	"lullaleaf/server/internal/illustrator/kit"
 	"lullaleaf/server/internal/media"
+	"lullaleaf/server/internal/pdfexport"
 	"lullaleaf/server/internal/profile"
 	"lullaleaf/server/internal/story"
 	"lullaleaf/server/internal/writer"
@@ -23,15 +24,16 @@ import (
 
 // Handler implements contract.StrictServerInterface, with one file per resource.
 type Handler struct {
-	Auth     *auth.Service
-	Billing  *billing.Service
-	Profiles *profile.Service
-	Stories  *story.Service
-	Erasure  *erasure.Service
-	Writer   *writer.Writer
-	Kit      *kit.Kit
-	Media    *media.Library
-	Signer   *media.Signer
+	Auth       *auth.Service
+	Billing    *billing.Service
+	Profiles   *profile.Service
+	Stories    *story.Service
+	PDFExports *pdfexport.Service
+	Erasure    *erasure.Service
+	Writer     *writer.Writer
+	Kit        *kit.Kit
+	Media      *media.Library
+	Signer     *media.Signer
 	// CheckHealth returns an error unless PostgreSQL and Redis answer.
 	CheckHealth func(context.Context) error
 }

@@ -12,10 +12,7 @@ output-options:
   overlay:
     path: go-types.overlay.yaml
   exclude-operation-ids:
-    - exportStoryPdf
-    - listSleepSounds
     - listTalkActivities
     - startTalkActivity
-    - submitReceipt
 compatibility:
   always-prefix-enum-values: true
