@@ -9,69 +9,72 @@ import (
 	"lullaleaf/server/internal/illustrator/kit"
 )
 
-// bodyPart is what a noun of the appearance vocabulary refers to.
-type bodyPart string
-
-const (
-	bodyPartHair   bodyPart = "hair"
-	bodyPartSkin   bodyPart = "skin"
-	bodyPartOutfit bodyPart = "outfit"
-)
-
-// feature is one record of data/appearance.yaml. With a Noun, all its ids apply. Without one it is
-// an adjective, and only the ids for the body part of its noun apply.
-type feature struct {
-	Noun        bodyPart `yaml:"noun"`
-	SkinTone    string   `yaml:"skinTone"`
-	HairColor   string   `yaml:"hairColor"`
-	HairStyle   string   `yaml:"hairStyle"`
-	HairLength  string   `yaml:"hairLength"`
-	IsCurly     bool     `yaml:"curly"`
-	OutfitColor string   `yaml:"outfitColor"`
-	// Outfits lists alternatives. The first that the age group has applies.
-	Outfits []string `yaml:"outfits"`
-	// Accessories lists mutually exclusive ids. The first is added, and negation removes all.
-	Accessories []string `yaml:"accessories"`
-}
-
-// description holds everything that one note says.
-type description struct {
-	feature
-	removedAccessories []string
-}
+// adjectiveHairStyles lists the hair styles whose kit label needs the noun "hair".
+var adjectiveHairStyles = []string{"short", "long", "spiky", "crop"}
 
 // ApplyAppearance returns avatar with the features that note describes, and an English label for
-// each. It ignores a feature that the avatar's age group lacks, and leaves an animal unchanged.
+// each, never nil. It ignores a feature that the avatar's age group lacks, and does not change an
+// animal.
 func (l *Lexicon) ApplyAppearance(avatar book.Avatar, note string) (book.Avatar, []string) {
 	labels := []string{}
 	if avatar.Animal != "" {
 		return avatar, labels
 	}
-	described := l.parseDescription(note)
+	parsed := l.parseDescription(note)
 	options := l.kit.ListAvatarOptions(avatar.AgeGroup)
-	setField := func(field *string, fieldOptions []kit.Option, labelPrefix string, ids ...string) {
-		if option, isFound := findOption(fieldOptions, ids...); isFound {
-			*field = option.ID
-			labels = append(labels, labelPrefix+strings.ToLower(option.Label))
+
+	if label := applyOption(&avatar.SkinTone, options.SkinTones, parsed.SkinTone); label != "" {
+		labels = append(labels, "skin "+label)
+	}
+	if label := applyOption(&avatar.HairStyle, options.HairStyles, parsed.resolveHairStyle()); label != "" {
+		if slices.Contains(adjectiveHairStyles, avatar.HairStyle) {
+			label += " hair"
+		}
+		labels = append(labels, label)
+	}
+	if label := applyOption(&avatar.HairColor, options.HairColors, parsed.HairColor); label != "" {
+		labels = append(labels, label+" hair")
+	}
+	colorLabel := applyOption(&avatar.OutfitColor, options.OutfitColors, parsed.OutfitColor)
+	outfitLabel := applyOption(&avatar.Outfit, options.Outfits, parsed.outfits...)
+	if colorLabel+outfitLabel != "" {
+		labels = append(labels, strings.TrimSpace(colorLabel+" "+cmp.Or(outfitLabel, "clothes")))
+	}
+	for _, accessory := range parsed.accessories {
+		if !slices.Contains(kit.ListOptionIDs(options.Accessories), accessory.Value.value.Accessories[0]) {
+			continue
+		}
+		if label := applyAccessory(&avatar, accessory); !slices.Contains(labels, label) {
+			labels = append(labels, label)
 		}
 	}
-	setField(&avatar.SkinTone, options.SkinTones, "", described.SkinTone)
-	setField(&avatar.HairStyle, options.HairStyles, "", described.resolveHairStyle())
-	setField(&avatar.HairColor, options.HairColors, "", described.HairColor)
-	setField(&avatar.Outfit, options.Outfits, "", described.Outfits...)
-	setField(&avatar.OutfitColor, options.OutfitColors, "", described.OutfitColor)
-	return l.kit.FitAvatar(avatar), labels
+	return avatar, labels
 }
 
-func findOption(options []kit.Option, ids ...string) (kit.Option, bool) {
+// applyOption sets field to the first of ids that is among options, and returns the option's label in
+// lower case. It returns "" when there is none.
+func applyOption(field *string, options []kit.Option, ids ...string) string {
 	for _, id := range ids {
 		if index := slices.Index(kit.ListOptionIDs(options), id); index >= 0 {
-			return options[index], true
+			*field = id
+			return strings.ToLower(options[index].Label)
 		}
 	}
-	return kit.Option{}, false
+	return ""
 }
 
-func (d description) resolveHairStyle() string { return cmp.Or(d.HairStyle, d.HairLength) }
-
-func (l *Lexicon) parseDescription(string) description { return description{} }
+// applyAccessory adds or, after a negation, removes an accessory, and returns its label.
+func applyAccessory(avatar *book.Avatar, accessory token[feature]) string {
+	found := accessory.Value.value
+	isAlternative := func(id string) bool { return slices.Contains(found.Accessories, id) }
+	ids := slices.Clone(avatar.Accessories)
+	if accessory.isNegated {
+		avatar.Accessories = slices.DeleteFunc(ids, isAlternative)
+		return "no " + found.Label
+	}
+	if !slices.ContainsFunc(ids, isAlternative) {
+		ids = append(ids, found.Accessories[0])
+	}
+	avatar.Accessories = slices.DeleteFunc(ids, func(id string) bool { return id == found.ReplacedAccessory })
+	return found.Label
+}

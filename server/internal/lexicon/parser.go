@@ -14,10 +14,11 @@ const (
 	functionNegatesPrevious function = "negates-previous"
 	functionAlternative     function = "alternative"
 	functionBoundary        function = "boundary"
+	functionUnknown         function = "unknown"
 )
 
 // negativeSuffixPattern matches ഇല്ല or അല്ല joined to a Malayalam noun, as in കണ്ണടയില്ല.
-var negativeSuffixPattern = regexp.MustCompile(`(ില്ല|ില്ലാ.+|ല്ല)$`)
+var negativeSuffixPattern = regexp.MustCompile(`(ല്ല|ല്ലാത.+)$`)
 
 // entry is one record of a data file: a value and the terms that name it.
 type entry[Value any] struct {
@@ -35,7 +36,7 @@ type meaning[Value any] struct {
 	function function
 }
 
-// token is a phrase.Token with its grammatical context. The offsets of a negated token include the
+// token is a phrase.Token with its grammatical context. The offsets of a negated value include the
 // negating word.
 type token[Value any] struct {
 	phrase.Token[meaning[Value]]
@@ -85,7 +86,7 @@ func (p *parser[Value]) parseText(text string) []token[Value] {
 		}
 		tokens = append(tokens, token[Value]{
 			Token:        matched,
-			isNegated:    negativeSuffixPattern.MatchString(matched.Text),
+			isNegated:    negativeSuffixPattern.MatchString(matched.Text) && matched.Value.value != nil,
 			segmentIndex: matched.ClauseIndex + boundaryCount,
 		})
 	}
@@ -101,7 +102,7 @@ func (p *parser[Value]) parseText(text string) []token[Value] {
 }
 
 // applyNegation negates the nearest value in the direction of step (1 or -1) within the segment,
-// and each further value that an alternative joins to it.
+// the words before it, and each further value that an alternative joins to it.
 func applyNegation[Value any](tokens []token[Value], negatorIndex, step int) {
 	negator := tokens[negatorIndex]
 	isInScope := true
@@ -115,6 +116,8 @@ func applyNegation[Value any](tokens []token[Value], negatorIndex, step int) {
 		case current.Value.value != nil && isInScope:
 			current.isNegated, isInScope = true, false
 			current.Start, current.End = min(current.Start, negator.Start), max(current.End, negator.End)
+		case isInScope:
+			current.isNegated = true
 		}
 	}
 }

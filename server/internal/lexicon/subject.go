@@ -43,7 +43,8 @@ func (l *Lexicon) FindMentions(text string, names ...string) []Mention {
 	nameWords := textnorm.NewWordSet(names...)
 	tokens := l.subjects.parseText(text)
 	isUnknown := func(candidate token[Subject]) bool {
-		return !candidate.IsListed && !nameWords.ContainsAll(candidate.Text)
+		return (!candidate.IsListed || candidate.Value.function == functionUnknown) &&
+			!candidate.isNegated && !nameWords.ContainsAll(candidate.Text)
 	}
 
 	var mentions []Mention
@@ -52,14 +53,11 @@ func (l *Lexicon) FindMentions(text string, names ...string) []Mention {
 		if first.Value.value != nil && !nameWords.ContainsAll(first.Text) {
 			mentions = append(mentions, Mention{text[first.Start:first.End], first.Value.value, first.isNegated})
 		} else if isUnknown(first) {
-			isNegated := index > 0 && tokens[index-1].Value.function == functionNegatesNext
 			for index+1 < len(tokens) && isUnknown(tokens[index+1]) &&
 				tokens[index+1].ClauseIndex == first.ClauseIndex {
 				index++
 			}
-			if !isNegated {
-				mentions = append(mentions, Mention{Text: text[first.Start:tokens[index].End]})
-			}
+			mentions = append(mentions, Mention{Text: text[first.Start:tokens[index].End]})
 		}
 	}
 	return mentions

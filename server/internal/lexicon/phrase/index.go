@@ -50,7 +50,7 @@ func NewIndex[Value any]() (*Index[Value], error) {
 // AddTerms maps every term of terms to value.
 func (index *Index[Value]) AddTerms(terms Terms, value Value) {
 	for _, list := range terms.ListByLanguage() {
-		for _, parsed := range parsePatterns(list.Source) {
+		for _, parsed := range parsePatterns(list) {
 			firstWord := parsed.words[0]
 			added := entry[Value]{parsed, list.Language, value, index.entryCount}
 			index.entriesByFirstWord[firstWord] = append(index.entriesByFirstWord[firstWord], added)

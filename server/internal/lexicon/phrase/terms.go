@@ -44,17 +44,26 @@ type pattern struct {
 
 var alternativesPattern = regexp.MustCompile(`^(.*?)\(([^()]*)\)(.*)$`)
 
-func parsePatterns(source string) []pattern {
+// ExpandTerms returns the terms of the list with their alternatives expanded.
+func (l TermList) ExpandTerms() []string {
+	var terms []string
+	for term := range strings.SplitSeq(l.Source, ",") {
+		if term = strings.TrimSpace(term); term != "" {
+			terms = append(terms, expandAlternatives(term)...)
+		}
+	}
+	return terms
+}
+
+func parsePatterns(list TermList) []pattern {
 	var patterns []pattern
-	for term := range strings.SplitSeq(source, ",") {
-		for _, expandedTerm := range expandAlternatives(strings.TrimSpace(term)) {
-			parsed := pattern{isPrefix: strings.HasSuffix(expandedTerm, wildcard)}
-			for _, word := range textnorm.SplitWords(expandedTerm) {
-				parsed.words = append(parsed.words, word.Folded)
-			}
-			if len(parsed.words) > 0 {
-				patterns = append(patterns, parsed)
-			}
+	for _, term := range list.ExpandTerms() {
+		parsed := pattern{isPrefix: strings.HasSuffix(term, wildcard)}
+		for _, word := range textnorm.SplitWords(term) {
+			parsed.words = append(parsed.words, word.Folded)
+		}
+		if len(parsed.words) > 0 {
+			patterns = append(patterns, parsed)
 		}
 	}
 	return patterns

@@ -2,11 +2,12 @@ refused:
   en: >
     drug(|ged), cocaine, heroin, meth, methamphetamine, marijuana, cannabis, hashish, opium, opioid,
     fentanyl, ketamine, lsd, mdma, ecstasy, narcotic, overdos*, junkie, stoned, (get|gets|got|getting) high,
-    smok(e|ed|ing) (weed|pot|crack|ganja|a joint|a pipe), cigarette, cigar, tobacco, nicotine,
+    smok(e|ed|ing) (|some) (weed|pot|crack|ganja|a joint|a pipe), cigarette, cigar, tobacco, nicotine,
     vap(e|ed|ing), alcohol(|ic), liquor, booze, drunk(|en|ard), hangover, 🚬, 🍺, 🍻, 🍷, 🥃
   fr: >
     drogu(e|ée|er), cocaïne, (de l|à l) héroïne, haschich, beuh, stupéfiants, fum(e|er|é|ent) un joint,
-    clope, cigare, tabac, vapot*, alcool*, bière, ivre, ivrogne, saoul(|e), soûle, pastis
+    clope, cigare, tabac, vapot*, alcool*, bière, ivre, ivrogne, saoul(|e), soûle, pastis,
+    (complètement|trop) bourré(|e)
   hi: >
     शराब, शराबी, दारू, नशा, नशीला, नशीली, नशेड़ी, ड्रग, ड्रग्स, गाँजा, चरस, अफ़ीम, कोकीन, भाँग, सिगरेट,
     बीड़ी, तंबाकू, तम्बाकू, गुटखा, हुक्का, (बीयर|बियर) पी*

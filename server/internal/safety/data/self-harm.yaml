@@ -5,7 +5,7 @@ refused:
     (want|wants|wanted) to hurt (my|your|him|her)self, (go|should) hurt yourself,
     (end|ended|ending|take|took) (my|your|his|her|their) (|own) life, end it all,
     (cut|slit|slash|slashed) (my|your|his|her|their) wrist, better off dead, (was|were) dead,
-    (not|t|longer) want(|ed) to live, never been born, jump(|ed) off (a|the) (bridge|roof|building|cliff),
+    (not|t|longer) want(|ed) to (live|be alive), never been born, jump(|ed) off (a|the) (bridge|roof|building|cliff),
     swallow(|ed) (all the|the|some) pills, noose, anorexi*, bulimi*
   fr: >
     suicid*, automutil*, scarifi*, (me|te|se) pendre, s’est pendu(|e), fin à (mes|tes|ses) jours,

@@ -31,7 +31,7 @@ refusedExceptInNames:
   hi-Latn: lund, randi
 allowed:
   en: pussy (cat|willow), cock a doodle, naked eye, (blue|great) tits, moby dick, fanny pack
-  fr: (fromage|carotte|gruyère) rape
+  fr: pique niqu(e|er|ent), (fromage|carotte|gruyère) rape
   hi: नंगे (पैर|पाँव)
   hi-Latn: choot (gaya|gayi|gai)
 allowedSpellings: [râpe, râpes, râpé, râpés]

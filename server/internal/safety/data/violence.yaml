@@ -12,6 +12,8 @@ refused:
     (beat|beats|beaten|beating) (up|him|her|them), kick(|ed|ing) (him|her), whipping,
     whipped (him|her|them), (burn|burned|burnt|buried|skinned) alive, burn(|ed|t) (him|her|them),
     set fire to, (cut|cuts|chopped|chop) off (his|her|their|its|your) (head|hand|arm|leg|finger),
+    (cut|chop|chopped) (his|her|their|its|your) (head|hand|arm|leg) off, beat you (up|until|with),
+    (will|ll|gonna|going to) (hit|hurt) you,
     (slit|cut) (his|her|their|your) throat, abus(e|ed|ing|ive|er), assault*, violen(ce|t), war,
     warfare, 🔫, 🔪, 💣, 🗡, 🩸
   fr: >
@@ -21,11 +23,12 @@ refused:
     (du|le|de|en|son|leur|au) sang, sanglant(|e), ensanglant*, saign(e|er|ent|ait|é|ement),
     cadavre, (à|la|de) mort, mourir, meur(s|t|ent), crève (toi|sale), (va|vas) crever, kidnapp*,
     otage, terroris(te|me), empoisonn*, poison, no(yer|yé|yée|ie|ient|yade), gifl*, tabass*, fessée,
+    (vais|va) (te|le|la) (frapper|cogner), (coupé|couper|tranché|trancher) la (tête|gorge),
     coup de poing, roué de coups, brûl(é|ée|er) vi(f|ve), guerre, violence, maltrait*
   hi: >
     हत्या, हत्यारा, क़त्ल, क़ातिल, ख़ून, ख़ूनी, ख़ूनख़राबा, लहूलुहान, लाश, मौत, मार डाल*,
     मार (दिया|दी|दो|दे|देगा|देगी|दूँगा|दूँगी|देंगे|गिराया), जान से मार*, जान ले (ली|लूँगा|लूँगी|लो),
-    मारूँ(गा|गी), को मारा, (उसे|मुझे|उसको) मारा, मारा गया, मारपीट, पिटाई, (को|से|उसे|खूब) पीट*,
+    मारूँ(गा|गी), को मारा, (उसे|मुझे|उसको) मारा, मारा गया, मारपीट, पिटाई, (को|उसे|मुझे|तरह) पीट*,
     थप्पड़, तमाचा, चाँटा, घूँसा, बंदूक़, बन्दूक़, पिस्तौल, राइफ़ल, गोली (मार|चला)*, बम, हथियार, चाक़ू,
     छुरा, छुरी, ख़ंजर, गला (घोंट|दबा|काट)*, सिर काट*, ज़हर, अपहरण, अगवा, आतंकवाद*, युद्ध, हिंसा,
     यातना, ज़िंदा जला*, मर (जा|जाओ|जाओगे|जाएगा|जाएगी)
@@ -34,7 +37,7 @@ refused:
     കൊലപാതക*, കൊലയാളി, കൊലപ്പെടു*, വധിച്ച*, വധിക്ക*, (വെട്ടി|കുത്തി|തല്ലി|മുക്കി|ചവിട്ടി)ക്കൊ*,
     (അടിച്ചു|ചുട്ടു|ഞെരിച്ചു)കൊ(ന്ന|ല്ല)*, ചോര, ചോരപ്പുഴ, രക്തം, രക്തച്ചൊരിച്ചിൽ, ശവം, മൃതദേഹം, മരണം,
     തോക്ക്, തോക്കെടു*, തോക്കുകൊണ്ട്, വെടിവ(ച്ച|യ്ക്ക|െച്ച|െക്ക|െയ്ക്ക|െപ്പ)*, വെടി വ(ച്ച|െച്ച)*,
-    വെടിയുണ്ട, ബോംബ്, ആയുധം, കഠാര, കത്തികൊണ്ട്, കത്തി കൊണ്ട്, കത്തിയെടു*, വാൾ, വാളുകൊണ്ട്, വടിവാൾ,
+    വെടിയുണ്ട, ബോംബ്, ബോംബ(ിട|േറ|െറി|ാക്രമ)*, ആയുധം, കഠാര, കത്തികൊണ്ട്, കത്തി കൊണ്ട്, കത്തിയെടു*, വാൾ, വാളുകൊണ്ട്, വടിവാൾ,
     കഴുത്തറു*, കഴുത്ത് (ഞെരി|അറു)*, തല വെട്ടി, തലയറു*, വിഷം (കൊടു|കഴി|കുടി|കലർ|നൽക|ചേർ)*,
     തട്ടിക്കൊണ്ടുപോ*, തട്ടിക്കൊണ്ട് പോ*, ഭീകരവാദ*, തീവ്രവാദ*, യുദ്ധം, അക്രമം, മർദ്ദി*, മർദി*,
     തല്ലിച്ചത*, ചാകും, ചാവും
