@@ -20,19 +20,22 @@ type devEndpoints struct {
 	store     *standin.FakeStore
 }
 
-// wrapAPI adds /dev to api, and CORS for the browser preview. /dev itself has no CORS headers, so a
-// web page in the developer's browser cannot read a sign-in code.
+// wrapAPI adds /dev to api, and CORS for the browser preview. Within /dev only the receipts,
+// which the app's fake billing service requests, have CORS headers: no web page can read a sign-in code.
 func (e devEndpoints) wrapAPI(api http.Handler) http.Handler {
+	corsConfig := cors.DefaultConfig()
+	corsConfig.AllowAllOrigins = true
+	corsConfig.AddAllowHeaders("Authorization", "Idempotency-Key", "Range")
+	allowBrowser := cors.New(corsConfig)
+
 	router := gin.New()
 	routes := router.Group("/dev", requireLoopback)
 	routes.GET("/mailbox", e.getMailbox)
 	routes.PUT("/generation", e.putGeneration)
-	routes.POST("/receipts", e.postReceipt)
+	routes.POST("/receipts", allowBrowser, e.postReceipt)
+	routes.OPTIONS("/receipts", allowBrowser)
 
-	corsConfig := cors.DefaultConfig()
-	corsConfig.AllowAllOrigins = true
-	corsConfig.AddAllowHeaders("Authorization", "Idempotency-Key", "Range")
-	router.NoRoute(cors.New(corsConfig), func(c *gin.Context) {
+	router.NoRoute(allowBrowser, func(c *gin.Context) {
 		api.ServeHTTP(c.Writer, c.Request)
 		c.Writer.WriteHeaderNow()
 	})
