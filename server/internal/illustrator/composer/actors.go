@@ -2,7 +2,6 @@ package composer
 
 import (
 	"cmp"
-	"slices"
 
 	"lullaleaf/server/internal/illustrator/figure"
 	"lullaleaf/server/internal/illustrator/stage"
@@ -30,26 +29,16 @@ const (
 	seatRocket  = "rocket"
 )
 
-const (
-	// A prop above minBulkyHeight stands level with the child, and one above minSceneryHeight behind everybody.
-	minBulkyHeight   = 290
-	minSceneryHeight = 550
-	// The larger dimension of an extra on the ground is scaled into this range.
-	minExtraSize = 150
-	maxExtraSize = 240
+var (
+	bothDirections      = []float64{stage.Right, stage.Left}
+	babyScales          = []float64{0.82, 0.75, 0.68}
+	petScales           = []float64{0.9, 0.8, 0.7}
+	extraCreatureScales = []float64{0.78, 0.68, 0.6}
 )
-
-// flatProps lie in the ground plane.
-var flatProps = []string{"puddle", "stepping-stones", "footprints-dinosaur", "footprints-paint", "paint-spilled"}
-
-// shadowlessProps are upright but not solid.
-var shadowlessProps = []string{"shadow-giant", "sea-wave"}
-
-var bothDirections = []float64{stage.Right, stage.Left}
 
 func newChildActor(sprite figure.Sprite) *stage.Actor {
 	return &stage.Actor{
-		Sprite: sprite, HasShadow: true, Levels: []stage.Level{{}}, Scales: []float64{1}, OcclusionWeight: 7, FeetWeight: feetWeight,
+		Sprite: sprite, HasShadow: true, Levels: []stage.Level{{}}, Scales: []float64{1}, OcclusionWeight: 8, FeetWeight: 1.5 * feetWeight,
 	}
 }
 
@@ -66,7 +55,7 @@ func (c *cast) newPersonActor(sprite figure.Sprite) *stage.Actor {
 	scale := cmp.Or(c.parts.Seats[c.scene.Seat].Child.Scale, 1)
 	return &stage.Actor{
 		Sprite: sprite, HasShadow: true, Levels: stage.NewLevels(backY, frontY, -30, depthWeight),
-		Scales: []float64{0.97 * scale, 0.9 * scale, 0.83 * scale}, Directions: bothDirections,
+		Scales: []float64{0.98 * scale, 0.92 * scale, 0.86 * scale}, Directions: bothDirections,
 		OcclusionWeight: 2, FeetWeight: feetWeight, SideOverflow: 0.04,
 	}
 }
@@ -81,41 +70,6 @@ func (c *cast) newSeatActor(sprite figure.Sprite) *stage.Actor {
 		actor.Levels, actor.HasShadow = []stage.Level{{Y: -75}}, false
 		actor.TopOverflow = 0.12 + actor.SideOverflow
 	}
-	return actor
-}
-
-func (c *cast) newPropActor(propID string) *stage.Actor {
-	sprite := c.builder.BuildProp(propID)
-	actor := &stage.Actor{
-		Sprite: sprite, HasShadow: !slices.Contains(shadowlessProps, propID), Levels: stage.NewLevels(-45, frontY, 30, depthWeight),
-		Scales: []float64{1, 0.9, 0.8}, Directions: []float64{stage.Right}, OcclusionWeight: 5, FeetWeight: 0.3,
-	}
-	switch bounds := sprite.Drawing.Bounds(); {
-	case c.parts.Props[propID].IsAirborne:
-		actor.Layer, actor.HasShadow, actor.FeetWeight = stage.LayerAirborne, false, feetWeight
-		actor.Levels = stage.NewLevels(-750, -240, -450, altitudeWeight)
-	case slices.Contains(flatProps, propID):
-		actor.Layer, actor.HasShadow, actor.OcclusionWeight = stage.LayerFlat, false, 3
-		actor.Levels = stage.NewLevels(0, frontY, frontY, depthWeight)
-	case bounds.Height() > minSceneryHeight:
-		actor.Levels, actor.OcclusionWeight, actor.SideOverflow = stage.NewLevels(backY, -45, -60, depthWeight), 1, 0.1
-	case bounds.Height() > minBulkyHeight:
-		actor.Levels, actor.OcclusionWeight = stage.NewLevels(backY, frontY, 0, depthWeight), 3.5
-	}
-	return actor
-}
-
-// newSecondaryPropActor returns a prop that is not the subject of the page, at a size that is noticeable but
-// leaves room for the subject.
-func (c *cast) newSecondaryPropActor(propID string) *stage.Actor {
-	actor := c.newPropActor(propID)
-	bounds := actor.Sprite.Drawing.Bounds()
-	size := max(bounds.Width(), bounds.Height())
-	scale := min(max(size, minExtraSize), maxExtraSize) / size
-	if actor.Layer == stage.LayerAirborne || bounds.Height() > minSceneryHeight {
-		scale = max(scale, 0.85)
-	}
-	actor.Scales = []float64{scale, 0.85 * scale}
 	return actor
 }
 

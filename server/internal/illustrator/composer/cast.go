@@ -78,8 +78,8 @@ func (c *cast) addFigures() {
 	}
 }
 
-// addReachRule puts neighbor, the figure that the child faces, at the child's hand or under the
-// umbrella that the child holds out.
+// addReachRule puts neighbor, the figure that the child faces, at the reaching hand, beyond the
+// pointing finger, under an umbrella that is held out, or outside one that is held overhead.
 func (c *cast) addReachRule(neighbor *stage.Actor) {
 	sprite := c.child.Sprite
 	switch {
@@ -88,7 +88,10 @@ func (c *cast) addReachRule(neighbor *stage.Actor) {
 	case sprite.Shelter != nil:
 		const rainMargin = 110
 		c.rules = append(c.rules, stage.NewOffsetRule(neighbor, c.child, sprite.Shelter.Right-sprite.Faces[0].X+rainMargin, 1))
-	case sprite.Hand != nil && FindChild(c.scene).Pose != "point" && neighbor.Layer != stage.LayerAirborne:
+	case sprite.Hand != nil && FindChild(c.scene).Pose == "point":
+		const pointingDistance = 100
+		c.rules = append(c.rules, stage.NewOffsetRule(neighbor, c.child, sprite.Hand.X+pointingDistance, 0.5))
+	case sprite.Hand != nil && neighbor.Layer != stage.LayerAirborne:
 		c.rules = append(c.rules, stage.NewTouchRule(c.child, neighbor, 2))
 	}
 }
@@ -99,9 +102,12 @@ func (c *cast) buildFigureActor(entry book.Figure) *stage.Actor {
 		return c.child
 	case entry.Prop != "":
 		return c.newPropActor(entry.Prop)
-	default:
-		return newCharacterActor(c.buildCharacterSprite(entry))
 	}
+	actor := newCharacterActor(c.buildCharacterSprite(entry))
+	if entry.Role == book.RoleBaby {
+		actor.Scales = babyScales
+	}
+	return actor
 }
 
 // buildCharacterSprite returns the companion, the plot's baby or a creature.
@@ -122,7 +128,7 @@ func (c *cast) addExtra(extra book.Figure) {
 		return
 	}
 	actor := newCharacterActor(c.buildCharacterSprite(extra))
-	actor.Scales, actor.Directions = []float64{0.78, 0.68, 0.6}, bothDirections
+	actor.Scales, actor.Directions = extraCreatureScales, bothDirections
 	c.actors = append(c.actors, actor)
 	c.rules = append(c.rules, stage.NewGazeRule(actor, c.child, 1))
 }

@@ -12,7 +12,7 @@ import (
 	"lullaleaf/server/internal/raster"
 )
 
-const shadowOpacity = 0.26
+const shadowOpacity = 0.3
 
 type shot struct {
 	stage.Shot
@@ -23,7 +23,7 @@ type shot struct {
 
 // A standing child is 550 units tall, so the medium shot's MinScale gives more than 620.
 var shotByID = map[string]shot{
-	"wide":   {Shot: stage.Shot{MinScale: 1, MaxScale: 1.25}, settingZoom: 1.1},
+	"wide":   {Shot: stage.Shot{MinScale: 1, MaxScale: 1.3}, settingZoom: 1.1},
 	"medium": {Shot: stage.Shot{MinScale: 1.15, MaxScale: 1.55}, settingZoom: 1.2, seatOverflow: 0.03},
 	"close":  {Shot: stage.Shot{MinScale: 1.25, MaxScale: 2}, settingZoom: 1.36, seatOverflow: 0.07},
 }

@@ -22,7 +22,9 @@ func (c *cast) addPerson(person book.PersonFigure) {
 	}
 	actor := c.newPersonActor(c.buildPersonSprite(person))
 	if avatar.Animal != "" {
-		actor.Scales = []float64{0.9, 0.8, 0.7}
+		actor.Scales = petScales
+	} else if avatar.AgeGroup == book.AgeGroupBaby {
+		actor.Scales = babyScales
 	}
 	c.actors = append(c.actors, actor)
 	if person.Pose == figure.PoseHandInHand && avatar.Animal != "" {

@@ -21,7 +21,7 @@ var (
 	// settingPans are the offsets that Scene.Seed cycles through, as shares of the available range.
 	settingPans = []float64{-0.95, 0.95, 0.15}
 	// skyParallaxBySky is the share of the horizon's movement that a sky with low features follows.
-	skyParallaxBySky = map[string]float64{"sunset": 1, "morning": 0.8, "dusk": 0.6, "night": 0.5}
+	skyParallaxBySky = map[string]float64{"sunset": 1, "morning": 0.8, "dusk": 0.6, "night": 0.2}
 
 	roomGlowColorByVariant = map[string]raster.Color{"day": {R: 0xff, G: 0xf8, B: 0xe4}, "night": {R: 0xff, G: 0xc8, B: 0x88}}
 )
@@ -66,7 +66,7 @@ func drawGlow(page Page, color raster.Color, opacity float64) raster.Drawing {
 	halo.Radius *= 3.2
 	toGround := raster.Identity.Translate(stage.Page.Center().X, page.Layout.Camera.Origin.Y-20).Scale(1, 0.3)
 	return slices.Concat(
-		raster.NewGlow(halo, color, opacity),
+		raster.NewGlow(halo, color, 0.7*opacity),
 		raster.NewGlow(raster.Circle{Radius: 580}, color, opacity).Transform(toGround),
 	)
 }
@@ -96,7 +96,8 @@ func computeMirrorMatrix(seed uint32) raster.Matrix {
 // computeSettingMatrix zooms, pans and mirrors the setting. It covers the page, with its ground under the figures.
 func computeSettingMatrix(setting kit.Setting, scene book.Scene, camera stage.Camera) raster.Matrix {
 	settingY := cmp.Or(setting.GroundY, defaultSettingGroundY)
-	if scene.Seat == seatBoat {
+	hasWave := slices.ContainsFunc(scene.Figures, func(entry book.Figure) bool { return entry.Prop == waveProp })
+	if scene.Seat == seatBoat || hasWave {
 		settingY = cmp.Or(setting.ShoreY, settingY)
 	}
 	pageY, height, centerX := camera.Origin.Y, stage.Page.Height(), stage.Page.Center().X

@@ -23,6 +23,9 @@ var tiltByFullSizeProp = map[string]float64{
 	"kite": 0, "balloon": 2, "flag": 12, "umbrella": 16, "lantern": -12, "lantern-lit": -12,
 }
 
+// propsWithHead are lifted to the cheek in a hug, so that the near hand is not on their face.
+var propsWithHead = []string{"teddy", "doll", "rubber-duck"}
+
 // headwear describes a worn prop: its scale, and how far it overlaps the hair.
 type headwear struct{ scale, overlap float64 }
 
@@ -56,6 +59,8 @@ func (b Builder) buildHeldProp(person Person) Sprite {
 	switch {
 	case pose.Prop != nil && isFullSize:
 		return b.buildGrippedProp(person, raster.Point{X: pose.Prop.X, Y: pose.Prop.Y + 0.3*pose.Prop.MaxSize})
+	case person.Pose == "hug" && slices.Contains(propsWithHead, person.HeldProp):
+		return fitCarriedProp(b.BuildProp(person.HeldProp), *pose.Prop).Transform(raster.Identity.Translate(36, -56))
 	case pose.Prop != nil:
 		return fitCarriedProp(b.BuildProp(person.HeldProp), *pose.Prop)
 	case isHeadwear:

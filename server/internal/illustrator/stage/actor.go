@@ -67,7 +67,8 @@ type variant struct {
 	actor     *Actor
 	sprite    figure.Sprite
 	direction float64
-	cost      float64
+	// shrinkRatio is the share of the preferred scale that this variant gives up.
+	shrinkRatio float64
 	// frame is the part of bounds that must be inside the page's Frame.
 	bounds, frame, faceBounds  raster.Rect
 	body, faces, details, feet mask
@@ -97,8 +98,8 @@ func newVariant(actor *Actor, scale, direction float64) *variant {
 	body := newDrawingMask(sprite.Drawing)
 	return &variant{
 		actor: actor, sprite: sprite, direction: direction,
-		cost:   shrinkWeight * (1 - scale/actor.Scales[0]),
-		bounds: bounds, frame: frame, faceBounds: faceBounds,
+		shrinkRatio: 1 - scale/actor.Scales[0],
+		bounds:      bounds, frame: frame, faceBounds: faceBounds,
 		body: body, feet: body.extractFeet(), faces: newCircleMask(sprite.Faces), details: newCircleMask(sprite.Details),
 	}
 }

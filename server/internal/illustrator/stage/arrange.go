@@ -119,7 +119,7 @@ func (s search) proposeMove(placements []placement, index int) placement {
 
 // computeActorCost returns the terms of the total cost that depend on the actor at index.
 func (s search) computeActorCost(placements []placement, index int) float64 {
-	cost := computeCameraCost(fitCamera(placements, s.shot.MaxScale), s.shot) + placements[index].cost + placements[index].levelCost
+	cost := computeCameraCost(fitCamera(placements, s.shot.MaxScale), s.shot) + placements[index].computeOwnCost()
 	for otherIndex := range placements {
 		if otherIndex != index {
 			cost += s.computePairCost(placements, min(index, otherIndex), max(index, otherIndex))
@@ -131,7 +131,7 @@ func (s search) computeActorCost(placements []placement, index int) float64 {
 func (s search) computeTotalCost(placements []placement) float64 {
 	cost := computeCameraCost(fitCamera(placements, s.shot.MaxScale), s.shot)
 	for index, placed := range placements {
-		cost += placed.cost + placed.levelCost
+		cost += placed.computeOwnCost()
 		for lowerIndex := range index {
 			cost += s.computePairCost(placements, lowerIndex, index)
 		}
@@ -152,14 +152,14 @@ func (s search) computePairCost(placements []placement, lowerIndex, higherIndex 
 }
 
 func buildLayout(placements []placement, camera Camera) Layout {
-	const shadowMargin, shadowRadiusY = 28, 16
+	const shadowMargin, shadowTop, shadowBottom = 24, -24, 12
 	slices.SortStableFunc(placements, compareDepth)
 	layout := Layout{Camera: camera}
 	for _, placed := range placements {
 		toPage := camera.Matrix().Translate(placed.getOrigin().X, placed.getOrigin().Y)
 		footprint := raster.Rect{
-			Left: placed.feet.findEdge(0, Left).X - shadowMargin, Top: -shadowRadiusY,
-			Right: placed.feet.findEdge(0, Right).X + shadowMargin, Bottom: shadowRadiusY,
+			Left: placed.feet.findEdge(0, Left).X - shadowMargin, Top: shadowTop,
+			Right: placed.feet.findEdge(0, Right).X + shadowMargin, Bottom: shadowBottom,
 		}
 		layout.Actors = append(layout.Actors, PlacedActor{
 			Actor: placed.actor, Sprite: placed.sprite.Transform(toPage), Footprint: footprint.Transform(toPage),

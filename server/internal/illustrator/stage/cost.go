@@ -19,9 +19,13 @@ const (
 	// from preferredGap.
 	crowdingCost = 0.06
 	preferredGap = 45
+	// perspectiveWeight applies when the nearer of two actors is shrunk more than the farther one.
+	perspectiveWeight = 0.3
 	// distanceWeight is the cost per stage unit between two actors, which keeps a group together.
 	distanceWeight = 0.0002
 )
+
+func (p placement) computeOwnCost() float64 { return shrinkWeight*p.shrinkRatio + p.levelCost }
 
 func computeCameraCost(camera Camera, shot Shot) float64 {
 	cost := zoomWeight * math.Log(shot.MaxScale/camera.Scale)
@@ -58,6 +62,9 @@ func computeOverlapCost(first, second placement) float64 {
 	if back.actor.Layer == LayerStanding && hiddenBody > 0 && front.row-back.row < minRowGap {
 		cost += collisionCost
 	}
+	if back.actor.Layer == LayerStanding && len(back.actor.Scales) > 1 {
+		cost += perspectiveWeight * float64(front.row-back.row) * max(0, front.shrinkRatio-back.shrinkRatio)
+	}
 	hiddenFeet := measureHidden(&back.feet)
-	return cost + back.actor.FeetWeight*hiddenFeet*(0.3+hiddenFeet)
+	return cost + back.actor.FeetWeight*hiddenFeet*(0.6+hiddenFeet)
 }

@@ -74,6 +74,8 @@ func (m *mask) extractFeet() mask {
 	for _, row := range m.rows[firstRowIndex:] {
 		footprint |= row
 	}
+	// The ground between two feet counts as well.
+	footprint = 1<<bits.Len64(footprint) - 1<<bits.TrailingZeros64(footprint)
 	feet := mask{left: m.left, top: m.top + firstRowIndex}
 	for range 2 * feetRowCount {
 		feet.appendRow(footprint)
