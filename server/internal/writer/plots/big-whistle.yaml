@@ -62,13 +62,13 @@ languages:
         4-5: '“Hello!” said Engine. TOOOOOT! It shook {{.Child}}’s buttons. It shook {{.Child}}’s socks. Too loud!'
         6-8: 'TOOOOOT! It rattled the clock. It rattled {{.Child}}’s socks. In books, the whistle had always been much quieter.'
         person: 'Even {{.Item}} hopped.'
-        place: 'It rattled one more place: {{.Item}}.'
+        place: 'It shook the whole map, even {{.Item}}.'
 
       - altText: '{{.Child}} hides behind a suitcase. The engine’s funnel droops.'
         2-3: '{{.Child}} hid. Engine tried a whisper. Pfff. No go!'
         4-5: '{{.Child}} hid behind a suitcase. Engine tried a quiet toot. Pfff. But no toot, no go.'
         6-8: '{{.Child}} dived behind a suitcase. “Sorry,” said Engine, and tried whispering. Pfff. Not a wheel turned. No toot, no go.'
-        word: '“{{.Item}}?” Engine tried. No go.'
+        word: 'Puffing “{{.Item}}” didn’t work either.'
 
       - altText: '{{.Child}} thinks, with {{.Helper}} sitting close.'
         2-3: '“It made me jump.” “Shall we count?” asked {{.Helper}}.'
@@ -106,7 +106,7 @@ languages:
         4-5: 'इंजन ने नमस्ते की, कूऽऽऽ! {{.Child}} के बटन हिल गए, मोज़े हिल गए। बाप रे, इतनी तेज़!'
         6-8: 'कूऽऽऽ! स्टेशन की घड़ी हिल गई। {{.Child}} के मोज़े तक हिल गए। किताब में तो सीटी इतनी तेज़ नहीं थी!'
         person: '{{.Item}} ने भी कहा, “उई!”'
-        place: 'गूँज कहाँ तक गई? {{.Item}}!'
+        place: 'गूँज तो {{.Item}} देखने पहुँच गई!'
 
       - altText: '{{.Child}} ने संदूक की ओट ली है। इंजन उदास है।'
         2-3: '{{.Child}} ने ओट ली। इंजन धीरे बोला, फुस्स। चला ही नहीं!'
@@ -117,12 +117,12 @@ languages:
       - altText: '{{.Child}} के मन में तरकीब आ रही है। {{.Helper}} का साथ है।'
         2-3: '“अचानक बजती है!” {{.Helper}} ने पूछा, “पहले गिनें?”'
         4-5: '“वह अचानक बज जाती है!” {{.Helper}} ने पूछा, “और पहले से पता हो तो?” हाँ! {{.Child}} को गिनती तो आती है!'
-        6-8: '{{.Helper}} ने पूछा, “डर तेज़ से लगा या अचानक से?” {{.Child}} ने कहा, “अचानक से। पर अगर मैं गिनूँ… और साथ में कू करूँ?”'
+        6-8: '{{.Helper}} ने पूछा, “सीटी तेज़ थी, या अचानक बजी?” {{.Child}} ने कहा, “अचानक बजी। पर अगर मैं गिनूँ… और साथ में कू करूँ?”'
 
       - altText: '{{.Child}} ने झंडी उठाकर कू की है। इंजन हैरान है।'
         2-3: '“एक, दो, तीन… कूऽऽऽ!” इंजन भी, {{.Child}} भी!'
         4-5: '{{.Child}} ने झंडी उठाई, “एक, दो, तीन… कूऽऽऽ!” इंजन भी बोला, “कूऽऽ! बाप रे, तुम्हारी तो और तेज़ है!”'
-        6-8: 'झंडी काँपी, पर {{.Child}} ने उठा दी। “एक, दो, तीन… कूऽऽऽ!” दोनों गूँजे। इंजन बोला, “बाप रे, तुमने तो मुझे चौंका दिया!”'
+        6-8: 'झंडी काँपी, पर {{.Child}} ने उठा दी। “एक, दो, तीन… कूऽऽऽ!” स्टेशन गूँज उठा। इंजन बोला, “बाप रे, तुमने तो मुझे चौंका दिया!”'
         place: 'चल पड़ा! अगला स्टेशन: {{.Item}}!'
 
       - altText: 'रात है। टोपी पहने इंजन सो रहा है। पास में {{.Child}} है।'
@@ -132,7 +132,7 @@ languages:
         word: 'फिर और भी धीरे: “{{.Item}}।”'
 
   ml:
-    title: '{{.Child}} കൂകിയ വലിയ കൂ'
+    title: '{{.Child}} കൂകി, തീവണ്ടിയും കൂകി'
     closingQuestion: 'ഏതു ശബ്ദമാണ് വല്ലാതെ ഉറക്കെ തോന്നുന്നത്? ഏറ്റവും ഉറക്കെ ഒന്നു കൂകാമോ? ഇനി ഏറ്റവും പതുക്കെ?'
     settingPhrases:
       station: 'സ്റ്റേഷനിൽ'
@@ -149,14 +149,14 @@ languages:
         2-3: 'കൂ കൂ കൂയ്! അയ്യോ, എന്തൊരൊച്ച!'
         4-5: 'തീവണ്ടി ഹലോ പറഞ്ഞു: കൂ കൂ കൂയ്! {{.Child}} അടിമുടി കുലുങ്ങി. അയ്യോ, എന്തൊരൊച്ച!'
         6-8: 'കൂ കൂ കൂയ്! സ്റ്റേഷനിലെ ക്ലോക്ക് കുലുങ്ങി. {{.Child}} അടിമുടി കുലുങ്ങി. പുസ്തകത്തിൽ ഇത്ര ഒച്ചയില്ലായിരുന്നല്ലോ!'
-        person: '{{.Item}} പോലും ചാടിപ്പോയി.'
+        person: '{{.Item}} പോലും ഞെട്ടിപ്പോയി.'
         place: 'ദൂരെ {{.Item}} പോലും കുലുങ്ങി.'
 
       - altText: '{{.Child}} പെട്ടിക്കു പിന്നിൽ ഒളിക്കുന്നു. തീവണ്ടി വാടിനിൽക്കുന്നു.'
         2-3: '{{.Child}} ഒളിച്ചു. വണ്ടി മെല്ലെ കൂകി: ഫുസ്. നീങ്ങിയില്ല!'
         4-5: '{{.Child}} പെട്ടിക്കു പിന്നിൽ ഒളിച്ചു. വണ്ടി മെല്ലെ കൂകിനോക്കി: ഫുസ്. കൂകാതെ വണ്ടി പായില്ല!'
         6-8: '{{.Child}} പെട്ടിക്കു പിന്നിൽ ഒളിച്ചു. വണ്ടി മെല്ലെ കൂകിനോക്കി: ഫുസ്. ചക്രം അനങ്ങിയില്ല. കൂകാതെ വണ്ടി പായില്ല!'
-        word: '“{{.Item}}” പറഞ്ഞിട്ടും രക്ഷയില്ല.'
+        word: '“{{.Item}}” എന്നു പറഞ്ഞിട്ടും രക്ഷയില്ല.'
 
       - altText: '{{.Child}} ആലോചിക്കുന്നു. {{.Helper}} അടുത്തിരിക്കുന്നു.'
         2-3: '“ഞാൻ ഞെട്ടിപ്പോയി.” {{.Helper}} ചോദിച്ചു: “ആദ്യം എണ്ണിയാലോ?”'
@@ -182,11 +182,11 @@ languages:
       station: 'À la gare'
     pages:
       - altText: '{{.Setting}}, {{.Child}} tend un drapeau. Un petit train arrive.'
-        2-3: 'Tchou, tchou ! {{.Child}} a un drapeau. « Bonjour, le train ! »'
+        2-3: 'Tchouf, tchouf ! {{.Child}} a un drapeau. « Bonjour, le train ! »'
         4-5: 'Tchouf, tchouf. Aujourd’hui, c’est {{.Child}} qui lève le drapeau pour faire partir Petit Train.'
         6-8: '{{.Child}} sait tout des trains, grâce aux livres. Aujourd’hui, il s’agit de donner le départ à un vrai. Tchouf, tchouf !'
         person: '« Le voilà ! » crie {{.Item}}.'
-        word: 'Sa plaque dit « {{.Item}} ».'
+        word: 'Sur sa plaque, on lit « {{.Item}} ».'
         place: 'Destination : {{.Item}} !'
 
       - altText: 'Le train siffle dans un nuage de vapeur. {{.Child}} recule.'
@@ -194,7 +194,7 @@ languages:
         4-5: 'Petit Train dit bonjour : TUUUUUT ! {{.Child}} en tremble jusqu’aux chaussettes. Trop fort !'
         6-8: 'TUUUUUT ! L’horloge tremble. Les chaussettes {{elideWord "de" .Child}} aussi. Dans les livres, le sifflet faisait moins de bruit.'
         person: 'Même {{.Item}} fait un bond.'
-        place: 'Au loin, ça tremble aussi : {{.Item}}.'
+        place: 'Le bruit file au terminus : {{.Item}} !'
 
       - altText: '{{.Child}} se cache derrière une valise. Le train est tout penaud.'
         2-3: '{{.Child}} se cache. Le train chuchote : pfff. Il ne part pas !'
@@ -209,7 +209,7 @@ languages:
 
       - altText: '{{.Child}} lève le drapeau et siffle. Le train n’en revient pas.'
         2-3: '« Un, deux, trois… TUUUT ! » fait {{.Child}}. Le train aussi !'
-        4-5: '{{.Child}} lève le drapeau. « Un, deux, trois… TUUUUUT ! » font les deux. « Ouh ! dit Petit Train. Quelle voix ! »'
+        4-5: '{{.Child}} lève le drapeau. « Un, deux, trois… » Et en chœur : TUUUUUT ! « Ouh ! dit Petit Train. Quelle voix ! »'
         6-8: 'Le drapeau tremble, mais il se lève. « Un, deux, trois… TUUUUUT ! » « Ouh là ! dit Petit Train. Tu m’as fait sursauter ! »'
         place: 'En route ! Terminus : {{.Item}} !'
 

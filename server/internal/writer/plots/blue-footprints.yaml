@@ -88,7 +88,7 @@ languages:
         2-3: 'Swish, swoosh! Who, who cleaned the blue? We two!'
         4-5: 'Swish, swoosh! Who, who, who cleaned the blue? “We two!” sang {{.Child}} and Duckling.'
         6-8: '{{.Child}} scrubbed. Duckling helped, mostly by swimming in the bucket. Who, who, who cleaned the blue? “We two!”'
-        word: '“{{.Item}}!” quacked Duckling.'
+        word: 'Duckling quacked, “{{.Item}}!”'
         place: 'Next stop for clean feet: {{.Item}}!'
 
   hi:
@@ -153,7 +153,7 @@ languages:
         2-3: 'കുപ്പി വഴുതി. പ്ലക്! {{.Child}} മിണ്ടിയില്ല.'
         4-5: 'കുപ്പി വഴുതി. പ്ലക്! തറയാകെ നീല. {{.Child}} നീലവിരൽ ഒളിപ്പിച്ചു. ഒന്നും മിണ്ടിയില്ല.'
         6-8: 'പ്ലക്! കടൽ മുഴുവൻ ദാ തറയിൽ! ആരും കണ്ടില്ല. {{.Child}} നീലവിരൽ ഒളിപ്പിച്ച് മിണ്ടാതെ നിന്നു.'
-        place: '{{.Item}} വരെ ഓടിയൊളിച്ചാലോ?'
+        place: '{{.Item}} വരെ ഓടിപ്പോയാലോ?'
 
       - altText: 'താറാക്കുഞ്ഞ് നടന്ന വഴിയിൽ നീലക്കാൽപ്പാടുകൾ. {{.Child}} നോക്കിനിൽക്കുന്നു.'
         2-3: 'താറാക്കുഞ്ഞ് അതിലൂടെ നടന്നു. ആരാ, ആരാ നീല തൂവിയത്?'
@@ -221,4 +221,4 @@ languages:
         4-5: 'Frotti, frotta ! Saperlibleu, qui a nettoyé le bleu ? « Nous deux ! » chantent {{.Child}} et Caneton.'
         6-8: '{{.Child}} frotte. Caneton aide, surtout en nageant dans le seau. Saperlibleu, qui a nettoyé le bleu ? « Nous deux ! »'
         word: 'Caneton cancane : « {{.Item}} ! »'
-        place: 'Pattes propres, en route : {{.Item}} !'
+        place: 'Et maintenant, direction : {{.Item}} !'

@@ -65,7 +65,7 @@ languages:
         2-3: 'Dragon slept. Plip! The gem went in {{.Child}}’s pocket.'
         4-5: 'Dragon dozed off. Plip! {{.Child}} popped the red gem in a pocket. It was light as a pea.'
         6-8: 'Dragon dozed off. “I’m only borrowing,” whispered {{.Child}}. Plip! Into a pocket went the red gem, as light as a pea.'
-        word: '“{{.Item}},” snored Dragon.'
+        word: 'Dragon snored, “{{.Item}}…”'
 
       - altText: 'The sad dragon searches by a rock. {{.Child}} stands by, ill at ease.'
         2-3: '“One, two… oh, no!” The pocket felt heavy.'
@@ -76,7 +76,7 @@ languages:
 
       - altText: '{{.Child}} sits slumped on the forest path, with {{.Helper}}.'
         2-3: 'Heavy, heavy, BUMP! “What a heavy pocket,” said {{.Helper}}.'
-        4-5: 'Heavy as an elephant! BUMP, sat {{.Child}}. “Secrets weigh a lot,” said {{.Helper}}, “until you tell them.”'
+        4-5: 'Heavy as an elephant! BUMP, sat {{.Child}}. “Goodness,” said {{.Helper}}. “Whatever are you carrying?”'
         6-8: 'Halfway home, it weighed as much as an elephant. BUMP. “Rocks in your pocket?” asked {{.Helper}}. “A secret,” said {{.Child}}. “I’m taking it back.”'
 
       - altText: '{{.Child}} holds out the red gem to the surprised dragon.'
@@ -101,10 +101,10 @@ languages:
       - altText: '{{.Setting}} खज़ाने का ढेर है। ड्रैगन खुश है और {{.Child}} की आँखें चमक रही हैं।'
         2-3: 'ड्रैगन ने खज़ाने गिने। एक, दो, तीन, ताक धिना-धिन!'
         4-5: 'ड्रैगन ने {{.Child}} को अपने खज़ाने दिखाए। प्याला, सिक्का और लाल मणि। “एक, दो, तीन, ताक धिना-धिन!”'
-        6-8: 'ड्रैगन बस अपने सबसे प्यारे खज़ाने गिनता था, “एक, दो, तीन, ताक धिना-धिन!” {{.Child}} को भाया तीसरा, लाल मणि।'
+        6-8: 'ड्रैगन बस अपने सबसे प्यारे खज़ाने गिनता था, “एक, दो, तीन, ताक धिना-धिन!” {{.Child}} का मन लाल मणि पर आ गया।'
         person: '{{.Item}} ने कहा, “अरे वाह!”'
         word: 'तीसरे का नाम था “{{.Item}}”।'
-        place: 'तीसरा कहाँ मिला था? {{.Item}}!'
+        place: 'खज़ाना मिलने की जगह: {{.Item}}!'
 
       - altText: 'ड्रैगन सो रहा है। {{.Child}} के हाथ में लाल मणि है।'
         2-3: 'ड्रैगन सोया। टुप! {{.Child}} ने मणि जेब में डाली।'
@@ -121,7 +121,7 @@ languages:
 
       - altText: 'जंगल के रास्ते पर {{.Child}} का सिर झुका है। {{.Helper}} का साथ है।'
         2-3: 'भारी, भारी, धम्म! {{.Helper}} ने कहा, “कितनी भारी जेब!”'
-        4-5: 'अब हाथी जितनी भारी! धम्म! {{.Child}} को बैठना पड़ा। {{.Helper}} ने कहा, “छुपी बात में बड़ा वज़न होता है।”'
+        4-5: 'अब हाथी जितनी भारी! धम्म! {{.Child}} को बैठना पड़ा। {{.Helper}} ने पूछा, “अरे, जेब में ऐसा क्या है?”'
         6-8: 'आधे रास्ते जेब हाथी जितनी भारी हो गई। धम्म! {{.Helper}} ने पूछा, “पत्थर भरे हैं?” {{.Child}} ने कहा, “नहीं, एक बात। मुझे लौटना है।”'
 
       - altText: '{{.Child}} ने लाल मणि आगे बढ़ाई है। ड्रैगन हैरान है।'
@@ -146,7 +146,7 @@ languages:
       - altText: '{{.Setting}} ഡ്രാഗണിന്റെ നിധിക്കൂമ്പാരം കണ്ട് {{.Child}} അതിശയിക്കുന്നു.'
         2-3: 'ഡ്രാഗൺ നിധിയെണ്ണി. ഒന്ന്, രണ്ട്, മൂന്ന്, കിലുകിലും!'
         4-5: 'ഡ്രാഗൺ നിധിയെണ്ണി: കിണ്ണം, നാണയം, മാണിക്യം. “ഒന്ന്, രണ്ട്, മൂന്ന്, കിലുകിലും!” {{.Child}} നോക്കിനിന്നു.'
-        6-8: 'പ്രിയപ്പെട്ട നിധികളേ ഡ്രാഗൺ എണ്ണൂ: “ഒന്ന്, രണ്ട്, മൂന്ന്, കിലുകിലും!” മൂന്നാമത്തെ മാണിക്യം കണ്ട് {{.Child}} കൊതിച്ചു.'
+        6-8: 'ഡ്രാഗൺ പ്രിയപ്പെട്ട നിധികളെണ്ണി: “ഒന്ന്, രണ്ട്, മൂന്ന്, കിലുകിലും!” ചുവന്ന മാണിക്യം കണ്ട് {{.Child}} കൊതിച്ചു.'
         person: '“ഹായ്!” {{.Item}} കണ്ണുമിഴിച്ചു.'
         word: 'മൂന്നാമന്റെ പേരാണ് “{{.Item}}”.'
         place: '{{.Item}} കാണാൻ പോയപ്പോൾ കിട്ടിയതാ.'
@@ -166,7 +166,7 @@ languages:
 
       - altText: 'കാട്ടുവഴിയിൽ {{.Child}} തളർന്നിരിക്കുന്നു. {{.Helper}} അടുത്തുണ്ട്.'
         2-3: 'കനം, കനം, പൊത്തോ! {{.Helper}} ചോദിച്ചു: “കീശയിലെന്താ?”'
-        4-5: 'ഇപ്പോൾ ആനയുടെ കനം! {{.Child}} ഇരുന്നുപോയി. {{.Helper}} പറഞ്ഞു: “പറയാത്ത രഹസ്യത്തിനു വലിയ കനമാ.”'
+        4-5: 'ഇപ്പോൾ ആനയുടെ കനം! {{.Child}} ഇരുന്നുപോയി. {{.Helper}} ചോദിച്ചു: “ഇത്ര കനത്തിൽ എന്താ കീശയിൽ?”'
         6-8: 'പാതിവഴിയിൽ ആനയുടെ കനമായി! {{.Helper}} ചോദിച്ചു: “കീശയിൽ കല്ലാണോ?” {{.Child}} പറഞ്ഞു: “അല്ല, ഒരു രഹസ്യം. എനിക്കു തിരിച്ചുപോകണം.”'
 
       - altText: '{{.Child}} മാണിക്യം നീട്ടുന്നു. ഡ്രാഗൺ അമ്പരക്കുന്നു.'
@@ -211,7 +211,7 @@ languages:
 
       - altText: 'Sur le chemin de la forêt, {{.Child}} n’en peut plus. À côté, {{.Helper}} attend.'
         2-3: 'Lourd, lourd, BOUM ! « Quelle poche ! » dit {{.Helper}}.'
-        4-5: 'Comme un éléphant, maintenant ! BOUM, {{.Child}} s’assoit. « Ça pèse lourd, un secret », dit {{.Helper}}.'
+        4-5: 'Comme un éléphant, maintenant ! BOUM, {{.Child}} s’assoit. « Mais que portes-tu donc ? » demande {{.Helper}}.'
         6-8: 'À mi-chemin, c’est un éléphant. BOUM ! « Des cailloux dans ta poche ? » demande {{.Helper}}. « Un secret, dit {{.Child}}. Je le rapporte. »'
 
       - altText: '{{.Child}} tend le rubis au dragon surpris.'
@@ -224,4 +224,4 @@ languages:
         4-5: 'Dragon recompte : « Un, deux, trois… QUATRE ! » « Quatre ? » dit {{.Child}}. « C’est toi. Tout est là ! »'
         6-8: '« Un, deux, trois… quatre », compte Dragon. « Quatre ? » Une aile tiède entoure {{.Child}}. « C’est toi. Tout est là. »'
         word: 'Leur mot secret : « {{.Item}} ».'
-        place: 'Demain, vol à deux : {{.Item}} !'
+        place: 'Demain, balade à dos de dragon : {{.Item}} !'

@@ -94,7 +94,7 @@ languages:
         2-3: '“It was me.” “Thank you for telling,” said {{.Helper}}.'
         4-5: '{{.Child}} gulped. “It wasn’t the snail. It was me.” “I’m glad you told,” said {{.Helper}}. “Let’s find glue.”'
         6-8: '{{.Child}} stood up. “It wasn’t the snail. It was me.” “That was hard to say,” said {{.Helper}}. “Cuddle first. Then glue.”'
-        wordThread: 'No “um”. No “{{.Item}}”. Just the truth.'
+        wordThread: 'That felt better than “Um… {{.Item}}”.'
 
       - altText: 'The vase is mended. {{.Child}} cheers as the snail reaches the ball at last.'
         2-3: 'Dab, dab, all mended. Look! Tap. Go, snail! GOAL!'
@@ -135,7 +135,7 @@ languages:
         4-5: '{{.Child}} ने कहा, “घोंघे ने! वह चैंपियन है।” नन्हा {{.Companion}} उछल पड़ा, “वाह! चल, घोंघे, चल!”'
         6-8: '{{.Child}} ने कहा, “घोंघे ने! चैंपियन है। उसका छोटा-सा जूता भी है।” {{.Companion}} उछल पड़ा, “वाह! फिर से! चल, घोंघे, चल!”'
         person: '{{.Item}} ने कहा, “मुझे भी देखना है!”'
-        place: '“उसके अभ्यास की जगह है: {{.Item}}!”'
+        place: 'घोंघे के अभ्यास की जगह: {{.Item}}!'
         wordThread: 'घोंघे की टीम का नाम? “{{.Item}}”!'
 
       - altText: 'नन्हा {{.Companion}} घोंघे और गेंद को देख रहा है। {{.Child}} का सिर झुका है।'
@@ -149,7 +149,7 @@ languages:
         2-3: '“मुझसे टूटा।” {{.Helper}} ने कहा, “अच्छा किया, बता दिया।”'
         4-5: '{{.Child}} ने कहा, “घोंघे से नहीं, मुझसे टूटा।” {{.Helper}} ने कहा, “अच्छा किया, बता दिया। चलो, जोड़ें!”'
         6-8: '{{.Child}} ने हिम्मत जुटाई, “किक घोंघे ने नहीं, मैंने लगाई थी।” {{.Helper}} ने कहा, “यह कहना आसान नहीं था। पहले झप्पी, फिर गोंद!”'
-        wordThread: 'इस बार न “वो…”, न “{{.Item}}”।'
+        wordThread: '“वो… {{.Item}}” से तो यही अच्छा लगा।'
 
       - altText: 'फूलदान जुड़ गया है। घोंघा गेंद तक पहुँचा है और {{.Child}} ने खुशी से हाथ उठाए हैं।'
         2-3: 'चिप, चिप, जुड़ गया! अरे, घोंघा! टुक… गोल!'
@@ -230,7 +230,7 @@ languages:
         4-5: 'Pendant la sieste du petit {{.Companion}}, {{.Child}} tente un très grand coup de pied. Boing, boing, BOING !'
         6-8: 'Le petit {{.Companion}} fait la sieste. Le vase bleu attend ses fleurs. {{.Child}} envoie son ballon plus fort que jamais. BOING !'
         word: 'C’est son fameux tir « {{.Item}} ».'
-        place: 'Il s’envole ! Direction : {{.Item}} !'
+        place: 'Quel tir ! Direction : {{.Item}} !'
         wordThread: 'C’est son fameux tir « {{.Item}} ».'
 
       - altText: 'Le vase est en morceaux entre {{.Child}} et le petit {{.Companion}} stupéfait.'
@@ -243,7 +243,7 @@ languages:
       - altText: '{{.Child}} montre un minuscule escargot. Le petit {{.Companion}} est enchanté.'
         2-3: '« Pas moi ! C’est l’escargot. » Oh ! Allez, l’escargot !'
         4-5: '« C’est l’escargot, dit {{.Child}}. Un vrai champion. » « Ouah ! fait le petit {{.Companion}}. Allez, l’escargot ! »'
-        6-8: '« L’escargot, dit {{.Child}}. Un champion. Il a un mini-crampon. » « Ouah ! fait le petit {{.Companion}}. Encore ! Allez, l’escargot ! »'
+        6-8: '« L’escargot, dit {{.Child}}. Un champion. Il a des crampons. » « Ouah ! fait le petit {{.Companion}}. Encore ! Allez, l’escargot ! »'
         person: 'Même {{.Item}} vient voir ça.'
         place: 'Son terrain secret : {{.Item}}.'
         wordThread: 'Son équipe s’appelle « {{.Item}} ».'

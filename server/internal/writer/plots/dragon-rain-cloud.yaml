@@ -64,7 +64,7 @@ languages:
         4-5: 'What a sunny day! {{.Child}} brought the bounciest ball. “Dragon, Dragon, come and play!”'
         6-8: 'Playing ball with a dragon is just like football, only warmer. “Dragon, Dragon, come and play!” called {{.Child}}.'
         person: '“Yoo-hoo!” called {{.Item}}.'
-        word: '“{{.Item}}!” That was their secret call.'
+        word: 'Then their special call: “{{.Item}}!”'
         place: '“I’ll race you! Finish line: {{.Item}}!”'
 
       - altText: '{{.Child}} finds the dragon sitting under a dragon-sized rain cloud.'
@@ -134,7 +134,7 @@ languages:
 
       - altText: 'बादल के नीचे ड्रैगन को {{.Child}} का साथ मिला है।'
         2-3: '{{.Child}} {{selectForm .Child "पास बैठ गई" "पास बैठ गया" "ने पास बैठकर साथ दिया"}}। रिमझिम… रिमझिम… टिप।'
-        4-5: 'छप! {{.Child}} ने पास बैठकर कहा, “उदास हो तो हो लो। मैं यहीं हूँ।” रिमझिम… रिमझिम… टिप।'
+        4-5: 'छप! {{.Child}} ने पास बैठकर कहा, “रोना है तो रो लो। मैं यहीं हूँ।” रिमझिम… रिमझिम… टिप।'
         6-8: 'ड्रैगन बोला, “आज मेरे साथ मज़ा नहीं आएगा।” {{.Child}} ने पास बैठकर कहा, “न सही।” दोनों बैठे रहे। रिमझिम… रिमझिम… टिप।'
 
       - altText: 'इंद्रधनुष के नीचे {{.Child}} ने मुस्कुराते ड्रैगन की ओर गेंद लुढ़काई है।'
@@ -182,7 +182,7 @@ languages:
       - altText: 'മേഘത്തിനു കീഴിൽ ഡ്രാഗണിന്റെ അടുത്ത് {{.Child}} മിണ്ടാതെ ഇരിക്കുന്നു.'
         2-3: '{{.Child}} കൂട്ടിരുന്നു. ചന്നം… പിന്നം… ടിപ്.'
         4-5: '{{.Child}} ഡ്രാഗണിന്റെ അടുത്തിരുന്നു. “കരഞ്ഞോളൂ. ഞാനിവിടെയുണ്ട്.” ചന്നം… പിന്നം… ടിപ്.'
-        6-8: '“ഇന്നെന്റെ കൂടെ ഒരു രസവും കാണില്ല.” “വേണ്ടല്ലോ,” {{.Child}} അടുത്തിരുന്നു. അവർ അങ്ങനെ ഏറെനേരം ഇരുന്നു. ചന്നം… പിന്നം… ടിപ്.'
+        6-8: '“ഇന്നെന്റെ കൂടെ ഒരു രസവും കാണില്ല.” “സാരമില്ല.” {{.Child}} അടുത്തിരുന്നു. അവർ അങ്ങനെ ഏറെനേരം ഇരുന്നു. ചന്നം… പിന്നം… ടിപ്.'
 
       - altText: 'മഴവില്ലിനു താഴെ {{.Child}} ഡ്രാഗണിന്റെ നേരെ പന്തുരുട്ടുന്നു.'
         2-3: 'മഴവില്ല്! ഡ്രാഗൺ വിളിച്ചു: “{{.Child}}, കളിക്കാൻ വാ!”'
@@ -205,7 +205,7 @@ languages:
         4-5: 'Quel beau soleil ! {{.Child}} arrive avec son meilleur ballon. « Dragon, Dragon, tu viens jouer ? »'
         6-8: 'Jouer au ballon avec un dragon, c’est comme le foot, en plus chaud. « Dragon, Dragon, tu viens jouer ? » crie {{.Child}}.'
         person: '« Ohé ! » ajoute {{.Item}}.'
-        word: '« {{.Item}} ! » C’est leur cri secret.'
+        word: 'Puis leur cri à eux : « {{.Item}} ! »'
         place: '« Notre terrain : {{.Item}} ! »'
 
       - altText: '{{.Child}} trouve le dragon assis sous un petit nuage de pluie.'

@@ -58,7 +58,7 @@ languages:
         4-5: 'The toothpaste was too tingly. So {{.Child}} didn’t brush, and just made the noise. Shoo-ka, shoo-ka, shoo!'
         6-8: 'Mint toothpaste stung {{.Child}}’s tongue. Luckily, you can do the noise without the brush. Shoo-ka, shoo-ka, shoo!'
         word: 'Then a pretend gargle: “{{.Item}}!”'
-        place: 'It could be heard far away: {{.Item}}.'
+        place: 'More time to daydream: ah, {{.Item}}!'
 
       - altText: 'In the bedroom, {{.Child}} smiles shyly at {{.Helper}}. The little {{.Companion}} looks doubtful.'
         2-3: '“All brushed?” asked {{.Helper}}. “Yes,” said {{.Child}}. Hmm!'
@@ -87,7 +87,7 @@ languages:
       - altText: '{{.Child}} brushes among bubbles while the little {{.Companion}} sings along.'
         2-3: 'Real brush. Real bubbles! Shoo-ka, shoo-ka, shoo!'
         4-5: 'That night: real brush, real bubbles! “All brushed!” And the little {{.Companion}} did the noise. Shoo-ka, shoo!'
-        6-8: 'That night there were real strawberry bubbles. “All brushed!” It felt as smooth as it sounded. Shoo-ka, shoo-ka, shoo!'
+        6-8: 'That night there were real strawberry bubbles. Shoo-ka, shoo! “All brushed!” And the little {{.Companion}} snuggled close again.'
         word: 'Then a real gargle: “{{.Item}}!”'
         place: 'First stop for that smile: {{.Item}}!'
 
@@ -102,7 +102,7 @@ languages:
         4-5: 'मंजन बड़ा तीखा था। तो {{.Child}} ने ब्रश नहीं किया, बस आवाज़ निकाली। खिस-खिस, खुस-खुस!'
         6-8: 'पुदीने के मंजन से {{.Child}} की जीभ झनझनाती थी। पर आवाज़ तो बिना ब्रश के भी निकलती है! खिस-खिस, खुस-खुस!'
         word: 'फिर नकली कुल्ला: “{{.Item}}!”'
-        place: 'आवाज़ कहाँ तक गई? {{.Item}}!'
+        place: 'मन तो {{.Item}} देखने निकल गया था।'
 
       - altText: 'कमरे में {{.Helper}} के सामने {{.Child}} की मुस्कान झेंपी हुई है। नन्हा {{.Companion}} मुँह बना रहा है।'
         2-3: '{{.Helper}} ने पूछा, “ब्रश हो गया?” “हो गया!” हम्म!'
@@ -112,7 +112,7 @@ languages:
       - altText: '{{.Child}} की परेशान नज़र सूखे ब्रश पर है।'
         2-3: 'खिस-खिस, खुस-खुस… छी! दाँत चिपचिपे!'
         4-5: '{{.Child}} के दाँत चिपचिपे हो गए। ज़ोर से आवाज़ निकालें? खिस-खिस, खुस-खुस! ऊँहूँ, वैसे के वैसे।'
-        6-8: 'अब लगता था, {{.Child}} के दाँतों ने स्वेटर पहन लिए हैं। और आज दाँत दिखाने जाना था! खिस-खिस! कोई फ़ायदा नहीं।'
+        6-8: 'अब लगता था, {{.Child}} के दाँतों ने स्वेटर पहन लिए हैं। आज डॉक्टर के पास भी जाना था! खिस-खिस! कोई फ़ायदा नहीं।'
         word: '“{{.Item}}” भी चिपचिपा निकला।'
         place: '“आज {{.Item}} देखने चलें तो?”'
 
@@ -123,9 +123,9 @@ languages:
         person: '{{.Item}} ने पास बैठकर हौसला दिया।'
 
       - altText: '{{.Child}} के हाथ में ब्रश है। डॉक्टर खरगोश खुश हैं।'
-        2-3: '“नहीं, मंजन तीखा है।” “अच्छा बताया! मीठा वाला लो!”'
-        4-5: '“ब्रश नहीं, बस आवाज़ होती है। मंजन तीखा है।” डॉक्टर बोले, “अच्छा बताया! स्ट्रॉबेरी वाला लो।”'
-        6-8: '{{.Child}} ने कहा, “बस आवाज़ होती है। मंजन तीखा है।” डॉक्टर खिल उठे, “अच्छा बताया! स्ट्रॉबेरी वाला दूँ या गाजर वाला?”'
+        2-3: '“नहीं, मंजन तीखा है।” “अच्छा हुआ, बताया! मीठा वाला लो!”'
+        4-5: '“ब्रश नहीं, बस आवाज़ होती है। मंजन तीखा है।” डॉक्टर बोले, “अच्छा हुआ, बताया! स्ट्रॉबेरी वाला लो।”'
+        6-8: '{{.Child}} ने कहा, “बस आवाज़ होती है। मंजन तीखा है।” डॉक्टर खिल उठे, “अच्छा हुआ, बताया! स्ट्रॉबेरी वाला दूँ या गाजर वाला?”'
         person: '{{.Item}} ने कहा, “शाबाश!”'
 
       - altText: '{{.Child}} के हाथ में ब्रश है और पास में झाग। नन्हा {{.Companion}} गा रहा है।'
@@ -170,7 +170,7 @@ languages:
         2-3: '“ഇല്ല, എരിവാ.” “പറഞ്ഞല്ലോ! ഇതാ, എരിവില്ലാത്തത്!”'
         4-5: '“ഒച്ച മാത്രമേയുള്ളൂ. പേസ്റ്റിന് എരിവാ.” ഡോക്ടർ ചിരിച്ചു: “പറഞ്ഞല്ലോ! ഇതാ, സ്ട്രോബെറി പേസ്റ്റ്.”'
         6-8: '{{.Child}} പറഞ്ഞു: “ഒച്ച മാത്രമേയുള്ളൂ. പേസ്റ്റിന് എരിവാ.” “പറഞ്ഞതു നന്നായി! സ്ട്രോബെറി വേണോ, കാരറ്റ് വേണോ?”'
-        person: '“അങ്ങനെ വേണം!” {{.Item}} പറഞ്ഞു.'
+        person: '“നന്നായി!” {{.Item}} പറഞ്ഞു.'
 
       - altText: 'പതയ്ക്കിടയിൽ {{.Child}} ബ്രഷുമായി നിൽക്കുന്നു. {{.Companion}} കൂടെ പാടുന്നു.'
         2-3: 'ശരിക്കും തേച്ചു! നിറയെ പത! ശിക്, ശിക്, ശൂ!'
@@ -190,7 +190,7 @@ languages:
         4-5: 'Le dentifrice pique. Alors {{.Child}} ne se brosse pas les dents, et fait juste le bruit. Chika, chika, chou !'
         6-8: 'Le dentifrice pique la langue {{elideWord "de" .Child}}. Par chance, on peut faire le bruit sans la brosse. Chika, chika, chou !'
         word: 'Faux glouglou : « {{.Item}} ! »'
-        place: 'Ça s’entend de loin : {{.Item}}.'
+        place: 'On peut rêvasser : ah, {{.Item}} !'
 
       - altText: 'Dans la chambre, {{.Child}} sourit timidement devant {{.Helper}}. Le petit {{.Companion}} fait la moue.'
         2-3: '« C’est brossé ? » demande {{.Helper}}. « Oui ! » Hum, hum…'
@@ -221,4 +221,4 @@ languages:
         4-5: 'Ce soir, vraie brosse, vraie mousse ! Et c’est le petit {{.Companion}} qui fait le bruit. Chika, chika, chou !'
         6-8: 'Ce soir, ça mousse pour de vrai. Chika, chika, chou ! « C’est brossé ! » Et le petit {{.Companion}} revient tout près.'
         word: 'Vrai glouglou : « {{.Item}} ! »'
-        place: 'Demain, sortie du sourire : {{.Item}} !'
+        place: 'Pour fêter ça, une sortie : {{.Item}} !'

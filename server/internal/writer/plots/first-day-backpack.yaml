@@ -61,7 +61,7 @@ languages:
         6-8: 'For the first day of school, {{.Child}} packed an apple, a teddy and a spare kiss for emergencies. Zip, zap, zoop!'
         person: '“Have fun!” called {{.Item}}.'
         word: 'In went a lucky word: “{{.Item}}”.'
-        place: 'A wave on the way: hello, {{.Item}}!'
+        place: 'And a picture to look at: {{.Item}}.'
 
       - altText: 'Outside the school, {{.Child}} snuggles close to {{.Helper}}. The backpack waits beside them.'
         2-3: 'Big school. Big cuddle. “I’ll come back,” said {{.Helper}}.'
@@ -105,7 +105,7 @@ languages:
         6-8: 'स्कूल का पहला दिन! {{.Child}} ने बस्ते में टिफ़िन रखा, टेडी रखा, और ज़रूरत के लिए एक झप्पी भी। ज़िप, ज़ैप, ज़ूप!'
         person: '{{.Item}} ने कहा, “मज़े करना!”'
         word: 'एक शब्द भी रखा: “{{.Item}}”।'
-        place: 'रास्ते की प्यारी जगह: {{.Item}}।'
+        place: 'एक प्यारी तस्वीर भी रखी: {{.Item}}।'
 
       - altText: 'स्कूल के बाहर {{.Helper}} ने {{.Child}} को दुलारा है। बस्ता पास रखा है।'
         2-3: 'इत्ता बड़ा स्कूल! {{.Helper}} ने कहा, “छुट्टी में मिलेंगे।”'
@@ -193,7 +193,7 @@ languages:
         6-8: 'Pour la rentrée, {{.Child}} emporte une pomme, un nounours et un bisou de secours, au cas où. Zip, zap, zoup !'
         person: '« Amuse-toi ! » lance {{.Item}}.'
         word: 'Et un mot doux : « {{.Item}} ».'
-        place: 'En chemin, un coin connu : {{.Item}}.'
+        place: 'Et une photo souvenir : {{.Item}}.'
 
       - altText: 'Devant l’école, {{.Child}} se serre contre {{.Helper}}. Le cartable attend.'
         2-3: 'Grande école, gros câlin. « Je reviens », dit {{.Helper}}.'
@@ -204,7 +204,7 @@ languages:
         2-3: '{{.Child}} se cache. « Y a personne. Juste un cartable ! »'
         4-5: '{{.Child}} se roule en boule derrière son sac. « Il n’y a personne, dit le sac. Juste un cartable. »'
         6-8: '{{.Child}} se cache. « Il n’y a personne. Juste un cartable. » Ça marche ! Mais qui invite un cartable à jouer ?'
-        word: 'Il marmonne : « {{.Item}}. »'
+        word: 'Le cartable marmonne : « {{.Item}}. »'
         place: 'Il rêve d’ailleurs : {{.Item}}.'
 
       - altText: '{{.Child}} jette un œil. Un petit {{.Companion}} tout triste se cache derrière le coffre à jouets.'

@@ -2,6 +2,7 @@ id: first-wave
 moral: courage
 themes: [animals, dragons, familiar_words]
 topics: [beach]
+fixedWeather: true
 companions: [dragon, puppy, elephant, dinosaur, lion]
 helperCreatures: [bear, duckling]
 settings: [beach]
@@ -60,16 +61,16 @@ languages:
         4-5: 'The sea, at last! {{.Child}} had brought a bucket, a little {{.Companion}} and ten toes to paddle with.'
         6-8: '{{.Child}} had come to meet the sea, with a bucket, a little {{.Companion}} and ten toes that had only ever known baths.'
         person: '“Wait for me!” called {{.Item}}.'
-        word: '“{{.Item}}!” they cheered.'
-        place: 'It was bigger than anywhere, even {{.Item}}.'
-        wordThread: '“{{.Item}}!” they cheered.'
+        word: 'Their seaside cheer: “{{.Item}}!”'
+        place: 'Nowhere was this big, not even {{.Item}}.'
+        wordThread: 'Their seaside cheer: “{{.Item}}!”'
 
       - altText: 'A wave curls up the sand. {{.Child}} and the little {{.Companion}} run away.'
         2-3: 'Here it comes… WHOOSH! Run, toes, run!'
         4-5: 'But the sea MOVED. Here it comes… WHOOSH! There it goes… shhh. Run, toes, run!'
         6-8: 'Nobody had said the sea would come to meet THEM. Here it comes… WHOOSH! There it goes… shhh. Run, toes, run!'
         word: 'The wave roared, “{{.Item}}!”'
-        place: 'They nearly ran to their old spot: {{.Item}}.'
+        place: 'Quick, somewhere dry! Say, {{.Item}}!'
         wordThread: 'The wave roared, “{{.Item}}!”'
 
       - altText: 'The wave has flattened a sandcastle. {{.Child}} frowns beside the little {{.Companion}}.'
@@ -89,7 +90,7 @@ languages:
         2-3: 'With {{.Helper}}, one toe… Here it comes… TICKLE!'
         4-5: '“I’m beside you,” said {{.Helper}}. {{.Child}} put out one toe. Here it comes… Stay, toes, stay! TICKLE!'
         6-8: '“Come with me?” “Every step,” said {{.Helper}}. {{.Child}} offered one toe. Here it comes… Stay, toes, stay! Oh! It was all fizz and tickle.'
-        wordThread: '“{{.Item}},” giggled the wave.'
+        wordThread: 'The wave giggled, “{{.Item}}!”'
 
       - altText: 'At sunset, {{.Child}} waves to the sea. A shell lies on the sand by the little {{.Companion}}.'
         2-3: 'There it goes… shhh. A shell! Bye-bye, wave!'
@@ -137,9 +138,9 @@ languages:
         wordThread: 'धीमे से नारा लगा, “{{.Item}}।”'
 
       - altText: '{{.Child}} ने {{.Helper}} के साथ लहर की ओर कदम बढ़ाया है।'
-        2-3: '{{.Helper}} के साथ, बस एक अँगूठा। वो आई… गुदगुदी!'
-        4-5: '{{.Helper}} ने कहा, “मैं साथ हूँ।” {{.Child}} ने अँगूठा बढ़ाया। वो आई लहर… रुको, पैरो! अरे, गुदगुदी!'
-        6-8: '{{.Helper}} ने कहा, “मैं साथ हूँ।” {{.Child}} ने बस एक अँगूठा बढ़ाया। वो आई लहर… रुको, पैरो, रुको! अरे, यह तो झाग और गुदगुदी है!'
+        2-3: '{{.Helper}} के साथ, बस एक पंजा। वो आई… गुदगुदी!'
+        4-5: '{{.Helper}} ने कहा, “मैं साथ हूँ।” {{.Child}} ने पंजा बढ़ाया। वो आई लहर… रुको, पैरो! अरे, गुदगुदी!'
+        6-8: '{{.Helper}} ने कहा, “मैं साथ हूँ।” {{.Child}} ने बस एक पंजा बढ़ाया। वो आई लहर… रुको, पैरो, रुको! अरे, यह तो झाग और गुदगुदी है!'
         wordThread: 'लहर खिलखिलाई, “{{.Item}}!”'
 
       - altText: 'शाम को {{.Child}} ने समंदर को हाथ हिलाया है। नन्हा {{.Companion}} साथ है और रेत पर सीपी है।'
@@ -160,7 +161,7 @@ languages:
       - altText: '{{.Setting}} {{.Child}} മണലിലൂടെ ഓടുന്നു. {{.Companion}} പിന്നാലെയുണ്ട്.'
         2-3: 'ഹായ്, കടൽ! {{.Child}} ഓടി. {{.Companion}} കൂടെയോടി!'
         4-5: 'ഹായ്, കടൽ! കാൽ നനയ്ക്കാൻ കൊതിച്ച് {{.Child}} ഓടി. ബക്കറ്റുമുണ്ട്, കൂട്ടിന് ഒരു {{.Companion}} വേറെയും!'
-        6-8: '{{.Child}} ആദ്യമായി കടൽ കാണുകയാണ്. കൂട്ടിന് {{.Companion}}. ആ കാലുകൾ ഇതുവരെ ബക്കറ്റിലെ വെള്ളമേ കണ്ടിട്ടുള്ളൂ!'
+        6-8: '{{.Child}} ആദ്യമായി കടൽ കാണുകയാണ്. ഇതുവരെ ബക്കറ്റിലേ കാൽ മുക്കിയിട്ടുള്ളൂ! {{.Companion}} കൂടെയുണ്ട്.'
         person: '“ഞാനുമുണ്ടേ!” {{.Item}} വിളിച്ചു.'
         word: 'അവർ ആർത്തുവിളിച്ചു: “{{.Item}}!”'
         place: '{{.Item}} പോലും ഇത്ര വലുതല്ല!'
@@ -183,14 +184,14 @@ languages:
 
       - altText: 'ഉണങ്ങിയ മണലിൽ {{.Child}} ആലോചിച്ചിരിക്കുന്നു. {{.Companion}} കൂടെയുണ്ട്.'
         2-3: '{{.Child}} നോക്കി. അയ്യടാ, തിരയും ഓടിപ്പോകുന്നു!'
-        4-5: '{{.Child}} നോക്കിയിരുന്നു. ഓരോ തവണയും തിര ഓടിപ്പോകുന്നു. “അതിനും നാണമാകും. എന്റെ കാലുപോലെ.”'
-        6-8: '{{.Child}} ദൂരെയിരുന്നു നോക്കി. അടുത്തുവരും, ഓടിപ്പോകും. “ഞാനും അതുതന്നെയല്ലേ ചെയ്യുന്നത്! അതിനും നാണമാകും.”'
+        4-5: '{{.Child}} നോക്കിയിരുന്നു. ഓരോ തവണയും തിര ഓടിപ്പോകുന്നു. “അതിനും നാണമായിരിക്കും. എന്റെ കാലുപോലെ.”'
+        6-8: '{{.Child}} ദൂരെയിരുന്നു നോക്കി. അടുത്തുവരും, ഓടിപ്പോകും. “ഞാനും അതുതന്നെയല്ലേ ചെയ്യുന്നത്! അതിനും നാണമായിരിക്കും.”'
         wordThread: 'മെല്ലെ ഒരാർപ്പ്: “{{.Item}}.”'
 
       - altText: '{{.Child}} തിരയിലേക്കു കാൽവെക്കുന്നു. {{.Helper}} ചേർന്നുനടക്കുന്നു.'
-        2-3: '{{.Helper}} കൂടെ വന്നു. ഒരു വിരൽ… ദാ വരുന്നു… ഇക്കിളി!'
-        4-5: '{{.Helper}} കൂടെ നിന്നു. {{.Child}} ഒരു വിരൽ നീട്ടി. ദാ വരുന്നു… നിൽക്ക്, കാലേ! ഹായ്, ഇക്കിളി!'
-        6-8: '{{.Helper}} പറഞ്ഞു: “ഞാൻ കൂടെയുണ്ട്.” {{.Child}} ഒരു വിരൽ നീട്ടി. ദാ വരുന്നു… നിൽക്ക്, കാലേ, നിൽക്ക്! ഹായ്, പതയും ഇക്കിളിയും!'
+        2-3: '{{.Helper}} കൂടെ വന്നു. ഒരു കാൽവിരൽ… ദാ വരുന്നു… ഇക്കിളി!'
+        4-5: '{{.Helper}} കൂടെ നിന്നു. {{.Child}} ഒരു കാൽവിരൽ നീട്ടി. ദാ വരുന്നു… നിൽക്ക്, കാലേ! ഹായ്, ഇക്കിളി!'
+        6-8: '{{.Helper}} പറഞ്ഞു: “ഞാൻ കൂടെയുണ്ട്.” {{.Child}} ഒരു കാൽവിരൽ നീട്ടി. ദാ വരുന്നു… നിൽക്ക്, കാലേ, നിൽക്ക്! ഹായ്, പതയും ഇക്കിളിയും!'
         wordThread: 'തിര ചിരിച്ചു: “{{.Item}}!”'
 
       - altText: 'സന്ധ്യയ്ക്ക് {{.Child}} കടലിനു കൈവീശുന്നു. മണലിൽ ഒരു ചിപ്പി. {{.Companion}} അടുത്തുണ്ട്.'
@@ -236,7 +237,7 @@ languages:
         2-3: '{{.Child}} regarde. Tiens, la vague se sauve aussi !'
         4-5: '{{.Child}} observe. Chaque fois, la vague se sauve aussi. « Elle est peut-être timide. Comme mes orteils. »'
         6-8: '{{.Child}} observe de loin. La vague approche, se sauve, approche, se sauve. « Elle fait comme moi ! Elle est timide ? »'
-        wordThread: 'Un petit cri aide : « {{.Item}}. »'
+        wordThread: 'Pour se donner du cœur : « {{.Item}} ! »'
 
       - altText: '{{.Child}} s’avance vers la vague avec {{.Helper}}.'
         2-3: 'Avec {{.Helper}}, un orteil… Elle arrive… GUILI !'

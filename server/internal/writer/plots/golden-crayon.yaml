@@ -47,7 +47,7 @@ scenes:
 languages:
   en:
     title: '{{.Child}} and the Golden Crayon'
-    wordTitle: '“{{.Item}}” in Golden Letters'
+    wordTitle: 'A Golden Word: “{{.Item}}”'
     closingQuestion: 'What would you draw with a golden crayon? Who would you pass it to next?'
     settingPhrases:
       classroom: 'In the classroom'
@@ -67,8 +67,8 @@ languages:
         4-5: '“May I have it for my sun?” asked the little {{.Companion}}. “I’m not finished!” Scribble, scrabble, scribble.'
         6-8: '“May I borrow it? My picture needs a sun,” said the little {{.Companion}}. But crayons get used up. “I’m not finished,” said {{.Child}}.'
         person: 'Next in line was {{.Item}}.'
-        word: '“I still have to write ‘{{.Item}}’!”'
-        wordThread: '“I still have to write ‘{{.Item}}’!”'
+        word: 'Not before writing “{{.Item}}”!'
+        wordThread: 'Not before writing “{{.Item}}”!'
 
       - altText: '{{.Child}} frowns at a big golden blob on the easel, while {{.Helper}} looks puzzled.'
         2-3: 'Gold, gold, ALL gold. “A pancake?” asked {{.Helper}}. No!'
@@ -80,7 +80,7 @@ languages:
         2-3: 'No sun for the little {{.Companion}}. Night-night. Oh.'
         4-5: 'The little {{.Companion}} had curled up. “No sun, so it’s still night in my picture.” Oh, thought {{.Child}}.'
         6-8: '“It’s still night in my picture,” yawned the little {{.Companion}}. One stub was left. Enough for more pancake. Or one morning.'
-        place: 'Or a view of one place: {{.Item}}.'
+        place: 'All the picture slept, even {{.Item}}.'
         wordThread: 'Who would see “{{.Item}}” in the dark?'
 
       - altText: '{{.Child}} offers the crayon. The little {{.Companion}}’s picture now has a bright sun and a rainbow.'
@@ -120,19 +120,19 @@ languages:
         4-5: 'नन्हा {{.Companion}} बोला, “मुझे सूरज बनाना है। रंग मिलेगा?” “अभी काम बाकी है!” घिस-घिस, घिस-घिस।'
         6-8: 'नन्हा {{.Companion}} बोला, “मुझे सूरज बनाना है। रंग मिलेगा?” पर रंग तो घिस जाता है! {{.Child}} ने कहा, “अभी काम बाकी है।”'
         person: '{{.Item}} को भी बारी का इंतज़ार था।'
-        word: '“अभी ‘{{.Item}}’ भी लिखना है!”'
-        wordThread: '“अभी ‘{{.Item}}’ भी लिखना है!”'
+        word: 'अभी तो “{{.Item}}” भी लिखना था!'
+        wordThread: 'अभी तो “{{.Item}}” भी लिखना था!'
 
       - altText: 'गोल सुनहरे धब्बे वाली तस्वीर के पास {{.Child}} ने मुँह फुलाया है। {{.Helper}} के चेहरे पर उलझन है।'
         2-3: 'सब सुनहरा! {{.Helper}} ने पूछा, “यह पापड़ है?” नहीं!'
         4-5: '{{.Child}} ने सुनहरी नदी में सुनहरी नाव पर सुनहरी बिल्ली बनाई। {{.Helper}} ने कहा, “वाह, क्या पापड़ है!”'
-        6-8: '{{.Child}} ने काम खींचा: सुनहरी नदी, सुनहरी नाव, उसमें सुनहरी बिल्ली। {{.Helper}} ने गौर से देखा, “वाह, क्या पापड़ है!”'
+        6-8: '{{.Child}} ने और बनाया: सुनहरी नदी, सुनहरी नाव, उसमें सुनहरी बिल्ली। {{.Helper}} ने गौर से देखा, “वाह, क्या पापड़ है!”'
         wordThread: '“{{.Item}}” भी उसी में खो गया।'
 
       - altText: '{{.Child}} के हाथ में रंग है। नन्हा {{.Companion}} सो गया है।'
         2-3: 'सूरज नहीं बना। नन्हा {{.Companion}} सो गया। ओह!'
         4-5: 'नन्हा {{.Companion}} लेट गया, “सूरज नहीं, तो मेरी तस्वीर में अभी रात है।” {{.Child}} का हाथ रुक गया।'
-        6-8: '{{.Companion}} ऊँघा, “मेरी तस्वीर में तो अभी रात है।” {{.Child}} ने बचा टुकड़ा देखा। इससे और पापड़ बने, या एक सुबह?'
+        6-8: '{{.Companion}} ऊँघते हुए बोला, “मेरी तस्वीर में तो अभी रात है।” {{.Child}} ने बचा टुकड़ा देखा। इससे और पापड़ बने, या एक सुबह?'
         place: 'तस्वीर में अँधेरी जगह थी: {{.Item}}।'
         wordThread: 'अँधेरे में “{{.Item}}” कौन पढ़ेगा?'
 
@@ -173,8 +173,8 @@ languages:
         4-5: '{{.Companion}} ചോദിച്ചു: “സൂര്യനെ വരയ്ക്കാൻ ഒന്നു തരുമോ?” “കഴിഞ്ഞിട്ടില്ല!” കുരുകുരാ, കുരുകുരാ.'
         6-8: '{{.Companion}} ചോദിച്ചു: “സൂര്യനെ വരയ്ക്കാൻ തരുമോ?” കൊടുത്താൽ തേഞ്ഞുപോകില്ലേ? {{.Child}} പറഞ്ഞു: “കഴിഞ്ഞിട്ടില്ല.”'
         person: 'പിന്നിൽ {{.Item}} ഊഴം കാത്തു.'
-        word: '“ഇനി ‘{{.Item}}’ എഴുതണം!”'
-        wordThread: '“ഇനി ‘{{.Item}}’ എഴുതണം!”'
+        word: 'ഇനിയും “{{.Item}}” എഴുതാനുണ്ടല്ലോ!'
+        wordThread: 'ഇനിയും “{{.Item}}” എഴുതാനുണ്ടല്ലോ!'
 
       - altText: 'ചിത്രത്തിലാകെ ഒരു സ്വർണവട്ടം. {{.Child}} മുഖം വീർപ്പിക്കുന്നു. {{.Helper}} അമ്പരന്നു നോക്കുന്നു.'
         2-3: 'എല്ലാം സ്വർണനിറം! {{.Helper}} ചോദിച്ചു: “ദോശയാണോ?” അല്ല!'
@@ -206,7 +206,7 @@ languages:
 
   fr:
     title: '{{.Child}} et le crayon doré'
-    wordTitle: '« {{.Item}} » en lettres d’or'
+    wordTitle: 'Un mot en or : « {{.Item}} »'
     closingQuestion: 'Que dessinerais-tu avec un crayon doré ? À qui le passerais-tu ensuite ?'
     settingPhrases:
       classroom: 'Dans la classe'
@@ -226,8 +226,8 @@ languages:
         4-5: '« Tu me le prêtes, pour mon soleil ? » demande le petit {{.Companion}}. « Je n’ai pas fini ! » Gribouille, grabouille.'
         6-8: '« Tu me le prêtes ? Il me faut un soleil », dit le petit {{.Companion}}. Mais un crayon, ça s’use. « Je n’ai pas fini », dit {{.Child}}.'
         person: 'Derrière, {{.Item}} attend son tour.'
-        word: '« Je dois écrire “{{.Item}}” ! »'
-        wordThread: '« Je dois écrire “{{.Item}}” ! »'
+        word: 'Il reste « {{.Item}} » à écrire.'
+        wordThread: 'Il reste « {{.Item}} » à écrire.'
 
       - altText: '{{.Child}} boude devant un gros rond doré. À côté, {{.Helper}} a l’air perplexe.'
         2-3: 'Du doré partout ! « Une crêpe ? » demande {{.Helper}}. Non !'
@@ -239,7 +239,7 @@ languages:
         2-3: 'Pas de soleil ? Le petit {{.Companion}} s’endort. Oh…'
         4-5: 'Le petit {{.Companion}} s’est couché. « Sans soleil, il fait nuit dans mon dessin. » {{.Child}} s’arrête.'
         6-8: '« Il fait nuit dans mon dessin », bâille le petit {{.Companion}}. Il reste un bout de crayon : de quoi faire une crêpe. Ou un matin.'
-        place: 'On y devine un endroit : {{.Item}}.'
+        place: 'Tout y dort, même {{.Item}}.'
         wordThread: 'Qui lirait « {{.Item}} » dans le noir ?'
 
       - altText: '{{.Child}} tend le crayon. Le dessin du petit {{.Companion}} a maintenant un soleil et un arc-en-ciel.'

@@ -17,26 +17,29 @@ scenes:
     shot: wide
     figures:
       - {role: companion, mood: surprised}
-      - {role: child, pose: run, expression: worried}
+      - {role: child, pose: reach-up, expression: worried}
       - {prop: balloon}
-  - sky: afternoon
+  - setting: meadow
+    sky: afternoon
     shot: wide
     person: {pose: stand, expression: worried, mood: sad}
     figures:
-      - {role: companion, mood: sad}
-      - {role: child, pose: reach-up, expression: worried}
+      - {role: child, pose: cheer, expression: worried}
       - {prop: balloon-distant}
-  - sky: overcast
+      - {role: companion, mood: sad, facing: left}
+  - setting: meadow
+    sky: overcast
     shot: close
     helper: {pose: embrace, expression: content, mood: calm}
     figures:
       - {role: child, pose: embrace, expression: sad}
-  - sky: sunset
+  - setting: meadow
+    sky: sunset
     shot: wide
     figures:
-      - {role: companion, mood: calm}
       - {role: child, pose: wave, expression: smile}
       - {prop: balloon-distant}
+      - {role: companion, mood: calm, facing: left}
   - sky: dusk
     shot: medium
     figures:
@@ -46,7 +49,7 @@ scenes:
 languages:
   en:
     title: '{{.Child}} and Bob the Balloon'
-    wordTitle: '“{{.Item}}”, Little Balloon'
+    wordTitle: 'The Balloon Who Loved “{{.Item}}”'
     closingQuestion: 'Is there something that you miss? What would you like to tell it?'
     settingPhrases:
       schoolyard: 'In the schoolyard'
@@ -60,17 +63,17 @@ languages:
         word: 'Bob’s favourite word was “{{.Item}}”.'
         wordThread: 'Bob’s favourite word was “{{.Item}}”.'
 
-      - altText: 'The wind carries the balloon off. {{.Child}} and the little {{.Companion}} chase it.'
+      - altText: 'The wind carries the balloon off. {{.Child}} reaches for it, with the little {{.Companion}} close behind.'
         2-3: 'Whoosh! Away went the balloon. Bibbity… bob…'
         4-5: 'Then the wind gave a tug. Fwip! The string slipped, and up went Bob. Bibbity… bob…'
         6-8: '{{.Child}} let go for one second, to wave to the little {{.Companion}}. Fwip! One second was all the wind needed. Bibbity… bob…'
         place: 'Bob’s next stop: {{.Item}}?'
-        wordThread: '“{{.Item}}!” But no magic word worked.'
+        wordThread: 'Quick, a magic word: “{{.Item}}!” No luck.'
 
       - altText: '{{.Child}} stretches as high as possible. The balloon is far out of reach.'
         2-3: 'Jump, jump! “Come back!” Too high.'
-        4-5: '{{.Child}} jumped. The little {{.Companion}} jumped. “Come down this minute!” But Bob only got smaller.'
-        6-8: '{{.Child}} jumped, and shouted, and even counted to three in a teacher’s voice. Bob shrank to an apple, then a cherry.'
+        4-5: '{{.Child}} and the little {{.Companion}} ran and jumped. “Come down this minute!” But Bob only got smaller.'
+        6-8: '{{.Child}} ran, and jumped, and even counted to three in a teacher’s voice. Bob shrank to an apple, then a cherry.'
         person: 'It was too high for {{.Item}}, too.'
         word: 'Not even a song helped: “{{.Item}}…”'
         wordThread: 'Not even a song helped: “{{.Item}}…”'
@@ -85,9 +88,9 @@ languages:
         2-3: '{{.Child}} waved. “Bye-bye, balloon! I love you!”'
         4-5: '{{.Child}} took a great big breath. “GOODBYE, BOB! Mind the pointy stars!” Far away, Bob nodded.'
         6-8: 'One red dot was left. “GOODBYE, BOB!” called {{.Child}}. “You were the best! Mind the pointy stars!” The dot nodded.'
-        word: '“And take this with you: {{.Item}}!”'
-        place: '“Send a card! First stop: {{.Item}}!”'
-        wordThread: '“And take this with you: {{.Item}}!”'
+        word: 'One last word flew up: “{{.Item}}!”'
+        place: 'What a view from up there: {{.Item}}!'
+        wordThread: 'One last word flew up: “{{.Item}}!”'
 
       - altText: 'At dusk, {{.Child}} sits with the little {{.Companion}}, remembering.'
         2-3: '{{.Child}} hummed a little song. Bibbity-bob, bibbity-bob.'
@@ -112,7 +115,7 @@ languages:
         word: 'उसका मनपसंद शब्द था “{{.Item}}”।'
         wordThread: 'उसका मनपसंद शब्द था “{{.Item}}”।'
 
-      - altText: 'हवा गुब्बारे को ले जा रही है। {{.Child}} और नन्हा {{.Companion}} पीछे दौड़ रहे हैं।'
+      - altText: 'हवा गुब्बारे को ले जा रही है। {{.Child}} ने उसकी ओर हाथ बढ़ाया है। नन्हा {{.Companion}} हैरान है।'
         2-3: 'सर्र! गुब्बारा उड़ गया। डोले… रे… डोले…'
         4-5: 'तभी हवा ने झटका दिया। सर्र! डोर छूटी और गोलू ऊपर चला। डोले… रे… डोले…'
         6-8: 'नन्हे {{.Companion.Oblique}} को बुलाने के लिए {{.Child}} ने पल भर मुट्ठी खोली। सर्र! हवा को एक ही पल तो चाहिए था।'
@@ -121,7 +124,7 @@ languages:
 
       - altText: '{{.Child}} ने पूरा हाथ ऊपर उठाया है। गुब्बारा बहुत दूर है।'
         2-3: 'उछलो, कूदो! “लौट आओ!” बहुत ऊपर है।'
-        4-5: '{{.Child}} ने छलाँग लगाई। नन्हा {{.Companion}} भी उछला। “अभी नीचे आओ!” पर गोलू छोटा होता गया।'
+        4-5: '{{.Child}} ने दौड़कर छलाँग लगाई। नन्हा {{.Companion}} भी उछला। “अभी नीचे आओ!” पर गोलू छोटा होता गया।'
         6-8: '{{.Child}} ने छलाँग लगाई, पुकारा, टीचर की तरह तीन तक गिना भी। गोलू पहले सेब जितना दिखा, फिर बेर जितना।'
         person: '{{.Item}} ने भी कोशिश करके देखी।'
         word: '“{{.Item}}” गाने पर भी वह न लौटा।'
@@ -164,7 +167,7 @@ languages:
         word: 'ബലൂണിനിഷ്ടമുള്ള വാക്ക്: “{{.Item}}”.'
         wordThread: 'ബലൂണിനിഷ്ടമുള്ള വാക്ക്: “{{.Item}}”.'
 
-      - altText: 'കാറ്റിൽ ബലൂൺ പറന്നുപോകുന്നു. {{.Child}} പിന്നാലെ ഓടുന്നു. {{.Companion}} ഞെട്ടിനിൽക്കുന്നു.'
+      - altText: 'കാറ്റിൽ ബലൂൺ പറന്നുപോകുന്നു. {{.Child}} കൈനീട്ടുന്നു. {{.Companion}} ഞെട്ടിനിൽക്കുന്നു.'
         2-3: 'ശൂം! ബലൂൺ പറന്നുപോയി. തത്തി… തത്തി…'
         4-5: 'പെട്ടെന്നൊരു കാറ്റ്. ശൂം! നൂലു വിട്ടുപോയി. കുട്ടപ്പൻ മാനത്തേക്ക്! തത്തി… തത്തി…'
         6-8: '{{.Companion}} വിളിച്ചപ്പോൾ {{.Child}} ഒരു നിമിഷം കൈ തുറന്നു. ശൂം! കാറ്റിന് അത്രയേ വേണ്ടിയിരുന്നുള്ളൂ.'
@@ -173,7 +176,7 @@ languages:
 
       - altText: '{{.Child}} കൈയെത്തിച്ചു നോക്കുന്നു. ബലൂൺ വളരെ ഉയരത്തിലാണ്.'
         2-3: 'ചാടി, ചാടി! “തിരിച്ചു വാ!” എത്തുന്നില്ല.'
-        4-5: '{{.Child}} ചാടി. {{.Companion}} കൂടെ ചാടി. “വേഗം താഴെ വാ!” പക്ഷേ കുട്ടപ്പൻ ചെറുതായിച്ചെറുതായി വന്നു.'
+        4-5: '{{.Child}} ഓടിച്ചെന്നു ചാടി. {{.Companion}} കൂടെ ചാടി. “വേഗം താഴെ വാ!” പക്ഷേ കുട്ടപ്പൻ ചെറുതായിച്ചെറുതായി വന്നു.'
         6-8: '{{.Child}} ചാടി, വിളിച്ചു, ടീച്ചറെപ്പോലെ മൂന്നുവരെ എണ്ണി. കുട്ടപ്പൻ ആപ്പിളോളമായി, പിന്നെ ചാമ്പയ്ക്കയോളമായി.'
         person: '{{.Item}} നോക്കിയിട്ടും എത്തിയില്ല.'
         word: '“{{.Item}}” എന്നു പാടിയിട്ടും വന്നില്ല.'
@@ -202,7 +205,7 @@ languages:
 
   fr:
     title: '{{.Child}} et Gaston le ballon'
-    wordTitle: '« {{.Item}} », petit ballon'
+    wordTitle: 'Le ballon qui aimait « {{.Item}} »'
     closingQuestion: 'Y a-t-il quelque chose qui te manque ? Qu’aimerais-tu lui dire ?'
     settingPhrases:
       schoolyard: 'Dans la cour de l’école'
@@ -210,23 +213,23 @@ languages:
     pages:
       - altText: '{{.Setting}}, {{.Child}} tient un ballon rouge. Un petit {{.Companion}} l’accompagne.'
         2-3: '{{.Child}} a un ballon rouge. Dodeli, dodelon !'
-        4-5: '{{.Child}} a un ballon rouge qui s’appelle Gaston et qui va partout. Dodeli, dodelon !'
+        4-5: '{{.Child}} a un ballon rouge qui s’appelle Gaston. Ils vont partout ensemble. Dodeli, dodelon !'
         6-8: 'Le ballon {{elideWord "de" .Child}} s’appelle Gaston. Il est rouge, il sait écouter et fait toujours oui de la tête. Dodeli, dodelon !'
         person: 'Il salue même {{.Item}}.'
         word: 'Son mot préféré : « {{.Item}} ».'
         wordThread: 'Son mot préféré : « {{.Item}} ».'
 
-      - altText: 'Le vent emporte le ballon. {{.Child}} court derrière, avec le petit {{.Companion}}.'
+      - altText: 'Le vent emporte le ballon. {{.Child}} tend la main, près du petit {{.Companion}}.'
         2-3: 'Zou ! Le ballon s’envole. Dodeli… dodelon…'
-        4-5: 'Mais le vent tire un coup. Zou ! La ficelle glisse et Gaston s’envole. Dodeli… dodelon…'
+        4-5: 'Mais voilà un coup de vent. Zou ! La ficelle glisse et Gaston s’envole. Dodeli… dodelon…'
         6-8: '{{.Child}} ouvre la main une seconde, pour saluer le petit {{.Companion}}. Zou ! Le vent n’attendait que ça. Dodeli… dodelon…'
         place: 'Où va-t-il ? Direction : {{.Item}} ?'
         wordThread: 'Un mot magique ? « {{.Item}} ! » Raté.'
 
-      - altText: '{{.Child}} tend le bras le plus haut possible. Le ballon est bien trop loin.'
+      - altText: '{{.Child}} tend les bras le plus haut possible. Le ballon est bien trop loin.'
         2-3: 'Hop, hop ! « Reviens ! » Trop haut.'
-        4-5: '{{.Child}} saute. Le petit {{.Companion}} saute. « Descends tout de suite ! » Mais Gaston rapetisse.'
-        6-8: '{{.Child}} saute, crie et compte jusqu’à trois, comme la maîtresse. Gaston devient une pomme, puis une cerise.'
+        4-5: '{{.Child}} court et saute. Le petit {{.Companion}} aussi. « Descends tout de suite ! » Mais Gaston rapetisse.'
+        6-8: '{{.Child}} court, saute et compte jusqu’à trois, comme la maîtresse. Gaston devient une pomme, puis une cerise.'
         person: 'Trop haut, même pour {{.Item}}.'
         word: 'Et en chantant « {{.Item}} » ? Non.'
         wordThread: 'Et en chantant « {{.Item}} » ? Non.'
@@ -241,13 +244,13 @@ languages:
         2-3: '{{.Child}} agite la main. « Au revoir, mon ballon ! »'
         4-5: '{{.Child}} crie très fort : « AU REVOIR, GASTON ! Attention aux étoiles, ça pique ! » Il fait oui.'
         6-8: 'Il reste un point rouge. « AU REVOIR, GASTON ! crie {{.Child}}. Attention aux étoiles, ça pique ! » Le point fait oui.'
-        word: '« Et emporte ça : {{.Item}} ! »'
+        word: 'Un dernier mot s’envole : « {{.Item}} ! »'
         place: '« Va voir mon coin préféré : {{.Item}} ! »'
-        wordThread: '« Et emporte ça : {{.Item}} ! »'
+        wordThread: 'Un dernier mot s’envole : « {{.Item}} ! »'
 
       - altText: 'Le soir, {{.Child}} se souvient, près du petit {{.Companion}}.'
         2-3: '{{.Child}} chantonne : « Dodeli, dodelon… »'
         4-5: '« Il me manque », dit {{.Child}}. Le petit {{.Companion}} fait oui de la tête, comme Gaston. Dodeli, dodelon !'
         6-8: '« Il me manque encore », dit {{.Child}}. Le petit {{.Companion}} fait oui de la tête. Dodeli, dodelon. Et le cœur devient plus léger.'
-        place: 'Il survole un bel endroit : {{.Item}}.'
+        place: 'Le ballon voyage. Escale : {{.Item}}.'
         wordThread: 'Là-haut, le ballon fredonne « {{.Item}} ».'

@@ -2,6 +2,7 @@ id: lantern-shadows
 moral: courage
 themes: [animals, school, family, trains, dragons, familiar_words]
 topics: [dark]
+fixedWeather: true
 companions: [dragon, engine, puppy, kitten, elephant, lion, dinosaur, robot]
 helperCreatures: [bear, rabbit]
 settings: [garden, schoolyard, station, forest, meadow, farm]
@@ -50,7 +51,7 @@ scenes:
 languages:
   en:
     title: '{{.Child}} and the Great Big Shadow'
-    wordTitle: '“{{.Item}}”, Said the Shadow'
+    wordTitle: 'The Shadow That Said “{{.Item}}”'
     closingQuestion: 'What looks different in the dark? Shall we make a great big shadow of our own?'
     settingPhrases:
       garden: 'In the garden'
@@ -72,37 +73,37 @@ languages:
         2-3: 'Ooh! A shadow. A great BIG shadow!'
         4-5: 'They put the lantern down. Scritch, scritch. Up rose a shadow, with two long, wiggly horns!'
         6-8: 'Down went the lantern. Up rose a HUGE shadow, with horns! “I’m not scared,” said the little {{.Companion}}, from behind {{.Child}}.'
-        word: '“{{.Item}},” whispered the shadow.'
-        wordThread: '“{{.Item}},” whispered the shadow.'
+        word: 'The shadow whispered, “{{.Item}}.”'
+        wordThread: 'The shadow whispered, “{{.Item}}.”'
 
       - altText: '{{.Child}} and the little {{.Companion}} huddle down. The shadow is still there.'
         2-3: 'Eyes shut. Peek! Still there. Oh, no!'
         4-5: '{{.Child}} shut both eyes tight. But with eyes shut, the shadow seemed even BIGGER. Peek. Still there!'
         6-8: '{{.Child}} tried not looking. But then the shadow grew ten horns, twenty legs and enormous slippers. Peek. Still there!'
-        word: '“{{.Item}}! Shoo!” It didn’t shoo.'
+        word: 'Even shouting “{{.Item}}!” didn’t shoo it.'
         place: 'Oh, to be elsewhere! Say, {{.Item}}.'
-        wordThread: '“{{.Item}}! Shoo!” It didn’t shoo.'
+        wordThread: 'Even shouting “{{.Item}}!” didn’t shoo it.'
 
       - altText: '{{.Child}} grips the lantern, with {{.Helper}} close by.'
         2-3: '“I’m scared.” “I’m here,” said {{.Helper}}.'
         4-5: '“My knees are wobbly,” whispered {{.Child}}. “Wobbly knees can still walk,” said {{.Helper}}. “I’m right here.”'
         6-8: '“I’m scared,” whispered {{.Child}}. “We can go home,” said {{.Helper}}, “or we can look.” Knees wobbling, {{.Child}} picked up the lantern.'
-        wordThread: '“{{.Item}}!” The light grew bolder.'
+        wordThread: 'One brave “{{.Item}}!” and the light grew.'
 
       - altText: '{{.Child}} lifts the lantern high and finds a tiny ladybird. The little {{.Companion}} gapes.'
         2-3: 'Glow, little lantern, glow! Oh! A teeny ladybird!'
         4-5: 'Tip, toe. {{.Child}} lifted the light. “Glow, little lantern, GLOW!” The shadow shrank, and there sat… a ladybird!'
         6-8: 'Tip, toe. “Glow, little lantern, GLOW!” {{.Child}} held it high. The shadow shrank to… a ladybird! “It’s so dark,” it squeaked.'
         person: '“So small!” laughed {{.Item}}.'
-        wordThread: '“{{.Item}}” had only meant hello!'
+        wordThread: 'So “{{.Item}}” had only meant hello!'
 
       - altText: 'Under the stars, {{.Child}} sits with the ladybird and the lantern. The little {{.Companion}} sleeps.'
         2-3: '“Sit with me, ladybird.” Glow, little stars, glow.'
         4-5: '“Sit by me,” {{.Child}} told the ladybird. “Look, the sky has lanterns too.” Glow, little stars, glow.'
         6-8: '“Wobbly knees?” asked {{.Child}}. “All six,” said the ladybird. “Sit by me. The sky has lanterns too.” Glow, little stars, glow.'
         word: 'They named one star “{{.Item}}”.'
-        place: 'Sleep tight, {{.Item}}.'
-        wordThread: 'No more “shoo”. Just a soft “{{.Item}}”.'
+        place: 'All was snug, even {{.Item}}.'
+        wordThread: 'No more shouting. Just a soft “{{.Item}}”.'
 
   hi:
     title: '{{.Child}} और बड़ी-सी परछाईं'
@@ -247,22 +248,22 @@ languages:
         2-3: 'On ferme les yeux. On les ouvre… Encore là !'
         4-5: '{{.Child}} ferme fort les yeux. Mais dans sa tête, l’ombre grandit encore ! Un coup d’œil… Toujours là !'
         6-8: '{{.Child}} ferme les yeux. C’est pire : l’ombre a dix cornes, vingt pattes et d’énormes pantoufles ! Un coup d’œil… Toujours là.'
-        word: '« {{.Item}} ! Ouste ! » Elle reste.'
+        word: 'On crie « {{.Item}} ! » Elle reste.'
         place: 'Vite, un refuge : {{.Item}} !'
-        wordThread: '« {{.Item}} ! Ouste ! » Elle reste.'
+        wordThread: 'On crie « {{.Item}} ! » Elle reste.'
 
       - altText: '{{.Child}} tient fermement la lanterne. Tout près, {{.Helper}} veille.'
         2-3: '« J’ai peur. » « Je suis là », dit {{.Helper}}.'
         4-5: '« J’ai les genoux qui tremblent », souffle {{.Child}}. « Ils marchent quand même, dit {{.Helper}}. Je suis là. »'
         6-8: '« J’ai peur… » « On peut rentrer, dit {{.Helper}}. Ou aller voir. » Les genoux en compote, {{.Child}} ramasse la lanterne.'
-        wordThread: '« {{.Item}} ! » La lumière grandit.'
+        wordThread: 'Un « {{.Item}} ! » et la lumière grandit.'
 
       - altText: '{{.Child}} lève la lanterne et découvre une coccinelle. Le petit {{.Companion}} n’en revient pas.'
         2-3: 'Brille, lanterne, brille ! Oh, une toute petite coccinelle !'
         4-5: '{{.Child}} lève le bras : « Brille, ma lanterne, BRILLE ! » L’ombre rétrécit… C’est une coccinelle !'
         6-8: '« Brille, ma lanterne ! » {{.Child}} la lève bien haut. L’ombre rétrécit… Une coccinelle ! « Il fait si noir », couine-t-elle.'
         person: '« Si petite ! » s’amuse {{.Item}}.'
-        wordThread: '« {{.Item}} », c’était son bonjour !'
+        wordThread: 'Et « {{.Item}} », c’était son bonjour !'
 
       - altText: 'Sous les étoiles, {{.Child}} se repose près de la coccinelle et de la lanterne. Le petit {{.Companion}} dort.'
         2-3: '« Viens, coccinelle. » Brillez, les étoiles, brillez !'
@@ -270,4 +271,4 @@ languages:
         6-8: '« Tes genoux tremblent ? » demande {{.Child}}. « Les six ! » « Viens. Le ciel aussi a ses lanternes. » Brillez, les étoiles !'
         word: 'L’une s’appellera « {{.Item}} ».'
         place: 'L’une éclaire leur coin : {{.Item}}.'
-        wordThread: 'Plus de « ouste ». Juste « {{.Item}} ».'
+        wordThread: 'On ne crie plus « {{.Item}} », on le chante.'

@@ -71,13 +71,13 @@ languages:
         4-5: 'So {{.Child}} tried being a baby too. “Waah!” But Baby was much better at it. “WAAAAAH!”'
         6-8: 'If babies got the lap, {{.Child}} would be a baby. “Goo. Waah!” But Baby had practised all night. “WAAAAAH!”'
         person: '“Two babies?” gasped {{.Item}}.'
-        place: 'They heard it far away: {{.Item}}!'
+        place: 'It woke every place, even {{.Item}}!'
 
       - altText: '{{.Child}} sits on the floor and looks at the tearful baby.'
         2-3: 'Plop. {{.Child}} sat down. Look! A lap!'
         4-5: 'Plop. {{.Child}} sat down. Baby looked so small and sad. But look! {{.Child}} had a lap too!'
         6-8: 'Plop. {{.Child}} sat down, feeling left out. Baby hiccuped. Being new looked hard, too. Then {{.Child}} looked down. Well! A lap!'
-        word: '“Shh, Baby. Listen: {{.Item}}.”'
+        word: '“Shh, Baby. Say ‘{{.Item}}’.”'
 
       - altText: '{{.Child}} cuddles the laughing baby beside the open book.'
         2-3: '“Come here, Baby.” Snuggle, snuggle. “Goo!”'
@@ -85,7 +85,7 @@ languages:
         6-8: '“Try mine, Baby. It’s brand new.” {{.Child}} read with all the voices. Baby loved the book, and tasted page two.'
         person: 'Even {{.Item}} came to listen.'
         word: 'Baby’s favourite bit was “{{.Item}}”.'
-        place: '“One day I’ll show you this: {{.Item}}.”'
+        place: 'They planned a first outing: {{.Item}}!'
 
       - altText: 'At night, {{.Child}} and the sleeping baby snuggle with {{.Helper}}.'
         2-3: 'Baby, {{.Child}} and {{.Helper}}. Snuggle, snuggle, just right.'
@@ -117,7 +117,7 @@ languages:
         4-5: 'तो {{.Child}} ने भी बच्चा बनकर देखा, “उआँ!” पर नन्हा मेहमान तो उस्ताद निकला, “उआँऽऽऽ!”'
         6-8: 'गोद रोने से मिलती है? तो लो! {{.Child}} ने सुर लगाया, “उआँ!” पर मेहमान ने रात भर रियाज़ किया था, “उआँऽऽऽ!”'
         person: '{{.Item}} ने पूछा, “दो-दो बच्चे?”'
-        place: 'शोर कहाँ तक गया? {{.Item}}!'
+        place: 'इस शोर से तो अच्छा, {{.Item}} देख आते!'
 
       - altText: '{{.Child}} की नज़र रोते हुए बच्चे पर है।'
         2-3: 'धप! {{.Child}} ने बैठकर देखा। अरे, मेरी भी गोद!'
@@ -126,8 +126,8 @@ languages:
         word: '“चुप, चुप। सुनो: {{.Item}}!”'
 
       - altText: '{{.Child}} के पास हँसता हुआ बच्चा और खुली किताब है।'
-        2-3: '“मेरी गोद में आओ।” नरम-नरम, गरम-गरम! “गूँ!”'
-        4-5: '“मेरी गोद में आओ।” धीरे, सँभालकर। {{.Child}} ने आवाज़ें बना-बनाकर कहानी सुनाई। बच्चा बोला, “गूँ!”'
+        2-3: '“मेरी गोद में आओ।” नरम-नरम, गरम-गरम! बच्चा हँसा।'
+        4-5: '“मेरी गोद में आओ।” धीरे, सँभालकर। {{.Child}} ने आवाज़ें बना-बनाकर कहानी सुनाई। बच्चा खिलखिला उठा।'
         6-8: '“मेरी गोद में आओ। एकदम नई है!” {{.Child}} ने सँभालकर कहानी सुनाई। बच्चे को किताब इतनी भाई कि एक पन्ना चख लिया।'
         person: '{{.Item}} ने भी कहानी सुनी।'
         word: '“{{.Item}}” सुनते ही किलकारी गूँजी।'
@@ -139,7 +139,7 @@ languages:
         6-8: '{{.Helper}} ने कहा, “तुम्हारे बिना गोद सूनी है।” {{.Child}} और बच्चा, दोनों आ गए। गोद सचमुच अजीब चीज़ है। बड़ी भी हो जाती है!'
 
   ml:
-    title: '{{.Child}} ഒരുക്കിയ കുഞ്ഞുമടി'
+    title: '{{.Child}} ഒരുക്കിയ കുഞ്ഞുമടിത്തട്ട്'
     closingQuestion: 'എവിടെ ചുരുണ്ടുകൂടിയിരിക്കാനാണ് ഏറ്റവും ഇഷ്ടം? ഒരു കുഞ്ഞുവാവയ്ക്ക് എന്തൊക്കെ കാണിച്ചുകൊടുക്കും?'
     settingPhrases:
       living-room: 'സ്വീകരണമുറിയിൽ'
@@ -160,7 +160,7 @@ languages:
 
       - altText: '{{.Child}} കൈകളുയർത്തി കരച്ചിൽ അഭിനയിക്കുന്നു. വാവയും കരയുന്നു.'
         2-3: '{{.Child}} കരഞ്ഞു: “ള്ളേ!” വാവ കരഞ്ഞു: “ള്ളേ, ള്ളേ, ള്ളേ!”'
-        4-5: '{{.Child}} വാവയായി നോക്കി: “ള്ളേ!” പക്ഷേ അതിൽ വാവയ്ക്കാണ് മിടുക്ക്: “ള്ളേ, ള്ളേ, ള്ളേ!”'
+        4-5: '{{.Child}} വാവയെപ്പോലെ കരഞ്ഞു: “ള്ളേ!” പക്ഷേ അതിൽ വാവയ്ക്കാണ് മിടുക്ക്: “ള്ളേ, ള്ളേ, ള്ളേ!”'
         6-8: 'കരഞ്ഞാൽ മടിയിലിരിക്കാമോ? {{.Child}} തുടങ്ങി: “ള്ളേ!” പക്ഷേ വാവ രാത്രി മുഴുവൻ സാധകം ചെയ്തതാണ്: “ള്ളേ, ള്ളേ!”'
         person: '“രണ്ടു വാവയോ?” {{.Item}} അമ്പരന്നു.'
         place: 'ഒച്ച {{.Item}} വരെ കേട്ടു!'
@@ -209,7 +209,7 @@ languages:
         4-5: 'Alors {{.Child}} fait le bébé aussi : « Ouin ! » Mais Bébé est bien plus doué : « OUIIIIN ! »'
         6-8: 'Les genoux sont pour les bébés ? Très bien. « Ouin ! » fait {{.Child}}. Mais Bébé s’est entraîné toute la nuit : « OUIIIN ! »'
         person: '« Deux bébés ? » s’étonne {{.Item}}.'
-        place: 'On l’entend de loin : {{.Item}} !'
+        place: 'Vite, un coin calme : {{.Item}} !'
 
       - altText: 'Par terre, {{.Child}} regarde le bébé en larmes.'
         2-3: 'Pof, {{.Child}} s’assoit. « Oh ! Moi aussi, j’ai des genoux ! »'
@@ -223,7 +223,7 @@ languages:
         6-8: '« Essaie les miens, ils sont tout neufs. » {{.Child}} lit en faisant les voix. Bébé adore le livre, et goûte la page deux.'
         person: 'Même {{.Item}} vient écouter.'
         word: 'Son passage préféré : « {{.Item}} ».'
-        place: '« Un jour, je te montrerai : {{.Item}}. »'
+        place: 'Bientôt, sortie à deux : {{.Item}} !'
 
       - altText: 'Le soir, {{.Child}} et le bébé endormi se blottissent contre {{.Helper}}.'
         2-3: 'Bébé, {{.Child}} et {{.Helper}}. Juste comme il faut.'

@@ -1,6 +1,7 @@
 id: last-cookie
 moral: sharing
 themes: [animals, school, family, trains, dragons, familiar_words]
+fixedWeather: true
 companions: [dragon, engine, puppy, kitten, elephant, bear, lion, dinosaur, robot]
 helperCreatures: [rabbit, monkey]
 settings: [garden, schoolyard, station, meadow, pond, farm]
@@ -71,7 +72,7 @@ languages:
         6-8: 'Rumble-grumble-GLOOP! A little {{.Companion}} had come too late for anything but crumbs. “Don’t mind me. That was just… thunder.”'
         person: '“On a sunny day?” wondered {{.Item}}.'
         word: 'The rumble sounded like “{{.Item}}”.'
-        wordThread: '“{{.Item}},” the rumble went on.'
+        wordThread: 'Then the rumble said, “{{.Item}}!”'
 
       - altText: '{{.Child}} hides by a bush with the cookie. The little {{.Companion}} waits on the other side, and {{.Helper}} has brought an umbrella.'
         2-3: '{{.Child}} hid. RUMBLE-GRUMBLE! “Thunder?” said {{.Helper}}.'
@@ -84,15 +85,15 @@ languages:
         4-5: '“Mine, all mine,” whispered {{.Child}}. But the song felt lonely now. One cookie. Two tummies. Hmm.'
         6-8: '{{.Child}} knew how an empty tummy felt. But there was only one moon… Wait. The moon isn’t ALWAYS round, is it?'
         place: 'A good place to eat alone: {{.Item}}? No…'
-        wordThread: '“What do you say, ‘{{.Item}}’?”'
+        wordThread: 'Was “{{.Item}}” big enough for two?'
 
       - altText: '{{.Child}} offers the cookie, snapped in two, to the delighted little {{.Companion}}.'
         2-3: 'SNAP! “Half for you. Half for me!”'
         4-5: 'SNAP! “Half a moon for you, half a moon for me,” sang {{.Child}}. “Ours, all ours!”'
         6-8: 'SNAP! Two half moons. “Ours, all ours,” said {{.Child}}. “You choose.” The little {{.Companion}} nibbled slowly, to make it last.'
         person: '“The storm is over!” cheered {{.Item}}.'
-        word: '“{{.Item}}!” they said, mouths full.'
-        wordThread: '“{{.Item}},” purred a happy tummy.'
+        word: 'Mouths full, they cheered, “{{.Item}}!”'
+        wordThread: 'A happy tummy purred, “{{.Item}}.”'
 
       - altText: 'At dusk, {{.Child}} sits laughing between the little {{.Companion}} and a frog.'
         2-3: 'No more thunder. BURP! “Just a frog,” giggled {{.Child}}.'
@@ -140,7 +141,7 @@ languages:
         4-5: '“मेरा है, बस मेरा…” अब {{.Child}} को गाने में मज़ा नहीं आया। बिस्कुट एक, पेट दो। हम्म।'
         6-8: '{{.Child}} को पता था कि पेट में चूहे कूदें तो कैसा लगता है। पर चाँद तो एक ही है… अरे, चाँद आधा भी तो होता है!'
         place: 'अकेले खाने की जगह: {{.Item}}? नहीं…'
-        wordThread: '“तुम्हीं बताओ, ‘{{.Item}}’, क्या करूँ?”'
+        wordThread: 'क्या “{{.Item}}” बिस्कुट दो को पूरा पड़ेगा?'
 
       - altText: '{{.Child}} ने बिस्कुट के दो टुकड़े आगे बढ़ाए हैं। नन्हा {{.Companion}} खिल उठा है।'
         2-3: 'कट! “आधा तेरा, आधा मेरा!”'
@@ -160,7 +161,7 @@ languages:
   ml:
     title: '{{.Child}} കാത്തുവെച്ച അമ്പിളിബിസ്കറ്റ്'
     wordTitle: '“{{.Item}}” എന്ന ബിസ്കറ്റ്'
-    closingQuestion: 'പങ്കുവെച്ചു തിന്നുമ്പോൾ രുചി കൂടുന്നത് എന്തിനാണ്? മറ്റേ പാതി ആർക്കു കൊടുക്കും?'
+    closingQuestion: 'പങ്കുവെച്ചു തിന്നുമ്പോൾ ഏതു പലഹാരത്തിനാണ് രുചി കൂടുക? മറ്റേ പാതി ആർക്കു കൊടുക്കും?'
     settingPhrases:
       garden: 'വീട്ടുമുറ്റത്ത്'
       schoolyard: 'സ്കൂൾമുറ്റത്ത്'
@@ -195,8 +196,8 @@ languages:
         2-3: 'ബിസ്കറ്റ് ഒന്ന്. വയറ് രണ്ട്. ഉം…'
         4-5: '“എന്റേതാ…” പാട്ടിന് ഇപ്പോൾ പഴയ രസമില്ല. ബിസ്കറ്റ് ഒന്ന്, വയറ് രണ്ട്. {{.Child}} ആലോചിച്ചു.'
         6-8: 'വിശന്നാൽ എന്തു വിഷമമാണ്! {{.Child}} ഓർത്തു. പക്ഷേ അമ്പിളി ഒന്നല്ലേയുള്ളൂ… അല്ലാ, അമ്പിളി ചിലപ്പോൾ പാതിയുമാകുമല്ലോ!'
-        place: 'ഒറ്റയ്ക്കു തിന്നാനൊരിടം: {{.Item}}? വേണ്ട.'
-        wordThread: '“എന്തു ചെയ്യും, ‘{{.Item}}’?”'
+        place: '{{.Item}} വരെ ഓടിപ്പോയി തിന്നാലോ? വേണ്ട.'
+        wordThread: '“{{.Item}}” രണ്ടാൾക്കു തികയുമോ?'
 
       - altText: '{{.Child}} രണ്ടായി പൊട്ടിച്ച ബിസ്കറ്റ് നീട്ടുന്നു. {{.Companion}} തുള്ളിച്ചാടുന്നു.'
         2-3: 'ടിക്! “പാതി നിനക്ക്, പാതി എനിക്ക്!”'
@@ -252,15 +253,15 @@ languages:
         4-5: '« Rien qu’à moi… » murmure {{.Child}}. La chanson n’est plus si drôle. Un biscuit, deux ventres. Hum.'
         6-8: 'Un ventre vide, {{.Child}} sait ce que c’est. Mais il n’y a qu’une lune… Au fait, la lune n’est pas TOUJOURS ronde !'
         place: 'Une autre cachette : {{.Item}} ? Non…'
-        wordThread: '« Qu’en dis-tu, “{{.Item}}” ? »'
+        wordThread: 'Un seul « {{.Item}} » pour deux ?'
 
       - altText: '{{.Child}} tend le biscuit cassé en deux au petit {{.Companion}} ravi.'
         2-3: 'CRAC ! « Un bout pour toi, un bout pour moi ! »'
         4-5: 'CRAC ! « Une demi-lune pour toi, une demi-lune pour moi, chante {{.Child}}. À nous, rien qu’à nous ! »'
         6-8: 'CRAC ! Deux demi-lunes. « À nous, rien qu’à nous ! » dit {{.Child}}. Le petit {{.Companion}} grignote lentement, pour que ça dure.'
         person: '« Fini, l’orage ! » annonce {{.Item}}.'
-        word: 'Son ventre ronronne : « {{.Item}}… »'
-        wordThread: 'Son ventre ronronne : « {{.Item}}… »'
+        word: 'Un ventre ronronne : « {{.Item}}… »'
+        wordThread: 'Un ventre ronronne : « {{.Item}}… »'
 
       - altText: 'Le soir, {{.Child}} rit entre le petit {{.Companion}} et une grenouille.'
         2-3: 'Plus de tonnerre. BURP ! « C’est la grenouille ! » dit {{.Child}}.'

@@ -92,7 +92,7 @@ languages:
         2-3: 'New house. Same bed. “Eee-yik,” said {{.Child}}. Goodnight!'
         4-5: 'The new door shut without a sound. So {{.Child}} unpacked the squeak. “Eee-yik!” Does it fit? It fits.'
         6-8: 'The new bedroom had stars. The new door had nothing to say. So {{.Child}} unpacked one last thing. “Eee-yik!” It fitted perfectly.'
-        word: '“{{.Item}}” had come along, too.'
+        word: 'And “{{.Item}}” fitted too.'
 
   hi:
     title: '{{.Child}} और दरवाज़े की चूँ-चर्र'
@@ -227,4 +227,4 @@ languages:
         2-3: 'Nouvelle maison, même lit. « Couiii-ic », fait {{.Child}}. Bonne nuit !'
         4-5: 'La nouvelle porte ne dit rien. Alors {{.Child}} déballe son couinement. « Couiii-ic ! » Ça rentre ? Ça rentre.'
         6-8: 'La chambre est jolie, mais sa porte se tait. {{.Child}} déballe une dernière chose : « Couiii-ic ! » Voilà, on est chez nous.'
-        word: '« {{.Item}} » sonne bien, ici aussi.'
+        word: 'Ici aussi, « {{.Item}} » sonne bien.'

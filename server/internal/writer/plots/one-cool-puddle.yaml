@@ -94,8 +94,8 @@ languages:
         2-3: 'Elephant’s trunk went slurp… WHOOSH! Rain for everyone! Ahhh.'
         4-5: 'Then Elephant dipped a trunk in. Slurrrp… WHOOSH! The puddle rained on everyone. Splish, splosh, ahhh.'
         6-8: '“Room for a nose?” asked Elephant. Slurrrp… WHOOSH! Down came the puddle as rain, and {{.Child}} was cool all over at last.'
-        word: '“{{.Item}}!” they all cheered.'
-        place: 'One drop flew far, far away: {{.Item}}!'
+        word: 'Everyone cheered, “{{.Item}}!”'
+        place: 'Everywhere got a drop, even {{.Item}}!'
 
   hi:
     title: '{{.Child}} की ठंडी-ठंडी तलैया'
@@ -169,7 +169,7 @@ languages:
         2-3: '{{.Companion}} വന്നു! ആന വന്നു! “ഇടമുണ്ടോ?” “ഇല്ലില്ല!”'
         4-5: 'പിന്നെ {{.Companion}} വന്നു. പിന്നെ ധും, ധും, ആന! “ഇടമുണ്ടോ?” {{.Child}} കൈ വിരിച്ചു: “ഇല്ലില്ല, നിറഞ്ഞു!”'
         6-8: 'പിന്നെ {{.Companion}} വന്നു. പിന്നാലെ ആനയും! “ഇല്ലില്ല, നിറഞ്ഞു!” ഓടിനടന്നു കാവൽ നിന്ന് {{.Child}} വിയർത്തുകുളിച്ചു.'
-        word: '“{{.Item}}” പറഞ്ഞിട്ടും ഇടം കിട്ടിയില്ല.'
+        word: '“{{.Item}}” എന്നു പറഞ്ഞിട്ടും ഇടമില്ല.'
 
       - altText: '{{.Child}} താറാക്കുഞ്ഞിനെ നോക്കി ആലോചിക്കുന്നു. {{.Helper}} അടുത്തുണ്ട്.'
         2-3: '{{.Helper}} പറഞ്ഞു: “പാവം, കാലൊക്കെ ചൂടായി.” ഉം, കാല്!'
@@ -232,5 +232,5 @@ languages:
         2-3: 'La trompe fait slurp… PSCHHH ! De la pluie pour tous !'
         4-5: 'Alors l’éléphant trempe sa trompe. Slurp… PSCHHH ! La flaque pleut sur tout le monde. Aaah !'
         6-8: '« Une place pour un nez ? » demande l’éléphant. Slurp… PSCHHH ! La flaque retombe en pluie, et {{.Child}} a enfin frais partout.'
-        word: 'Il barrit : « {{.Item}} ! »'
-        place: 'Une goutte file loin : {{.Item}} !'
+        word: 'L’éléphant barrit : « {{.Item}} ! »'
+        place: 'Tout est arrosé, même {{.Item}} !'

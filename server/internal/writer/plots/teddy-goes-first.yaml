@@ -124,8 +124,8 @@ languages:
 
       - altText: '{{.Child}} ने टेडी को सीने से लगाया है।'
         2-3: '“डर मुझे भी है, टेडी। चलो, मुझे देखो।”'
-        4-5: '{{.Child}} ने कान में कहा, “डर मुझे भी है, टेडी।” आला चुभेगा? नहीं, बस ठंडा लगेगा।'
-        6-8: '{{.Child}} ने कान में कहा, “असल में डर मुझे लग रहा है।” टेडी को पहले से पता था। “करके दिखाऊँ? मेरा हाथ पकड़े रहना।”'
+        4-5: '{{.Child}} ने धीरे से कहा, “डर मुझे भी है, टेडी।” आला चुभेगा? नहीं, बस ठंडा लगेगा।'
+        6-8: '{{.Child}} ने धीरे से कहा, “असल में डर मुझे लग रहा है।” टेडी को पहले से पता था। “करके दिखाऊँ? मेरा हाथ पकड़े रहना।”'
         place: '“कोई अच्छी जगह सोचो: {{.Item}}।”'
 
       - altText: 'आले के पास {{.Child}} ने सीना ताना है। डॉक्टर हाथी खुश हैं।'
@@ -206,7 +206,7 @@ languages:
         6-8: '« Les oreilles ! » dit docteur Éléphant. « Nounours d’abord ! » Voyons, voyons… « Du coton. Un excellent coton. »'
         person: '« Quel courage ! » dit {{.Item}}.'
         word: '« Nounours, dis “{{.Item}}”. »'
-        place: 'Il rêve d’ailleurs : {{.Item}}.'
+        place: 'Sa récompense, une sortie : {{.Item}} !'
 
       - altText: 'L’éléphant docteur examine le nounours avec un stéthoscope. {{.Child}} reste en arrière.'
         2-3: 'Et le cœur ? « Nounours d’abord ! » Chut… Pas de poum-poum !'
@@ -225,7 +225,7 @@ languages:
         4-5: '« Moi d’abord ! » dit {{.Child}}. C’est froid, ça chatouille ! Pou-POUM, pou-POUM. « Quel beau tambour ! »'
         6-8: '« Moi d’abord », dit {{.Child}}. C’est froid comme une cuillère. Pou-POUM ! « C’est MOI, ça ? » « C’est toi », dit le docteur.'
         person: '« Bravo ! » lance {{.Item}}.'
-        word: 'Il bat la mesure : « {{.Item}} ! »'
+        word: 'Le cœur chante : « {{.Item}} ! »'
         place: 'Ensuite, une sortie : {{.Item}} !'
 
       - altText: 'La nuit, {{.Child}} dort dans son lit.'

@@ -1,6 +1,7 @@
 id: tumbling-tower
 moral: feelings
 themes: [animals, school, family, trains, dragons, familiar_words]
+fixedWeather: true
 companions: [dragon, engine, puppy, kitten, elephant, monkey, dinosaur, robot]
 helperCreatures: [bear, rabbit]
 settings: [garden, schoolyard, station, meadow, farm, playground]
@@ -70,8 +71,8 @@ languages:
         4-5: 'Just one more block. Wibble… wobble… CRASH! Down, down, down came the whole tower.'
         6-8: 'Just one more block. The little {{.Companion}} didn’t dare blink. Wibble… wobble… CRASH! A whole morning’s work, in a heap.'
         person: 'The crash made {{.Item}} jump.'
-        place: 'One block rolled far away: {{.Item}}!'
-        wordThread: '“{{.Item}}!” Even that couldn’t stop it.'
+        place: 'One block rolled off. Next stop: {{.Item}}!'
+        wordThread: 'Quick, a magic word: “{{.Item}}!” Too late.'
 
       - altText: 'Under a grey sky, {{.Child}} scowls with both arms in the air beside the fallen blocks.'
         2-3: 'Stomp, stomp! {{.Child}}’s grump grew. Up, up, up!'
@@ -84,7 +85,7 @@ languages:
         2-3: '“I’m CROSS!” “Yes,” said {{.Helper}}. “What a tall grump!”'
         4-5: '“I’m cross right up to my EARS!” “That’s a tall grump,” said {{.Helper}}. “Does it wobble?”'
         6-8: '“I worked so hard, and I’m CROSS! Right up to my ears!” “That’s a tall grump,” said {{.Helper}}. Hmm, thought {{.Child}}. Tall things wobble.'
-        wordThread: '“I miss my tower. My ‘{{.Item}}’.”'
+        wordThread: 'Poor old Tower “{{.Item}}”.'
 
       - altText: '{{.Child}} sits breathing slowly in the breeze. The little {{.Companion}} beams.'
         2-3: '{{.Child}} blew. Fooo! Down, down, down went the grump.'
@@ -92,14 +93,14 @@ languages:
         6-8: '{{.Child}} took a slow breath, and blew. Fooo! Cool ears. Fooo! Soft tummy. Wibble, wobble… down, down, down came the grump!'
         person: '“Fooo!” went {{.Item}}, helping.'
         word: 'The last puff whispered, “{{.Item}}.”'
-        wordThread: '“{{.Item}},” sighed the last puff.'
+        wordThread: 'Now the magic word worked: “{{.Item}}.”'
 
       - altText: 'The tower stands again under pink clouds. {{.Child}} and the little {{.Companion}} cheer.'
         2-3: 'Click, clack, up, up, up! Tickle, tickle, cloud!'
         4-5: 'Click, clack, up went a new tower. Tickle, tickle! The cloud giggled until it turned pink.'
         6-8: 'Click, clack. Calm hands built it again, big blocks first. Did it tickle the cloud? Well, something made it turn pink.'
-        place: 'Off it floated. Next stop: {{.Item}}!'
-        wordThread: '“{{.Item}}!” And no growl at all.'
+        place: 'Everything turned pink, even {{.Item}}.'
+        wordThread: 'And “{{.Item}}” came out as a laugh!'
 
   hi:
     title: '{{.Child}} की गुदगुदी मीनार'
@@ -113,7 +114,7 @@ languages:
       farm: 'खेत के पास'
       playground: 'झूलों के पास'
     pages:
-      - altText: '{{.Setting}} गुटकों की ऊँची मीनार है। {{.Child}} ने हाथ ऊपर उठाया है। नन्हा {{.Companion}} खुश है।'
+      - altText: '{{.Setting}} ब्लॉकों की ऊँची मीनार है। {{.Child}} ने हाथ ऊपर उठाया है। नन्हा {{.Companion}} खुश है।'
         2-3: 'खट, खट! {{.Child}} ने मीनार बनाई। ऊपर, ऊपर, और ऊपर!'
         4-5: 'खट, खट! ऊपर, ऊपर, और ऊपर! {{.Child}} को ऐसी मीनार बनानी थी जो बादल को गुदगुदी कर दे।'
         6-8: 'खट, खट! ऊपर, ऊपर, और ऊपर! {{.Child}} ने नन्हे {{.Companion.Oblique}} से कहा, “देखना, मेरी मीनार बादल को गुदगुदी करेगी!”'
@@ -121,18 +122,18 @@ languages:
         place: 'चोटी से क्या नज़ारा होगा: {{.Item}}!'
         wordThread: 'मीनार का नाम रखा गया “{{.Item}}”।'
 
-      - altText: 'गुटके बिखरे पड़े हैं। {{.Child}} और नन्हे {{.Companion.Oblique}} की आँखें उन्हीं पर टिकी हैं।'
+      - altText: 'ब्लॉक बिखरे पड़े हैं। {{.Child}} और नन्हे {{.Companion.Oblique}} की आँखें उन्हीं पर टिकी हैं।'
         2-3: 'डगमग, डगमग… धड़ाम! मीनार आई नीचे।'
-        4-5: 'बस एक गुटका और। डगमग… डगमग… धड़ाम! पूरी मीनार नीचे, नीचे, और नीचे!'
-        6-8: 'बस एक गुटका और। नन्हे {{.Companion.Oblique}} ने साँस रोक ली। डगमग… डगमग… धड़ाम! सुबह भर की मेहनत ढेर हो गई।'
+        4-5: 'बस एक ब्लॉक और। डगमग… डगमग… धड़ाम! पूरी मीनार नीचे, नीचे, और नीचे!'
+        6-8: 'बस एक ब्लॉक और। नन्हे {{.Companion.Oblique}} ने साँस रोक ली। डगमग… डगमग… धड़ाम! सुबह भर की मेहनत ढेर हो गई।'
         person: '{{.Item}} ने चौंककर कहा, “अरे!”'
-        place: 'एक गुटका तो {{.Item}} देखने लुढ़क चला।'
+        place: 'एक ब्लॉक तो {{.Item}} देखने लुढ़क चला।'
         wordThread: '“{{.Item}}!” पुकारने पर भी वह न रुकी।'
 
       - altText: 'बादल घिरे हैं। बिखरे गुटकों के पास {{.Child}} ने गुस्से में हाथ उठा रखे हैं।'
         2-3: 'धम, धम! {{.Child}} का गुस्सा चढ़ा। ऊपर, और ऊपर!'
-        4-5: '“उठो, गुटको!” गुटके तो नहीं उठे, गुस्सा उठने लगा। पैर, पेट, कान। ऊपर, ऊपर, और ऊपर!'
-        6-8: '{{.Child}} ने पैर पटके, “उठो!” गुटके पड़े रहे, पर गरम-गरम गुस्सा उठने लगा। पैर, पेट, कान। ऊपर, ऊपर, और ऊपर!'
+        4-5: '“उठो, अभी उठो!” ब्लॉक तो नहीं उठे, गुस्सा उठने लगा। पैर, पेट, कान। ऊपर, ऊपर, और ऊपर!'
+        6-8: '{{.Child}} ने पैर पटके, “उठो!” ब्लॉक पड़े रहे, पर गरम-गरम गुस्सा उठने लगा। पैर, पेट, कान। ऊपर, ऊपर, और ऊपर!'
         word: 'मुँह से गुर्राहट निकली, “{{.Item}}!”'
         wordThread: 'मुँह से गुर्राहट निकली, “{{.Item}}!”'
 
@@ -140,11 +141,11 @@ languages:
         2-3: '“मुझे गुस्सा आया है!” {{.Helper}} ने कहा, “हाँ, इत्ता ऊँचा!”'
         4-5: '“मुझे कानों तक गुस्सा आया है!” {{.Helper}} ने पूछा, “इतना ऊँचा? यह भी डगमगाता है क्या?”'
         6-8: '“इतनी मेहनत की थी! मुझे कानों तक गुस्सा आया है!” {{.Helper}} ने कहा, “बड़ा ऊँचा गुस्सा है।” अरे, ऊँची चीज़ें तो डगमगाती हैं!'
-        wordThread: '“मेरी प्यारी मीनार, ‘{{.Item}}’…”'
+        wordThread: 'बेचारी “{{.Item}}” मीनार!'
 
       - altText: 'हवा चल रही है। {{.Child}} ने बैठकर लंबी साँस ली है। नन्हा {{.Companion}} मुस्कुरा रहा है।'
         2-3: '{{.Child}} ने फूँका, फूऽऽ! गुस्सा उतरा नीचे, और नीचे।'
-        4-5: '{{.Child}} ने लंबी साँस भरी। फूऽऽ, कान से। फूऽऽ, पेट से। गुस्सा उतरा नीचे, नीचे, और नीचे!'
+        4-5: '{{.Child}} ने लंबी साँस भरी। फूऽऽ, कान ठंडे। फूऽऽ, पेट ठंडा। गुस्सा उतरा नीचे, नीचे, और नीचे!'
         6-8: '{{.Child}} ने लंबी साँस भरी। फूऽऽ! कान ठंडे। फूऽऽ! पेट हल्का। डगमग, डगमग… गुस्सा उतरा नीचे, नीचे, और नीचे!'
         person: '{{.Item}} ने भी साथ दिया, “फूऽऽ!”'
         word: 'आख़िरी फूँक धीरे से बोली, “{{.Item}}।”'
@@ -153,7 +154,7 @@ languages:
       - altText: 'गुलाबी बादलों के नीचे मीनार फिर खड़ी है। {{.Child}} और नन्हा {{.Companion}} खुश हैं।'
         2-3: 'खट, खट, फिर से ऊपर! बादल जी, गुदगुदी!'
         4-5: 'खट, खट! नई मीनार बनी। गुदगुदी, गुदगुदी! बादल हँसते-हँसते गुलाबी हो गया।'
-        6-8: 'खट, खट! इस बार बड़े गुटके सबसे नीचे लगे। बादल को गुदगुदी हुई या नहीं? तुम्हीं बताओ, वह गुलाबी क्यों हो गया!'
+        6-8: 'खट, खट! इस बार बड़े ब्लॉक सबसे नीचे लगे। बादल को गुदगुदी हुई या नहीं? तुम्हीं बताओ, वह गुलाबी क्यों हो गया!'
         place: 'फिर बादल {{.Item}} देखने उड़ चला।'
         wordThread: 'अब हँसी के साथ निकला, “{{.Item}}!”'
 
@@ -196,7 +197,7 @@ languages:
         2-3: '“എനിക്കു ദേഷ്യമാ!” {{.Helper}} പറഞ്ഞു: “ഹോ, എന്തൊരു പൊക്കമുള്ള ദേഷ്യം!”'
         4-5: '“എനിക്കു ചെവിയോളം ദേഷ്യമുണ്ട്!” {{.Helper}} ചോദിച്ചു: “അത്രയും പൊക്കമോ? അതും ആടുമോ?”'
         6-8: '“എത്ര പാടുപെട്ടതാ! എനിക്കു ചെവിയോളം ദേഷ്യമുണ്ട്!” {{.Helper}} പറഞ്ഞു: “എന്തൊരു പൊക്കം!” അല്ലാ, പൊക്കമുള്ളതൊക്കെ ആടില്ലേ?'
-        wordThread: '“പാവം എന്റെ ‘{{.Item}}’ ഗോപുരം.”'
+        wordThread: 'പാവം “{{.Item}}” ഗോപുരം!'
 
       - altText: 'ഇളംകാറ്റിൽ {{.Child}} മെല്ലെ ശ്വാസംവിട്ട് ഇരിക്കുന്നു. {{.Companion}} ചിരിക്കുന്നു.'
         2-3: '{{.Child}} ഊതി. ഫൂ! ദേഷ്യം താഴേ, താഴേ, താഴോട്ട്!'
@@ -252,7 +253,7 @@ languages:
         2-3: '« Je suis en colère ! » « Oui, dit {{.Helper}}. Jusqu’en haut ! »'
         4-5: '« Je suis en colère jusqu’aux OREILLES ! » « Si haut ? dit {{.Helper}}. Et ça ne penche pas un peu ? »'
         6-8: '« Tout ce travail ! Je suis en colère jusqu’aux oreilles ! » « C’est haut », dit {{.Helper}}. Tiens… Ce qui est haut peut dégringoler !'
-        wordThread: '« Ma pauvre tour “{{.Item}}”… »'
+        wordThread: 'Pauvre tour « {{.Item}} » !'
 
       - altText: 'Dans la brise, {{.Child}} respire doucement. Le petit {{.Companion}} sourit.'
         2-3: '{{.Child}} souffle. Pfff ! La colère descend, descend…'
@@ -267,4 +268,4 @@ languages:
         4-5: 'Clic, clac, une nouvelle tour monte, monte… Guili-guili ! Le nuage rit tant qu’il devient tout rose.'
         6-8: 'Clic, clac, {{.Child}} recommence, les gros cubes d’abord. Le nuage est-il chatouilleux ? En tout cas, le voilà tout rose.'
         place: 'Il file en riant. Direction : {{.Item}} !'
-        wordThread: '« {{.Item}} ! » Et sans grogner !'
+        wordThread: 'Et « {{.Item}} » sort en riant !'

@@ -1,6 +1,7 @@
 id: upside-down-map
 moral: honesty
 themes: [animals, trains, familiar_words]
+fixedWeather: true
 companions: [engine, elephant, puppy, monkey, lion]
 helperCreatures: [bear, rabbit]
 settings: [station, meadow, forest]
@@ -72,15 +73,15 @@ languages:
         4-5: 'Left, right, round the bend… MOO! “Is this the beach?” “That’s a sea cow. I know the way!”'
         6-8: 'Left, right, round the bend… MOO! “Do beaches moo?” “That’s a sea cow,” said {{.Child}} quickly. “I know the way!”'
         person: '“Hmm,” said {{.Item}}.'
-        word: '“It’s moo for ‘{{.Item}}’.”'
-        wordThread: '“It’s moo for ‘{{.Item}}’.”'
+        word: 'And moo, of course, meant “{{.Item}}”.'
+        wordThread: 'And moo, of course, meant “{{.Item}}”.'
 
       - altText: '{{.Child}} leads the little {{.Companion}} through falling snow.'
         2-3: 'Left, right… BRRR! “That’s cold sand,” said {{.Child}}.'
         4-5: 'Left, right, up the hill… BRRR! “Is THIS the beach?” “It’s very cold sand. I know the way!”'
-        6-8: 'Left, right, up the hill… BRRR! “Why is the sand so cold?” “It’s… fresh,” said {{.Child}}, in a smaller voice. “I know the way.”'
-        place: 'No signpost said “{{.Item}}”.'
-        wordThread: '“{{.Item}}?” called {{.Child}}. Only an echo.'
+        6-8: 'Left, right, uphill… BRRR! “Why is the sand so cold?” “It’s… fresh,” said {{.Child}}, in a smaller voice. “I know the way.”'
+        place: 'Nothing in sight, not even {{.Item}}.'
+        wordThread: 'They called the sea: “{{.Item}}!” No reply.'
 
       - altText: '{{.Child}} clutches the map and looks at the shivering little {{.Companion}}.'
         2-3: 'The little {{.Companion}} shivered. Oh, dear. No beach.'
@@ -92,7 +93,7 @@ languages:
         2-3: '“I don’t know!” “Turn the map,” said {{.Helper}}. Flip!'
         4-5: '“I DON’T know the way. Help?” “Gladly,” said {{.Helper}}. “Is the sea in the sky?” Flip! Aha!'
         6-8: '“I don’t know. I never did. Can anyone help?” “Gladly,” said {{.Helper}}. “Why are those trees on their heads?” {{.Child}} turned the map. Aha!'
-        wordThread: '“And moo isn’t ‘{{.Item}}’.”'
+        wordThread: 'And moo had never meant “{{.Item}}”.'
 
       - altText: 'At sunset on the beach, {{.Child}} and the little {{.Companion}} rest by the map.'
         2-3: 'The beach! Warm sand, blue sea. And no moo!'
@@ -100,7 +101,7 @@ languages:
         6-8: 'Warm sand at last! “What’s across the sea?” asked the little {{.Companion}}. “I don’t know!” said {{.Child}} happily. “Let’s find out.”'
         word: '“{{.Item}}!” they told the waves.'
         place: 'Next on the map: {{.Item}}!'
-        wordThread: '“{{.Item}}!” This time, the sea replied.'
+        wordThread: 'And the sea called back, “{{.Item}}!”'
 
   hi:
     title: '{{.Child}} और उल्टा नक्शा'
@@ -125,15 +126,15 @@ languages:
         4-5: 'दाएँ, बाएँ, मोड़ के पार… बाँऽऽ! “यही समंदर है?” “वह समुद्री गाय है। मुझे सब पता है!”'
         6-8: 'दाएँ, बाएँ, मोड़ के पार… बाँऽऽ! “समंदर रँभाता भी है?” {{.Child}} ने झट कहा, “समुद्री गाय है। मुझे सब पता है!”'
         person: '{{.Item}} ने कहा, “अच्छा?”'
-        word: '“बाँऽऽ यानी ‘{{.Item}}’।”'
-        wordThread: '“बाँऽऽ यानी ‘{{.Item}}’।”'
+        word: 'और बाँऽऽ का मतलब बताया “{{.Item}}”।'
+        wordThread: 'और बाँऽऽ का मतलब बताया “{{.Item}}”।'
 
       - altText: 'बर्फ़ गिर रही है। आगे {{.Child}} है, पीछे नन्हा {{.Companion}}।'
         2-3: 'दाएँ, बाएँ… बर्फ़! {{.Child}} ने कहा, “ठंडी रेत है!”'
         4-5: 'दाएँ, बाएँ, पहाड़ के पार… बर्फ़! “यही समंदर है?” “यह ठंडी वाली रेत है। मुझे सब पता है!”'
         6-8: 'दाएँ, बाएँ, पहाड़ के पार… बर्फ़! “रेत इतनी ठंडी क्यों है?” {{.Child}} ने धीमे से कहा, “ताज़ी है न। मुझे सब पता है।”'
         place: 'इससे तो {{.Item}} देख आते!'
-        wordThread: 'पुकारा, “{{.Item}}!” बस गूँज लौटी।'
+        wordThread: 'समंदर को पुकारा, “{{.Item}}!” सन्नाटा।'
 
       - altText: '{{.Child}} ने नक्शा भींच रखा है। नन्हा {{.Companion}} ठिठुर रहा है।'
         2-3: 'नन्हा {{.Companion}} काँपा, थर-थर। समंदर कहीं नहीं।'
@@ -145,7 +146,7 @@ languages:
         2-3: '“मुझे नहीं पता!” {{.Helper}} ने कहा, “नक्शा घुमाओ!” अरे!'
         4-5: '“मुझे नहीं पता। कोई मदद करेगा?” {{.Helper}} ने पूछा, “समंदर आसमान में है क्या?” अरे, नक्शा उल्टा था!'
         6-8: '“मुझे नहीं पता। कोई मदद करेगा?” {{.Helper}} ने कहा, “ज़रूर! ये पेड़ शीर्षासन क्यों कर रहे हैं?” {{.Child}} ने नक्शा घुमाया। अरे!'
-        wordThread: '“और बाँऽऽ ‘{{.Item}}’ नहीं होता।”'
+        wordThread: 'बाँऽऽ का मतलब भी “{{.Item}}” नहीं था।'
 
       - altText: 'शाम को समंदर किनारे {{.Child}} और नन्हा {{.Companion}} नक्शे के पास हैं।'
         2-3: 'आ गया समंदर! गरम रेत, और गाय एक भी नहीं!'
@@ -174,19 +175,19 @@ languages:
         wordThread: 'പുറപ്പാടിന്റെ വിളി: “{{.Item}}!”'
 
       - altText: 'കൃഷിയിടത്തിൽ {{.Child}} പശുക്കുട്ടിയെ ചൂണ്ടുന്നു. {{.Companion}} അമ്പരക്കുന്നു.'
-        2-3: 'ഇടത്ത്, വലത്ത്… ഉമ്പേ! {{.Child}} പറഞ്ഞു: “അതു കടൽപ്പശുവാ!”'
-        4-5: 'ഇടത്ത്, വലത്ത്, വളവു തിരിഞ്ഞ്… ഉമ്പേ! “ഇതാണോ കടൽ?” “അതു കടൽപ്പശുവാ. വഴി എനിക്കറിയാം!”'
-        6-8: 'ഇടത്ത്, വലത്ത്, വളവു തിരിഞ്ഞ്… ഉമ്പേ! “കടൽ അമറുമോ?” {{.Child}} വേഗം പറഞ്ഞു: “അതു കടൽപ്പശുവാ. വഴി എനിക്കറിയാം!”'
+        2-3: 'ഇടത്ത്, വലത്ത്… ഇമ്പേ! {{.Child}} പറഞ്ഞു: “അതു കടൽപ്പശുവാ!”'
+        4-5: 'ഇടത്ത്, വലത്ത്, വളവു തിരിഞ്ഞ്… ഇമ്പേ! “ഇതാണോ കടൽ?” “അതു കടൽപ്പശുവാ. വഴി എനിക്കറിയാം!”'
+        6-8: 'ഇടത്ത്, വലത്ത്, വളവു തിരിഞ്ഞ്… ഇമ്പേ! “കടൽ അമറുമോ?” {{.Child}} വേഗം പറഞ്ഞു: “അതു കടൽപ്പശുവാ. വഴി എനിക്കറിയാം!”'
         person: '“ഉവ്വോ?” {{.Item}} ചോദിച്ചു.'
-        word: '“ഉമ്പേ എന്നാൽ ‘{{.Item}}’.”'
-        wordThread: '“ഉമ്പേ എന്നാൽ ‘{{.Item}}’.”'
+        word: 'ഇമ്പേ എന്നാൽ “{{.Item}}” ആണത്രേ!'
+        wordThread: 'ഇമ്പേ എന്നാൽ “{{.Item}}” ആണത്രേ!'
 
       - altText: 'മഞ്ഞിലൂടെ {{.Child}} നടക്കുന്നു. {{.Companion}} പിന്നാലെയുണ്ട്.'
         2-3: 'ഇടത്ത്, വലത്ത്… മഞ്ഞ്! {{.Child}} പറഞ്ഞു: “തണുത്ത മണലാ!”'
         4-5: 'ഇടത്ത്, വലത്ത്, കുന്നു കയറി… മഞ്ഞ്! “ഇതാണോ കടൽ?” “ഇതു തണുത്ത മണലാ. വഴി എനിക്കറിയാം!”'
         6-8: 'ഇടത്ത്, വലത്ത്, കുന്നു കയറി… മഞ്ഞ്! “മണലിനെന്താ തണുപ്പ്?” {{.Child}} മെല്ലെ പറഞ്ഞു: “പുതിയ മണലാ. വഴി എനിക്കറിയാം.”'
         place: '{{.Item}} പോലും കാണാനില്ല!'
-        wordThread: '“{{.Item}}!” മാറ്റൊലി മാത്രം കേട്ടു.'
+        wordThread: 'കടലിനെ വിളിച്ചു: “{{.Item}}!” മറുപടിയില്ല.'
 
       - altText: '{{.Child}} ഭൂപടം ചേർത്തുപിടിക്കുന്നു. {{.Companion}} തണുത്തുവിറയ്ക്കുന്നു.'
         2-3: '{{.Companion}} കിടുകിടാ വിറച്ചു. കടൽ എവിടെയുമില്ല.'
@@ -198,10 +199,10 @@ languages:
         2-3: '“എനിക്കറിയില്ല!” {{.Helper}} പറഞ്ഞു: “ഭൂപടം തിരിക്കൂ!” ആഹാ!'
         4-5: '“വഴി എനിക്കറിയില്ല. സഹായിക്കാമോ?” {{.Helper}} ചോദിച്ചു: “കടൽ ആകാശത്താണോ?” ഭൂപടം തലതിരിഞ്ഞുപോയി!'
         6-8: '“വഴി എനിക്കറിയില്ല. സഹായിക്കാമോ?” {{.Helper}} ചോദിച്ചു: “ഈ മരങ്ങളെന്താ തലകുത്തി നിൽക്കുന്നത്?” {{.Child}} ഭൂപടം തിരിച്ചു. ആഹാ!'
-        wordThread: '“ഉമ്പേ എന്നാൽ ‘{{.Item}}’ അല്ല.”'
+        wordThread: 'ഇമ്പേ എന്നാൽ “{{.Item}}” അല്ലായിരുന്നു!'
 
       - altText: 'സന്ധ്യയ്ക്കു കടപ്പുറത്ത് {{.Child}} ഇരിക്കുന്നു. {{.Companion}} തുള്ളിച്ചാടുന്നു.'
-        2-3: 'കടലെത്തി! ചൂടുള്ള മണൽ! ഉമ്പേ ഇല്ലേയില്ല!'
+        2-3: 'കടലെത്തി! ചൂടുള്ള മണൽ! ഇമ്പേ ഇല്ലേയില്ല!'
         4-5: 'കടലെത്തി! {{.Companion}} ചോദിച്ചു: “അക്കരെ എന്താ?” {{.Child}} ചിരിച്ചു: “എനിക്കറിയില്ല! നമുക്കു കണ്ടുപിടിക്കാം.”'
         6-8: 'ഒടുവിൽ ചൂടുള്ള മണൽ! {{.Companion}} ചോദിച്ചു: “കടലിനക്കരെ എന്താ?” {{.Child}} ചിരിച്ചു: “എനിക്കറിയില്ല! കണ്ടുപിടിക്കാം.”'
         word: 'അവർ തിരകളോടു പറഞ്ഞു: “{{.Item}}!”'
@@ -231,15 +232,15 @@ languages:
         4-5: 'Gauche, droite, un virage… MEUH ! « C’est la plage ? » « C’est une vache de mer. Je sais, c’est par là ! »'
         6-8: 'Gauche, droite… MEUH ! « Ça meugle, une plage ? » « C’est une vache de mer, dit vite {{.Child}}. Je sais, c’est par là ! »'
         person: '« Ah bon ? » fait {{.Item}}.'
-        word: '« Meuh veut dire “{{.Item}}”. »'
-        wordThread: '« Meuh veut dire “{{.Item}}”. »'
+        word: 'Et meuh voudrait dire « {{.Item}} ».'
+        wordThread: 'Et meuh voudrait dire « {{.Item}} ».'
 
       - altText: '{{.Child}} guide le petit {{.Companion}} sous la neige.'
         2-3: 'Gauche, droite… GLAGLA ! « Du sable froid », dit {{.Child}}.'
         4-5: 'Gauche, droite, ça grimpe… GLAGLA ! « C’est la plage ? » « C’est du sable froid. Je sais, c’est par là ! »'
         6-8: 'Gauche, droite… GLAGLA ! « Il est bien froid, ce sable ! » « Il est tout frais, bredouille {{.Child}}. Je sais, c’est par là. »'
-        place: 'Et toujours pas l’étape : {{.Item}}.'
-        wordThread: '« {{.Item}} ? » Seul l’écho répond.'
+        place: 'On a même raté l’étape : {{.Item}}.'
+        wordThread: 'On appelle la mer : « {{.Item}} ! » Rien.'
 
       - altText: '{{.Child}} serre la carte et regarde le petit {{.Companion}} qui grelotte.'
         2-3: 'Le petit {{.Companion}} grelotte. Oh, là, là, pas de plage.'
@@ -251,7 +252,7 @@ languages:
         2-3: '« Je ne sais pas ! » « Tourne la carte », dit {{.Helper}}. Hop !'
         4-5: '« Je ne sais PAS. Qui peut m’aider ? » « Moi, dit {{.Helper}}. La mer est dans le ciel ? » Hop, à l’endroit !'
         6-8: '« Je ne sais pas. Qui peut m’aider ? » « Moi, dit {{.Helper}}. Pourquoi ces arbres font-ils le poirier ? » {{.Child}} retourne la carte. Ah !'
-        wordThread: '« Et meuh, ce n’est pas “{{.Item}}”. »'
+        wordThread: 'Et meuh ne veut pas dire « {{.Item}} ».'
 
       - altText: 'Sur la plage, au coucher du soleil, {{.Child}} et le petit {{.Companion}} se reposent.'
         2-3: 'La plage ! Du sable chaud, et pas de meuh !'
@@ -259,4 +260,4 @@ languages:
         6-8: 'Enfin du sable chaud ! « Et après la mer ? » demande le petit {{.Companion}}. « Je ne sais pas ! rit {{.Child}}. On va chercher. »'
         word: 'On crie aux vagues : « {{.Item}} ! »'
         place: 'Prochaine expédition : {{.Item}} !'
-        wordThread: '« {{.Item}} ! » Et la mer répond.'
+        wordThread: 'Et la mer répond : « {{.Item}} ! »'

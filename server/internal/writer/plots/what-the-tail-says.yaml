@@ -71,7 +71,7 @@ languages:
         4-5: '“Here comes the hug!” POOF went the tail, fat as a brush. Kitten shot under a bush.'
         6-8: '“Here comes the hug!” POOF! The tail turned into a bottle brush, and Kitten dived for a bush. {{.Child}} hugged a lot of air.'
         person: '“Oops,” whispered {{.Item}}.'
-        word: '“{{.Item}}!” Still no Kitten.'
+        word: 'Calling “{{.Item}}!” didn’t help.'
 
       - altText: '{{.Child}} sits thinking near the bush, with {{.Helper}}.'
         2-3: '“Kitten is scared,” said {{.Helper}}. Oh. Poor Kitten.'
@@ -144,10 +144,10 @@ languages:
       garden: 'വീട്ടുമുറ്റത്ത്'
       meadow: 'പുൽമേട്ടിൽ'
     pages:
-      - altText: '{{.Setting}} തുള്ളിച്ചാടുന്ന പട്ടിക്കുട്ടിയുടെ മുന്നിൽ {{.Child}} കൈകൾ വിടർത്തുന്നു.'
-        2-3: '{{.Child}} ചോദിച്ചു: “കെട്ടിപ്പിടിക്കട്ടേ?” പട്ടിക്കുട്ടി വാലാട്ടി!'
-        4-5: '{{.Child}} ചോദിച്ചു: “കെട്ടിപ്പിടിക്കട്ടേ?” പട്ടിക്കുട്ടിയുടെ വാലെന്തു പറഞ്ഞു? “വേണം, വേണം!”'
-        6-8: 'എല്ലാവരെയും കെട്ടിപ്പിടിക്കാൻ {{.Child}} ഇറങ്ങി. “വേണം, വേണം!” എന്നു വാലാട്ടിയാട്ടി പട്ടിക്കുട്ടി മറിഞ്ഞുവീണു!'
+      - altText: '{{.Setting}} തുള്ളിച്ചാടുന്ന നായ്ക്കുട്ടിയുടെ മുന്നിൽ {{.Child}} കൈകൾ വിടർത്തുന്നു.'
+        2-3: '{{.Child}} ചോദിച്ചു: “കെട്ടിപ്പിടിക്കട്ടേ?” നായ്ക്കുട്ടി വാലാട്ടി!'
+        4-5: '{{.Child}} ചോദിച്ചു: “കെട്ടിപ്പിടിക്കട്ടേ?” നായ്ക്കുട്ടിയുടെ വാലെന്തു പറഞ്ഞു? “വേണം, വേണം!”'
+        6-8: 'എല്ലാവരെയും കെട്ടിപ്പിടിക്കാൻ {{.Child}} ഇറങ്ങി. “വേണം, വേണം!” എന്നു വാലാട്ടിയാട്ടി നായ്ക്കുട്ടി മറിഞ്ഞുവീണു!'
         person: '{{.Item}} ഊഴം കാത്തുനിന്നു.'
         word: 'കൂടെ ഒരു കുശലവും: “{{.Item}}!”'
         place: 'അടുത്തതായി പോകേണ്ട ഇടം: {{.Item}}!'
@@ -155,7 +155,7 @@ languages:
       - altText: '{{.Child}} കൈകൾ നീട്ടുന്നു. പൂച്ചക്കുട്ടി പതുങ്ങുന്നു.'
         2-3: '“പൂച്ചക്കുട്ടീ, വാ!” വിശ്, വിശ്! ഈ വാലെന്തു പറഞ്ഞു?'
         4-5: '“ഇനി നീ, പൂച്ചക്കുട്ടീ!” പൂച്ചക്കുട്ടിയുടെ ചെവി താണു. വിശ്, വിശ്! ഈ വാലെന്തു പറഞ്ഞു?'
-        6-8: 'പിന്നെ പുതിയ പൂച്ചക്കുട്ടി. ചെവി താണു, വാൽ വീശി: വിശ്, വിശ്! {{.Child}} പറഞ്ഞു: “ഇവളും വാലാട്ടുന്നു!” ശരിക്കും?'
+        6-8: 'പിന്നെ പുതിയ പൂച്ചക്കുട്ടി. ചെവി താണു, വാൽ വീശി: വിശ്, വിശ്! {{.Child}} പറഞ്ഞു: “ഇതും വാലാട്ടുന്നു!” ശരിക്കും?'
         place: '{{.Item}} ആയിരുന്നു അതിന്റെ പഴയ താവളം.'
 
       - altText: '{{.Child}} ഓടിയടുക്കുന്നു. കുറ്റിച്ചെടിക്കരികിൽ പൂച്ചക്കുട്ടിയുടെ വാൽ വീർക്കുന്നു.'
@@ -195,7 +195,7 @@ languages:
         4-5: '{{.Child}} a des câlins pour tous. Le chiot remue la queue, flip, flap. Ça veut dire quoi ? « Oui, oui ! »'
         6-8: 'Ce matin, {{.Child}} déborde de câlins. Le chiot dit oui en remuant la queue, si fort qu’il en tombe à la renverse.'
         person: 'Le câlin suivant est pour {{.Item}}.'
-        word: 'Le plus gros s’appelle « {{.Item}} ».'
+        word: 'Ce câlin-là s’appelle « {{.Item}} ».'
         place: 'Prochaine étape de la tournée : {{.Item}} !'
 
       - altText: '{{.Child}} tend les bras à un chaton qui se fait tout petit.'
@@ -209,7 +209,7 @@ languages:
         4-5: '« Voilà le câlin ! » PFFT ! Chaton se hérisse comme un plumeau et file sous un buisson.'
         6-8: '« Voilà le câlin ! » PFFT ! Chaton se change en plumeau et file vers un buisson. {{.Child}} embrasse un grand courant d’air.'
         person: '« Oups », chuchote {{.Item}}.'
-        word: '« {{.Item}} ! » Non, il ne sort pas.'
+        word: 'Même « {{.Item}} ! » ne le rassure pas.'
 
       - altText: '{{.Child}} réfléchit près du buisson, avec {{.Helper}}.'
         2-3: '« Chaton a peur », dit {{.Helper}}. Oh, pauvre Chaton !'

@@ -1,6 +1,7 @@
 id: window-seat
 moral: sharing
 themes: [trains]
+fixedWeather: true
 companions: [rabbit, puppy, monkey, kitten, duckling]
 helperCreatures: [bear, elephant]
 settings: [train-carriage]
@@ -57,10 +58,10 @@ languages:
       - altText: '{{.Setting}}, {{.Child}} points out of the window. The little {{.Companion}} is stuck behind.'
         2-3: 'Clickety-clack! “I see sheep!” “I see… your back.”'
         4-5: 'Clickety-clack, what do you see? “Sheep!” cried {{.Child}}. “I see your back,” said the little {{.Companion}}.'
-        6-8: 'Clickety-clack, what do you see? “Sheep! A bridge!” cried {{.Child}}. “I see your back,” said the little {{.Companion}}. “It’s very nice.”'
-        person: '“Me too,” said {{.Item}}.'
+        6-8: 'Clickety-clack, what do you see? “A bridge!” cried {{.Child}}. “I see your back,” said the little {{.Companion}}. “It’s very nice.”'
+        person: 'And {{.Item}} saw an elbow.'
         word: 'The wheels sang, “{{.Item}}!”'
-        place: 'A sign whizzed by: “{{.Item}}”!'
+        place: 'Then, whizzing by: {{.Item}}!'
 
       - altText: '{{.Child}} cheers at the view. The little {{.Companion}} droops.'
         2-3: '“Look, a train!” “Where?” Zoom! All gone.'
@@ -126,7 +127,7 @@ languages:
         word: 'दोनों ने चाँद से कहा, “{{.Item}}!”'
 
       - altText: 'सुबह खिड़की के पास {{.Child}} ने नन्हे {{.Companion.Oblique}} को गले लगाया है।'
-        2-3: 'सुबह हुई! छुक-छुक, क्या दिखा? “हम दोनों को भेड़ें!”'
+        2-3: 'सुबह हुई! छुक-छुक, क्या दिखा? “हमें तो भेड़ें दिखीं!”'
         4-5: 'सुबह खिड़की एक थी और नाकें दो। छुक-छुक, क्या दिखा? भेड़ें! नन्हा {{.Companion}} चहका, “पैरों वाले बादल!”'
         6-8: 'सुबह भेड़ें दिखीं! नन्हा {{.Companion}} चहका, “पैरों वाले बादल!” शीशे पर दो नाकों के निशान रह गए, पास-पास।'
         place: 'अगला स्टेशन: {{.Item}}!'
