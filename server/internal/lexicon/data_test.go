@@ -3,7 +3,6 @@ package lexicon
 import (
 	"slices"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -13,11 +12,9 @@ import (
 	"lullaleaf/server/internal/illustrator/kit"
 )
 
-var loadSharedLexicon = sync.OnceValues(New)
-
 func loadLexicon(t testing.TB) *Lexicon {
 	t.Helper()
-	lexicon, err := loadSharedLexicon()
+	lexicon, err := New()
 	require.NoError(t, err)
 	return lexicon
 }

@@ -5,6 +5,7 @@ package lexicon
 import (
 	"embed"
 	"fmt"
+	"sync"
 
 	"go.yaml.in/yaml/v4"
 
@@ -22,8 +23,14 @@ type Lexicon struct {
 	relations *parser[relation]
 }
 
-// New returns a Lexicon with the embedded term lists.
+var loadEmbeddedLexicon = sync.OnceValues(parseLexicon)
+
+// New returns the process-wide Lexicon. Only the first call parses the embedded term lists.
 func New() (*Lexicon, error) {
+	return loadEmbeddedLexicon()
+}
+
+func parseLexicon() (*Lexicon, error) {
 	var lexicon Lexicon
 	var err error
 	if lexicon.kit, err = kit.Load(); err != nil {

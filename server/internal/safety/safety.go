@@ -9,6 +9,7 @@ import (
 	"io/fs"
 	"path"
 	"strings"
+	"sync"
 
 	"go.yaml.in/yaml/v4"
 
@@ -63,8 +64,14 @@ type Checker struct {
 	allowedSpellings map[string]bool
 }
 
-// New returns a Checker.
+var loadEmbeddedChecker = sync.OnceValues(parseTermLists)
+
+// New returns the process-wide Checker. Only the first call parses the embedded term lists.
 func New() (*Checker, error) {
+	return loadEmbeddedChecker()
+}
+
+func parseTermLists() (*Checker, error) {
 	index, indexErr := phrase.NewIndex[classification]()
 	paths, globErr := fs.Glob(dataFiles, "data/*.yaml")
 	if err := errors.Join(indexErr, globErr); err != nil {

@@ -17,8 +17,9 @@ type candidate struct {
 	storyboard
 	// satisfied holds the requested subjects and the places that are shown, and the excluded
 	// subjects that are not.
-	satisfied  []*lexicon.Subject
-	topicCount int
+	satisfied []*lexicon.Subject
+	// topicScore is 1 for each topic that the story is about, and 1 more when its subject is shown.
+	topicScore int
 	// ownSubjectCount and ownPageCount measure the requested subjects that the variant shows before
 	// any figure, sky or weather is added.
 	ownSubjectCount int
@@ -40,7 +41,7 @@ func (w *Writer) listBestCandidates(source *plot.Plot, request book.Request, par
 		return []int{
 			// A family story may leave home when the parent asks for another setting.
 			scoreCondition(showsTheme || request.Theme == book.ThemeFamily),
-			ranked.topicCount,
+			ranked.topicScore,
 			ranked.countSatisfied(parsed.excluded),
 			ranked.countSatisfied(parsed.requested),
 			ranked.ownPageCount,
@@ -61,7 +62,7 @@ func buildCandidate(board storyboard, parsed preferences, selected atmosphere) c
 	}
 	for _, subject := range parsed.topics {
 		if slices.Contains(board.plot.Topics, subject.Topic) || board.countPages(subject) >= minTopicPageCount {
-			built.topicCount++
+			built.topicScore += 1 + scoreCondition(board.showsSubject(subject))
 		}
 	}
 	board.applyAtmosphere(selected)

@@ -22,6 +22,7 @@ func (w *Writer) buildManuscript(source *plot.Plot, request book.Request) (book.
 	parsed := w.parsePreferences(request)
 	board := pickRandom(random, w.listBestCandidates(source, request, parsed)).storyboard
 
+	request.Items = sortBabiesLast(request.Items)
 	people := filterItems(request.Items, book.ItemKindPerson)
 	if len(people) == 0 {
 		creatureID := pickHelperCreature(random, board, parsed)
@@ -56,6 +57,12 @@ func (w *Writer) buildManuscript(source *plot.Plot, request book.Request) (book.
 	return manuscript, nil
 }
 
+// sortBabiesLast makes a baby the helper, who gives advice, only when no other person is chosen.
+func sortBabiesLast(items []book.Item) []book.Item {
+	isBaby := func(item book.Item) bool { return item.Avatar != nil && item.Avatar.AgeGroup == book.AgeGroupBaby }
+	return slices.Concat(slices.DeleteFunc(slices.Clone(items), isBaby), filterElements(items, isBaby))
+}
+
 // pickHelperCreature avoids the companion and the creatures that the parent mentioned, so that no
 // page shows the same animal twice or an excluded one.
 func pickHelperCreature(random *rand.Rand, board storyboard, parsed preferences) string {
@@ -86,7 +93,7 @@ func (w *Writer) buildScene(board storyboard, index int, sentences []sentence) (
 			person.PersonIndex = current.personIndex
 			scene.People = append(scene.People, person)
 		case book.ItemKindWord:
-			if subject := w.findWordSubject(current.item.Label); subject != nil && !board.showsFigure(scene, subject) {
+			if subject := w.findItemSubject(current.item); subject != nil && !board.showsFigure(scene, subject) {
 				scene.Extras = append(scene.Extras, buildFigure(subject))
 			}
 		}

@@ -41,24 +41,25 @@ func (w *Writer) parsePreferences(request book.Request) preferences {
 		return mention.IsNegated
 	})
 
-	var placeMentions []lexicon.Mention
 	for _, place := range filterItems(request.Items, book.ItemKindPlace) {
-		placeMentions = append(placeMentions, w.lexicon.FindMentions(place.Label, names...)...)
+		if subject := w.findItemSubject(place); subject != nil {
+			parsed.places = appendDistinct(parsed.places, subject)
+		}
 	}
-	parsed.places = collectSubjects(placeMentions, func(mention lexicon.Mention) bool {
-		return len(mention.Subject.Settings) > 0
-	})
 	return parsed
 }
 
-// findWordSubject returns the first subject of label that has a figure, or nil.
-func (w *Writer) findWordSubject(label string) *lexicon.Subject {
-	for _, mention := range w.lexicon.FindMentions(label) {
-		if mention.Subject != nil && !mention.IsNegated && hasFigure(mention.Subject) {
-			return mention.Subject
-		}
+// findItemSubject returns the subject that has a figure for a word or a setting for a place, or nil.
+// The last one in the label is usually its head noun: "mango milk" is milk.
+func (w *Writer) findItemSubject(item book.Item) *lexicon.Subject {
+	subjects := collectSubjects(w.lexicon.FindMentions(item.Label), func(mention lexicon.Mention) bool {
+		return !mention.IsNegated && ((item.Kind == book.ItemKindWord && hasFigure(mention.Subject)) ||
+			(item.Kind == book.ItemKindPlace && len(mention.Subject.Settings) > 0))
+	})
+	if len(subjects) == 0 {
+		return nil
 	}
-	return nil
+	return subjects[len(subjects)-1]
 }
 
 // collectSubjects returns the distinct subjects of the known mentions that satisfy isIncluded.

@@ -39,7 +39,7 @@ func (w *Writer) PreviewStory(request book.Request, readPlotIDs []string) (Previ
 		preview.RecognizedTerms = appendDistinct(preview.RecognizedTerms, subject.Label)
 	}
 	for _, word := range filterItems(request.Items, book.ItemKindWord) {
-		if subject := w.findWordSubject(word.Label); subject != nil {
+		if subject := w.findItemSubject(word); subject != nil {
 			preview.RecognizedTerms = appendDistinct(preview.RecognizedTerms, subject.Label)
 		}
 	}
@@ -52,6 +52,15 @@ func (w *Writer) PreviewStory(request book.Request, readPlotIDs []string) (Previ
 		preview.SuggestedThemes = w.suggestThemes(request.MoralID, readPlotIDs)
 	}
 	return preview, nil
+}
+
+// FindDrawnLabel returns the English label of the figure for a familiar word, or of the setting for a
+// familiar place. It returns "" when the lexicon has none.
+func (w *Writer) FindDrawnLabel(kind book.ItemKind, label string) string {
+	if subject := w.findItemSubject(book.Item{Kind: kind, Label: label}); subject != nil {
+		return subject.Label
+	}
+	return ""
 }
 
 // suggestThemes returns topic labels, first of unread plots and then of plots with moralID.

@@ -53,7 +53,7 @@ func (w *Writer) selectCandidate(request book.Request, parsed preferences, readP
 	}
 	best := keepBestCandidates(candidates, func(ranked candidate) []int {
 		return []int{
-			ranked.topicCount,
+			ranked.topicScore,
 			scoreCondition(ranked.plot.Moral == request.MoralID),
 			ranked.countSatisfied(parsed.excluded),
 			ranked.countSatisfied(parsed.requested),

@@ -69,7 +69,7 @@
     cold, hot, friendly, magic(|al), special, favo(u|)rite, scary, scared, afraid, fear, worried,
     nervous, lost, red, orange, yellow, green, blue, purple, pink, brown, black, white, gr(e|a)y,
     golden, dark, light, bright, child, children, kid, boy, girl, son, daughter, friend(|ship),
-    family, animal, pet, sky, weather, (in|the) pain
+    family, animal, pet, sky, weather, (in|the) pain, (the|a|goes|went|gone) missing, baby animal
   fr: >
     chez, le, la, les, l, un, une, des, du, de, d, au, aux, à, en, pour, par, sous, vers, près,
     devant, derrière, pendant, après, avant, bord, côté, ce, cet, cette, ces, c, qui, que, qu, où,

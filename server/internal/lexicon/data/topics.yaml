@@ -19,10 +19,10 @@
 - label: a new baby
   topic: new-baby
   en: >
-    new baby, newborn, baby (brother|sister|sibling|is coming), new (brother|sister|sibling),
+    new baby, baby, newborn, baby (brother|sister|sibling|is coming), new (brother|sister|sibling),
     (becoming|being|become) a big (brother|sister), pregnan(t|cy), 👶
   fr: >
-    nouveau bébé, nouveau né, arrivée (du|d’un|de) bébé, arrivée (du|d’un) petit frère,
+    nouveau bébé, bébé, nouveau né, arrivée (du|d’un|de) bébé, arrivée (du|d’un) petit frère,
     arrivée (de la|d’une) petite sœur, naissance, enceinte, devenir (grand frère|grande sœur)
   hi: नया (बच्चा|बेबी|मेहमान|भाई), नई बहन, नन्हा मेहमान, नवजात, शिशु
   ml: കുഞ്ഞുവാവ, കുഞ്ഞാവ, പുതിയ (കുഞ്ഞ്|വാവ), കുഞ്ഞനിയൻ, കുഞ്ഞനിയത്തി

@@ -1,7 +1,7 @@
 refused:
   en: >
     stupid*, idiot*, moron(|ic), imbecile, dumb(|ass), dimwit, halfwit, loser, ugly, fatso, worthless,
-    pathetic, shut up, (you|so|is|are|re) fat, fat (pig|cow), hate you, nobody (loves|likes|wants) you,
+    pathetic, shut up, (you|so|are|re) fat, fat (pig|cow), hate you, nobody (loves|likes|wants) you,
     no one (loves|likes|wants) you, (are|re) useless, (a|you) (jerk|freak), scumbag, bastard,
     bitch*, asshole, arsehole, jackass, arse, ass, shit(|ty|head|ting|hole), bullshit, sh t, crap(|py),
     damn(|ed|it), goddamn*, piss(|ed|ing), dickhead, douchebag, twat, bollocks, go to hell, wtf, stfu
