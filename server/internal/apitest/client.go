@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lullaleaf/server/dev/apiclient"
+	"lullaleaf/server/internal/httpapi/contract"
 )
 
 // Response is an HTTP response with its whole body.
@@ -76,6 +77,15 @@ func DecodeBody[T any](t *testing.T, response Response, expectedStatus int) T {
 	var body T
 	require.NoError(t, json.Unmarshal(response.Body, &body))
 	return body
+}
+
+// AssertFieldError asserts that response is a 422 that names expectedField and expectedCode.
+func AssertFieldError(t *testing.T, response Response, expectedField, expectedCode string) {
+	t.Helper()
+	actual := DecodeBody[contract.Error](t, response, http.StatusUnprocessableEntity)
+	assert.Equal(t, expectedField, actual.Field)
+	assert.Equal(t, expectedCode, actual.Code)
+	assert.NotEmpty(t, actual.Message)
 }
 
 // RequireStatus ends the test unless response has expectedStatus.

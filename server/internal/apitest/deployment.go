@@ -19,6 +19,14 @@ const (
 	pollInterval = 25 * time.Millisecond
 )
 
+// These limits keep parallel tests within PostgreSQL's default max_connections on any core count.
+const (
+	maxDeploymentCount = 4
+	databasePoolSize   = "4"
+)
+
+var deploymentSlots = make(chan struct{}, maxDeploymentCount)
+
 // Deployment inspects and changes the storage behind the servers of one test.
 type Deployment struct {
 	*devenv.Deployment
@@ -27,11 +35,12 @@ type Deployment struct {
 // NewDeployment creates a Deployment that is deleted when the test ends.
 func NewDeployment(t *testing.T) *Deployment {
 	t.Helper()
+	deploymentSlots <- struct{}{}
+	t.Cleanup(func() { <-deploymentSlots })
 	deployment, err := devenv.NewDeployment(t.Context())
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, deployment.Close()) })
-	// Parallel tests share PostgreSQL's max_connections.
-	deployment.Environment["DATABASE_POOL_SIZE"] = "4"
+	deployment.Environment["DATABASE_POOL_SIZE"] = databasePoolSize
 	return &Deployment{deployment}
 }
 

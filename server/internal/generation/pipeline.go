@@ -29,7 +29,8 @@ type Writer interface {
 	RewritePage(ctx context.Context, request book.Request, pageIndex, rewriteCount int) (book.Page, error)
 }
 
-// SafetyChecker returns an error for text that a child must not hear.
+// SafetyChecker returns an error for text that a child must not hear. The error is logged, so it must
+// not quote the text.
 type SafetyChecker interface {
 	CheckTitle(request book.Request, title string) error
 	CheckPage(request book.Request, text string) error
@@ -79,9 +80,8 @@ func (p Pipeline) writeManuscript(ctx context.Context, attempt *story.Attempt) (
 	if err := attempt.SetStatus(ctx, story.StatusChecking); err != nil {
 		return nil, err
 	}
-	// The checker's error can quote the text, and so a name: it is not wrapped.
-	if p.SafetyChecker.CheckTitle(request, manuscript.Title) != nil {
-		return nil, fmt.Errorf("%w: title of plot %s", errUnsafeText, request.PlotID)
+	if err := p.SafetyChecker.CheckTitle(request, manuscript.Title); err != nil {
+		return nil, fmt.Errorf("%w: title of plot %s: %w", errUnsafeText, request.PlotID, err)
 	}
 	for index, page := range manuscript.Pages {
 		if manuscript.Pages[index], err = p.ensureSafePage(ctx, request, page); err != nil {
@@ -93,9 +93,14 @@ func (p Pipeline) writeManuscript(ctx context.Context, attempt *story.Attempt) (
 
 // ensureSafePage returns page, or the first of its rewrites that passes the safety check.
 func (p Pipeline) ensureSafePage(ctx context.Context, request book.Request, page book.Page) (book.Page, error) {
-	for rewriteCount := 1; p.SafetyChecker.CheckPage(request, page.Text) != nil; rewriteCount++ {
+	for rewriteCount := 1; ; rewriteCount++ {
+		checkErr := p.SafetyChecker.CheckPage(request, page.Text)
+		if checkErr == nil {
+			return page, nil
+		}
 		if rewriteCount > MaxRewriteCount {
-			return book.Page{}, fmt.Errorf("%w: page %d of plot %s", errUnsafeText, page.Index, request.PlotID)
+			return book.Page{}, fmt.Errorf(
+				"%w: page %d of plot %s: %w", errUnsafeText, page.Index, request.PlotID, checkErr)
 		}
 		rewritten, err := p.Writer.RewritePage(ctx, request, page.Index, rewriteCount)
 		if err != nil {
@@ -103,7 +108,6 @@ func (p Pipeline) ensureSafePage(ctx context.Context, request book.Request, page
 		}
 		page = rewritten
 	}
-	return page, nil
 }
 
 func (p Pipeline) illustrateManuscript(
