@@ -34,22 +34,17 @@ func (w *Writer) SelectPlot(request book.Request, readPlotIDs []string) (Selecti
 }
 
 func (w *Writer) selectCandidate(request book.Request, parsed preferences, readPlotIDs []string) (candidate, error) {
-	plots := filterElements(w.plots, func(listed *plot.Plot) bool { return listed.SupportsTheme(request.Theme) })
-	if len(plots) == 0 {
-		return candidate{}, fmt.Errorf("select plot: no plot has theme %q", request.Theme)
-	}
-	isEligible := func(listed *plot.Plot) bool {
-		return listed.Moral == request.MoralID || slices.ContainsFunc(parsed.topics, func(subject *lexicon.Subject) bool {
+	var candidates []candidate
+	for _, listed := range w.plots {
+		hasTopic := slices.ContainsFunc(parsed.topics, func(subject *lexicon.Subject) bool {
 			return slices.Contains(listed.Topics, subject.Topic)
 		})
+		if hasTopic || (listed.Moral == request.MoralID && listed.SupportsTheme(request.Theme)) {
+			candidates = append(candidates, w.listBestCandidates(listed, request, parsed)[0])
+		}
 	}
-	if slices.ContainsFunc(plots, isEligible) {
-		plots = filterElements(plots, isEligible)
-	}
-
-	candidates := make([]candidate, len(plots))
-	for index, listed := range plots {
-		candidates[index] = w.listBestCandidates(listed, request, parsed)[0]
+	if len(candidates) == 0 {
+		return candidate{}, fmt.Errorf("select plot: no plot has theme %q and moral %q", request.Theme, request.MoralID)
 	}
 	best := keepBestCandidates(candidates, func(ranked candidate) []int {
 		return []int{
@@ -59,6 +54,7 @@ func (w *Writer) selectCandidate(request book.Request, parsed preferences, readP
 			ranked.countSatisfied(parsed.requested),
 			ranked.ownSubjectCount,
 			countStoriesSince(readPlotIDs, ranked.plot.ID),
+			ranked.ownPageCount,
 			ranked.countSatisfied(parsed.places),
 			scoreSpecificity(ranked.plot, request.Theme),
 		}

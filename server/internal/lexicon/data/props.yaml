@@ -26,7 +26,7 @@
   hi-Latn: gu(d|r)iya, gudda
   ml-Latn: pa(a|)va, pa(a|)vak(k|)utt(i|y)
 - label: a kite
-  props: [kite, kite-torn]
+  props: [kite, kite-torn, kite-grounded]
   en: kite, 🪁
   fr: cerf volant
   hi: पतंग
@@ -181,7 +181,7 @@
   hi-Latn: ret ka (qila|kila|mahal|ghar), gharaunda
   ml-Latn: manalk(k|)otta(a|)ram
 - label: a bucket
-  props: [bucket, frog-in-bucket]
+  props: [bucket, frog-in-bucket, tap-bucket]
   en: bucket, pail
   fr: seau
   hi: बाल्टी
@@ -397,7 +397,7 @@
   hi-Latn: dar(w|v)a(a|)(z|j)(a|e)
   ml-Latn: va(a|)thil, kathaku
 - label: a tap
-  props: [tap-dripping]
+  props: [tap-dripping, tap-bucket]
   en: tap, faucet, water
   fr: robinet, eau
   hi: नल, टोंटी, पानी
@@ -709,6 +709,14 @@
   ml: വെള്ളക്കെട്ട്, ചെളിവെള്ളം, വെള്ളക്കുഴി
   hi-Latn: dabra, keechad
   ml-Latn: chelivellam, vellakkettu
+- label: a splash
+  props: [water-splash]
+  en: splash(|ing), splosh, 💦
+  fr: éclabouss(ure|er), plouf
+  hi: छपाक, छींटा
+  ml: വെള്ളം തെറി*
+  hi-Latn: chhapa(a|)k
+  ml-Latn: vellam theri*
 - label: a wave
   props: [sea-wave]
   en: wave, 🌊
@@ -726,7 +734,7 @@
   hi-Latn: seep(|i), shankh
   ml-Latn: chippi, shankhu
 - label: a rock
-  props: [rock]
+  props: [rock, boulder]
   en: rock, boulder
   fr: rocher, roche
   hi: चट्टान, पत्थर

@@ -23,9 +23,10 @@
     (becoming|being|become) a big (brother|sister), pregnan(t|cy), 👶
   fr: >
     nouveau bébé, bébé, nouveau né, arrivée (du|d’un|de) bébé, arrivée (du|d’un) petit frère,
-    arrivée (de la|d’une) petite sœur, naissance, enceinte, devenir (grand frère|grande sœur)
-  hi: नया (बच्चा|बेबी|मेहमान|भाई), नई बहन, नन्हा मेहमान, नवजात, शिशु
-  ml: കുഞ്ഞുവാവ, കുഞ്ഞാവ, പുതിയ (കുഞ്ഞ്|വാവ), കുഞ്ഞനിയൻ, കുഞ്ഞനിയത്തി
+    arrivée (de la|d’une) petite sœur, naissance, (petit frère|petite sœur) (arrive|va arriver),
+    avoir (un petit frère|une petite sœur), enceinte, devenir (grand frère|grande sœur)
+  hi: नया (बच्चा|बेबी|मेहमान|भाई), नई बहन, (भाई|बहन) (आने|होने), नन्हा मेहमान, नवजात, शिशु
+  ml: കുഞ്ഞുവാവ, കുഞ്ഞാവ, പുതിയ (കുഞ്ഞ്|വാവ), കുഞ്ഞനിയൻ, കുഞ്ഞനിയത്തി, വാവ
   hi-Latn: naya (baby|bach(|c|ch)a|mehma(a|)n), nayi behen
   ml-Latn: kunju(|) vava, kunjuvava, kunjava, puthiya (vava|kunju)
 - label: a visit to the doctor
@@ -43,7 +44,7 @@
     brush(|es|ing) (|her|his|their|my) teeth, 🦷
   fr: dentiste, dent, bross(er|e|age) (les|des) dents, carie
   hi: दाँत, दाँत (का|की|वाले) (डॉक्टर|डाक्टर), डेंटिस्ट, दंत चिकित्सक, मंजन, ब्रश कर*
-  ml: പല്ല്, പല്ലു(തേ|വേദന|ഡോക്ട)*, (പല്ല്|ദന്ത) ഡോക്ടർ, ദന്തഡോക്ടർ, ഡെന്റിസ്റ്റ്
+  ml: പല്ല്, പല്ല് തേ*, പല്ലു(തേ|വേദന|ഡോക്ട)*, (പല്ല്|ദന്ത) ഡോക്ടർ, ദന്തഡോക്ടർ, ഡെന്റിസ്റ്റ്
   hi-Latn: da(a|)nt(|on), da(a|)nt(|on) (ka|ke) doctor, manjan
   ml-Latn: pallu, pallu (doctor|thekk*)
 - label: fear of the dark
@@ -67,9 +68,9 @@
 - label: a birthday
   topic: birthday
   en: birthday, bday, birthday party, 🎉
-  fr: anniversaire, anniv
-  hi: जन्मदिन, जन्म दिन, बर्थडे, सालगिरह
-  ml: പിറന്നാൾ, പിറന്നാളാ*, ജന്മദിനം, ബർത്ത്ഡേ
+  fr: anniversaire, anniv, (fête|goûter) d’anniversaire
+  hi: जन्मदिन, जन्म दिन, बर्थडे, बर्थडे पार्टी, जन्मदिन की पार्टी, सालगिरह
+  ml: പിറന്നാൾ, പിറന്നാളാ*, പിറന്നാൾ ആഘോഷം, ജന്മദിനം, ബർത്ത്ഡേ
   hi-Latn: jan(a|)m(a|)din
   ml-Latn: piranna(a|)l, janmadinam
 - label: moving house

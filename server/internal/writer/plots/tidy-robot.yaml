@@ -1,6 +1,6 @@
 id: tidy-robot
 moral: teamwork
-themes: [school, family]
+themes: [school, family, familiar_words]
 topics: [robots, tidying]
 companions: [robot]
 helperCreatures: [rabbit, bear]
@@ -48,6 +48,7 @@ scenes:
 languages:
   en:
     title: '{{.Child}} and the Too-Tidy Robot'
+    wordTitle: '{{.Child}} and the “{{.Item}}” Robot'
     closingQuestion: 'Where does your favourite toy live? And where is your own best place?'
     settingPhrases:
       living-room: 'In the living room'
@@ -60,6 +61,7 @@ languages:
         person: '“Was there a floor?” asked {{.Item}}.'
         word: 'Its start-up word was “{{.Item}}”.'
         place: 'After tidying, a treat: {{.Item}}!'
+        wordThread: 'Robot’s start word was “{{.Item}}”.'
 
       - altText: 'The proud robot has put a pair of shoes by the goldfish. {{.Child}} stares.'
         2-3: 'Shoes for the fish? “Beep-boop. TIDY!” Oh, Robot!'
@@ -67,16 +69,19 @@ languages:
         6-8: 'Whizz! In seconds, Robot had planted the crayons, posted the socks and given the fish some shoes. “Beep-boop. TIDY!”'
         word: 'It labelled everything “{{.Item}}”.'
         place: 'The socks’ new address: {{.Item}}.'
+        wordThread: 'It named each mess “{{.Item}}”.'
 
       - altText: '{{.Child}} sits crossly inside a cardboard box.'
         2-3: '“Put EVERYTHING away!” Plop. {{.Child}} went in a box!'
         4-5: '“No, no! Just put EVERYTHING in a box!” Whizz, plop. And there was {{.Child}}. In a box.'
         6-8: '“No, no, NO! Just put everything on this rug in a box!” Whizz, plop. {{.Child}} had been standing on the rug.'
+        wordThread: 'The stop word! “{{.Item}}!” Too late.'
 
       - altText: '{{.Child}} looks thoughtfully at the sad robot, with {{.Helper}} nearby.'
         2-3: '“Sad beep.” “Robot doesn’t know where,” said {{.Helper}}.'
         4-5: '“Sad beep. I do not know where things live.” “Who does?” asked {{.Helper}}. {{.Child}} went a bit quiet.'
         6-8: '“Sad beep. I am fast, but I do not know where things live.” “If only somebody did,” said {{.Helper}}. Slowly, {{.Child}}’s hand went up.'
+        wordThread: 'Not even “{{.Item}}” could start it now.'
 
       - altText: '{{.Child}} points to the toy box, and the robot hurries to it.'
         2-3: '{{.Child}} points. Robot zooms. Teddy, here! Blocks, there! TIDY!'
@@ -84,15 +89,18 @@ languages:
         6-8: '“I’ll sort, you zoom,” said {{.Child}}. “Teddy lives here. Books live there. Fish don’t need shoes.” Whizz! And there was the floor.'
         person: '“Don’t tidy me!” said {{.Item}}.'
         word: '“{{.Item}}!” they beeped.'
+        wordThread: 'They named the neat shelf “{{.Item}}”.'
 
       - altText: '{{.Child}} sits on the clear floor with the happy robot alongside.'
         2-3: '“Where does Robot go?” “Next to me.” Beep-boop. Tidy.'
         4-5: '“One thing left. Where does Robot go?” {{.Child}} patted the floor. “Next to me.” “Beep-boop. Tidy.”'
         6-8: 'At last {{.Child}} sat down. “One thing left over. Where does Robot live?” “Here, next to me.” “Beep-boop,” sighed Robot. “Tidy.”'
         place: 'Tomorrow’s job for two: {{.Item}}.'
+        wordThread: 'Then, softly, the stop word: “{{.Item}}”.'
 
   hi:
     title: '{{.Child}} और सफ़ाई वाला रोबोट'
+    wordTitle: '{{.Child}} और “{{.Item}}” वाला रोबोट'
     closingQuestion: 'तुम्हारे प्यारे खिलौने का घर कहाँ है? और तुम्हारी सबसे प्यारी जगह कौन-सी है?'
     settingPhrases:
       living-room: 'बैठक में'
@@ -105,6 +113,7 @@ languages:
         person: '{{.Item}} ने पूछा, “फ़र्श कहाँ गया?”'
         word: 'रोबोट “{{.Item}}” कहने से चलता था।'
         place: 'गेंद तो {{.Item}} देखने निकल गई!'
+        wordThread: 'वह “{{.Item}}” सुनकर ही चलता था।'
 
       - altText: 'रोबोट ने जूते मछली के पास रख दिए हैं। {{.Child}} को हैरानी है।'
         2-3: 'जूते मछली को? “बीप-बूप, चकाचक!” अरे, रोबोट!'
@@ -112,16 +121,19 @@ languages:
         6-8: 'सर्र! छह सेकंड में रोबोट ने रंग गमले में बो दिए, मोज़े पंखे पर टाँग दिए और जूते मछली को दे दिए। “बीप-बूप, चकाचक!”'
         word: 'हर चीज़ पर लिख दिया “{{.Item}}”।'
         place: 'गुड़िया को {{.Item}} देखने भेज दिया।'
+        wordThread: 'हर गड़बड़ पर वह गाता, “{{.Item}}!”'
 
       - altText: 'गत्ते के डिब्बे में {{.Child}} ने मुँह फुला रखा है।'
         2-3: '“सब डिब्बे में डालो!” धप्प! {{.Child}} भी डिब्बे में!'
         4-5: '“नहीं, नहीं! सब कुछ डिब्बे में डालो!” सर्र, धप्प! और लो, {{.Child}} भी डिब्बे में!'
         6-8: '“नहीं, नहीं! दरी पर जो कुछ है, सब डिब्बे में डालो!” सर्र, धप्प! दरी पर तो {{.Child}} {{selectForm .Child "खुद भी खड़ी थी" "खुद भी खड़ा था" "के पैर भी थे"}}।'
+        wordThread: 'रोकने का मंतर: “{{.Item}}!” देर हो गई।'
 
       - altText: 'उदास रोबोट को देखकर {{.Child}} के चेहरे पर सोच है। {{.Helper}} ने कुछ कहा है।'
         2-3: 'रोबोट उदास। {{.Helper}} ने कहा, “इसे जगह नहीं पता।”'
         4-5: 'रोबोट सुबका, “मुझे चीज़ों के घर नहीं पता।” {{.Helper}} ने पूछा, “किसे पता हैं?” {{.Child}} ने धीरे से हाथ उठाया।'
         6-8: '“उदास बीप। मैं तेज़ हूँ, पर चीज़ों के घर नहीं जानता।” {{.Helper}} ने कहा, “काश, किसी को पता होते!” {{.Child}} का गुस्सा उतर गया। पता तो सब था।'
+        wordThread: 'अब वह “{{.Item}}” से भी न चला।'
 
       - altText: '{{.Child}} ने खिलौनों के संदूक की ओर इशारा किया है। रोबोट उधर दौड़ रहा है।'
         2-3: '{{.Child}} बताए, रोबोट पहुँचाए। टेडी यहाँ, गेंद वहाँ। चकाचक!'
@@ -129,15 +141,18 @@ languages:
         6-8: '{{.Child}} ने कहा, “छाँटना मेरा काम, पहुँचाना तुम्हारा। किताबें वहाँ। और मछली जूते नहीं पहनती।” सर्र! लो, फ़र्श मिल गया!'
         person: '{{.Item}} ने कहा, “मुझे मत समेटना!”'
         word: 'हर खिलौने पर दोनों बोले, “{{.Item}}!”'
+        wordThread: 'अब दोनों ने गाया, “{{.Item}}!”'
 
       - altText: 'साफ़ फ़र्श पर {{.Child}} और रोबोट पास-पास हैं।'
         2-3: '“रोबोट की जगह कहाँ?” “मेरे पास!” बीप-बूप, चकाचक।'
         4-5: '“एक चीज़ बची। रोबोट की जगह कहाँ है?” {{.Child}} ने फ़र्श थपथपाया, “मेरे पास।” “बीप-बूप, चकाचक।”'
         6-8: 'आख़िर {{.Child}} को बैठने की जगह मिली। धीमी आवाज़ आई, “एक चीज़ बच गई। रोबोट का घर कहाँ है?” “यहाँ, मेरे पास।” “बीप-बूप… चकाचक।”'
         place: 'कल दोनों {{.Item}} चमकाने जाएँगे!'
+        wordThread: 'फिर धीरे से रुकने का मंतर: “{{.Item}}।”'
 
   ml:
     title: '{{.Child}} പഠിപ്പിച്ച വൃത്തിറോബോട്ട്'
+    wordTitle: '{{.Child}} പഠിപ്പിച്ച “{{.Item}}” റോബോട്ട്'
     closingQuestion: 'നിന്റെ പ്രിയപ്പെട്ട കളിപ്പാട്ടത്തിന്റെ വീട് എവിടെയാണ്? നിനക്ക് ഏറ്റവും ഇഷ്ടമുള്ള ഇടമോ?'
     settingPhrases:
       living-room: 'സ്വീകരണമുറിയിൽ'
@@ -150,6 +165,7 @@ languages:
         person: '“തറ എവിടെ?” {{.Item}} ചോദിച്ചു.'
         word: 'ഓണാക്കാനുള്ള വാക്ക്: “{{.Item}}”.'
         place: 'ചിലത് {{.Item}} വരെ ഉരുണ്ടുപോയി!'
+        wordThread: '“{{.Item}}” എന്നു കേട്ടാൽ അത് ഓടും.'
 
       - altText: 'റോബോട്ട് ഷൂസ് മീനിനരികിൽ വെച്ചിരിക്കുന്നു. {{.Child}} അമ്പരക്കുന്നു.'
         2-3: 'ഷൂസ് മീനിനോ? “ബീപ് ബൂപ്, വൃത്തിയായി!” അയ്യോ!'
@@ -157,16 +173,19 @@ languages:
         6-8: 'ശൂം! ആറു സെക്കൻഡിൽ റോബോട്ട് ക്രയോൺ നട്ടു, സോക്സ് ഫാനിൽ തൂക്കി, ഷൂസ് മീനിനു കൊടുത്തു. “ബീപ് ബൂപ്, വൃത്തിയായി!”'
         word: 'എല്ലാറ്റിലും “{{.Item}}” എന്നെഴുതി.'
         place: 'പന്തിനെ {{.Item}} കാണാൻ അയച്ചു.'
+        wordThread: 'ഒപ്പമൊരു പാട്ടും: “{{.Item}}!”'
 
       - altText: '{{.Child}} കടലാസുപെട്ടിയിൽ മുഖം വീർപ്പിച്ചിരിക്കുന്നു.'
         2-3: '“എല്ലാം പെട്ടിയിലിട്!” പ്ധും! {{.Child}} പെട്ടിയിൽ!'
         4-5: '“അങ്ങനെയല്ല! എല്ലാം പെട്ടിയിലിട്!” ശൂം, പ്ധും! ദേ, {{.Child}} പെട്ടിക്കുള്ളിൽ!'
         6-8: '“അങ്ങനെയല്ല! ഈ പായയിലുള്ളതെല്ലാം പെട്ടിയിലിട്!” ശൂം, പ്ധും! {{.Child}} നിന്നിരുന്നതും അതേ പായയിലായിരുന്നു.'
+        wordThread: 'നിർത്താനുള്ള വാക്ക്: “{{.Item}}!” വൈകിപ്പോയി.'
 
       - altText: 'സങ്കടപ്പെട്ട റോബോട്ടിനെ നോക്കി {{.Child}} ആലോചിക്കുന്നു. {{.Helper}} അടുത്തുണ്ട്.'
         2-3: 'പാവം റോബോട്ട്! {{.Helper}} പറഞ്ഞു: “അതിനു സ്ഥലമറിയില്ല.”'
         4-5: '“സങ്കട ബീപ്. ഒന്നിന്റെയും വീട് എനിക്കറിയില്ല.” {{.Helper}} ചോദിച്ചു: “ആർക്കറിയാം?” {{.Child}} പതുക്കെ കൈ പൊക്കി.'
         6-8: '“സങ്കട ബീപ്. എനിക്കു വേഗമുണ്ട്, പക്ഷേ ഒന്നിന്റെയും വീടറിയില്ല.” {{.Helper}} ചോദിച്ചു: “ആർക്കാ അറിയുക?” ദേഷ്യം മറന്ന് {{.Child}} കൈ പൊക്കി.'
+        wordThread: '“{{.Item}}” കേട്ടിട്ടും അത് ഓടിയില്ല.'
 
       - altText: '{{.Child}} കളിപ്പാട്ടപ്പെട്ടി ചൂണ്ടിക്കാണിക്കുന്നു. റോബോട്ട് അങ്ങോട്ട് ഓടുന്നു.'
         2-3: '{{.Child}} ചൂണ്ടി, റോബോട്ട് ഓടി. ടെഡി ഇവിടെ! വൃത്തിയായി!'
@@ -174,15 +193,18 @@ languages:
         6-8: '{{.Child}} പറഞ്ഞു: “ഞാൻ തരംതിരിക്കാം, നീ ഓട്. ടെഡി ഇവിടെ, പുസ്തകം അവിടെ. മീൻ ഷൂസിടില്ല.” ശൂം, ശൂം! ദേ, തറ തിരിച്ചുകിട്ടി!'
         person: '“എന്നെ അടുക്കല്ലേ!” {{.Item}} ചിരിച്ചു.'
         word: 'ഓരോന്നു വെക്കുമ്പോഴും: “{{.Item}}!”'
+        wordThread: 'രണ്ടുപേരും ചേർന്നു പാടി: “{{.Item}}!”'
 
       - altText: 'വൃത്തിയായ തറയിൽ {{.Child}} ഇരിക്കുന്നു. റോബോട്ട് തൊട്ടടുത്തുണ്ട്.'
         2-3: '“റോബോട്ടിന്റെ സ്ഥലമോ?” “എന്റെ അടുത്ത്!” ബീപ് ബൂപ്.'
         4-5: '“ഒന്നു ബാക്കി. റോബോട്ടിന്റെ സ്ഥലം എവിടെ?” {{.Child}} പറഞ്ഞു: “എന്റെ അടുത്ത്.” “ബീപ് ബൂപ്, വൃത്തിയായി.”'
         6-8: 'ഒടുവിൽ {{.Child}} ഇരുന്നു. ഒരു കുഞ്ഞുശബ്ദം: “ഒന്നു ബാക്കി. റോബോട്ടിന്റെ വീട് എവിടെ?” “ഇവിടെ, എന്റെ അടുത്ത്.” “ബീപ് ബൂപ്… വൃത്തിയായി.”'
         place: 'നാളെ {{.Item}} വൃത്തിയാക്കാം!'
+        wordThread: 'ഇനി മെല്ലെ നിർത്താം: “{{.Item}}.”'
 
   fr:
     title: '{{.Child}} et le robot range-tout'
+    wordTitle: '{{.Child}} et le robot « {{.Item}} »'
     closingQuestion: 'Où habite ton jouet préféré ? Et toi, quelle est ta meilleure place ?'
     settingPhrases:
       living-room: 'Dans le salon'
@@ -195,6 +217,7 @@ languages:
         person: '« Où est le sol ? » demande {{.Item}}.'
         word: 'Pour l’allumer, on dit « {{.Item}} ».'
         place: 'Après, on sort. Direction : {{.Item}} !'
+        wordThread: 'Il démarre au mot « {{.Item}} ».'
 
       - altText: 'Tout fier, le robot a posé des chaussures près du poisson rouge. {{.Child}} n’en revient pas.'
         2-3: 'Des chaussures pour le poisson ? « Bip-boup. RANGÉ ! »'
@@ -202,16 +225,19 @@ languages:
         6-8: 'Zou ! Robot plante les crayons, poste les chaussettes et donne les chaussures au poisson rouge. « Bip-boup. RANGÉ ! »'
         word: 'Il écrit « {{.Item}} » sur tout.'
         place: 'Le ballon ? Expédié : {{.Item}}.'
+        wordThread: 'Et il chante : « {{.Item}} ! »'
 
       - altText: '{{.Child}} boude dans un carton.'
         2-3: '« Mets TOUT dans le carton ! » Plop. {{.Child}} aussi !'
         4-5: '« Mais non ! Mets TOUT dans un carton ! » Zou, plop. Et voilà {{.Child}} dans le carton.'
         6-8: '« Non, non et non ! Tout ce qui est sur le tapis, dans le carton ! » Zou, plop. Petit détail : {{.Child}} était sur le tapis.'
+        wordThread: 'Le mot d’arrêt ! « {{.Item}} ! » Trop tard.'
 
       - altText: '{{.Child}} regarde le robot tout triste. À côté, {{.Helper}} réfléchit.'
         2-3: '« Bip triste. » « Il ne sait pas où », dit {{.Helper}}.'
         4-5: '« Bip triste. Je ne sais pas où habitent les choses. » « Qui le sait ? » demande {{.Helper}}. {{.Child}} lève le doigt.'
         6-8: '« Bip triste. Je suis rapide, mais je ne sais pas où habitent les choses. » « Si seulement quelqu’un savait… » dit {{.Helper}}. {{.Child}} lève le doigt.'
+        wordThread: '« {{.Item}} » ne marche plus.'
 
       - altText: '{{.Child}} montre le coffre à jouets. Le robot s’y précipite.'
         2-3: '{{.Child}} montre. Robot fonce. Nounours ici, cubes là. RANGÉ !'
@@ -219,9 +245,11 @@ languages:
         6-8: '« Je trie, tu fonces, dit {{.Child}}. Les livres habitent là. Et un poisson n’a pas de pieds. » Zou, zou ! Revoilà le sol.'
         person: '« Ne me rangez pas ! » rit {{.Item}}.'
         word: 'À chaque jouet, on bipe : « {{.Item}} ! »'
+        wordThread: 'À deux, on chante : « {{.Item}} ! »'
 
       - altText: '{{.Child}} s’assoit sur le sol dégagé, tout près du robot ravi.'
         2-3: '« Et Robot, il va où ? » « Près de moi. » Rangé.'
         4-5: '« Il reste une chose. Où va Robot ? » {{.Child}} tapote le sol. « À côté de moi. » « Bip-boup. Rangé. »'
         6-8: '{{.Child}} s’assoit enfin. « Il reste une chose. Où habite Robot ? » « Ici, à côté de moi. » « Bip-boup, soupire Robot. Rangé. »'
         place: 'Prochain chantier : {{.Item}}.'
+        wordThread: 'Tout bas, le mot d’arrêt : « {{.Item}} ».'
