@@ -14,7 +14,7 @@ const (
 	c6, d6                         = 84, 86
 )
 
-// lullaby is a waltz written for Lullaleaf. The notes of a part divide their bar equally.
+// lullaby is a model-written waltz. The notes of a part divide their bar equally.
 var lullaby = []struct{ melody, accompaniment []int }{
 	{[]int{c5, rest, a5, rest, rest, g5}, []int{f3, c4, a4}},
 	{[]int{e5, rest, c5}, []int{a3, e4, a4}},

@@ -13,12 +13,12 @@ const waveInterval = 10.0
 var surfBands = []struct {
 	lowFrequency, highFrequency float64
 	peakTime, riseTime, decay   float64
-	peakLevel, restLevel        float64
+	level, restLevel            float64
 }{
-	{lowFrequency: 70, highFrequency: 300, peakTime: 3.0, riseTime: 3.6, decay: 2.0, peakLevel: 0.6, restLevel: 0.2},
-	{lowFrequency: 250, highFrequency: 800, peakTime: 3.4, riseTime: 2.6, decay: 2.2, peakLevel: 0.8, restLevel: 0.13},
-	{lowFrequency: 700, highFrequency: 1700, peakTime: 3.9, riseTime: 2.0, decay: 2.6, peakLevel: 0.5, restLevel: 0.03},
-	{lowFrequency: 1600, highFrequency: 3800, peakTime: 4.9, riseTime: 2.4, decay: 2.8, peakLevel: 0.22, restLevel: 0.01},
+	{lowFrequency: 70, highFrequency: 300, peakTime: 3.0, riseTime: 3.6, decay: 2.0, level: 0.6, restLevel: 0.2},
+	{lowFrequency: 250, highFrequency: 800, peakTime: 3.4, riseTime: 2.6, decay: 2.2, level: 0.8, restLevel: 0.13},
+	{lowFrequency: 700, highFrequency: 1700, peakTime: 3.9, riseTime: 2.0, decay: 2.6, level: 0.5, restLevel: 0.03},
+	{lowFrequency: 1600, highFrequency: 3800, peakTime: 4.9, riseTime: 2.4, decay: 2.8, level: 0.22, restLevel: 0.01},
 }
 
 type wave struct{ startTime, strength float64 }
@@ -41,7 +41,7 @@ func synthesizeWaves(random *rand.Rand, duration float64) signal {
 		getSurfGain := newSurfEnvelope(waves, duration, band.peakTime, band.riseTime, band.decay)
 		noise := newNoise(random, duration, band.lowFrequency, band.highFrequency)
 		output.addEvent(noise, 0, band.restLevel)
-		output.addEvent(noise.applyEnvelope(getSurfGain), 0, band.peakLevel)
+		output.addEvent(noise.applyEnvelope(getSurfGain), 0, band.level)
 	}
 	return output
 }
