@@ -63,7 +63,8 @@ func issueCertificate(t *testing.T, issuer *certifiedKey, oid asn1.ObjectIdentif
 	if issuer == nil {
 		issuer = &certifiedKey{privateKey: privateKey, certificate: template}
 	}
-	der, err := x509.CreateCertificate(rand.Reader, template, issuer.certificate, privateKey.Public(), issuer.privateKey)
+	der, err := x509.CreateCertificate(
+		rand.Reader, template, issuer.certificate, privateKey.Public(), issuer.privateKey)
 	require.NoError(t, err)
 	certificate, err := x509.ParseCertificate(der)
 	require.NoError(t, err)

@@ -130,7 +130,8 @@ func TestGracePeriodExtendsThePeriod(t *testing.T) {
 	store := startFakeAppStore(t)
 	expectedEnd := expiresDate.AddDate(0, 0, 16)
 	store.subscriptionStatus = 4
-	store.signedRenewalInfo = store.chain.signPayload(t, jwt.MapClaims{"gracePeriodExpiresDate": expectedEnd.UnixMilli()})
+	store.signedRenewalInfo = store.chain.signPayload(t,
+		jwt.MapClaims{"gracePeriodExpiresDate": expectedEnd.UnixMilli()})
 
 	actual, err := store.newVerifier(t).FetchSubscription(t.Context(), "Production/2000")
 

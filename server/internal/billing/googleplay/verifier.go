@@ -83,6 +83,7 @@ func (v *Verifier) FetchSubscription(ctx context.Context, purchaseToken string) 
 	}
 
 	now := time.Now()
+	isPaid := item.OrderID != "" && item.ExpiryTime.After(now)
 	subscription := billing.Subscription{
 		ID:            purchaseToken,
 		ReplacedID:    purchase.LinkedPurchaseToken,
@@ -92,7 +93,7 @@ func (v *Verifier) FetchSubscription(ctx context.Context, purchaseToken string) 
 		// The API's startTime is that of the first period, so a period starts when its order is seen.
 		PeriodStart: now,
 		PeriodEnd:   item.ExpiryTime,
-		IsActive:    slices.Contains(activeStates, purchase.SubscriptionState) && item.ExpiryTime.After(now),
+		IsActive:    isPaid && slices.Contains(activeStates, purchase.SubscriptionState),
 	}
 	// Google Play refunds a purchase that is not acknowledged within three days.
 	if subscription.IsActive && purchase.AcknowledgementState == "ACKNOWLEDGEMENT_STATE_PENDING" {

@@ -132,7 +132,9 @@ func TestUnpaidPurchaseIsNotAcknowledged(t *testing.T) {
 func TestUnknownOrMalformedPurchaseTokenIsRefused(t *testing.T) {
 	t.Parallel()
 	store := startFakeGooglePlay(t)
-	for _, receipt := range []string{"unknown", "", "..", purchaseToken + "?", purchaseToken + "#2", "x/../" + purchaseToken} {
+	for _, receipt := range []string{
+		"unknown", "", "..", purchaseToken + "?", purchaseToken + "#2", "x/../" + purchaseToken,
+	} {
 		_, err := store.verifier.VerifyReceipt(t.Context(), receipt)
 
 		assert.ErrorIs(t, err, billing.ErrInvalidReceipt, "receipt %q", receipt)
