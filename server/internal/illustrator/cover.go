@@ -23,6 +23,8 @@ const (
 	coverMargin       = 45
 )
 
+var coverMoods = []string{"happy", "calm", "walking", "surprised"}
+
 var coverScoreByExpression = map[string]int{"happy": 10, "laugh": 9, "smile": 8, "wonder": 6, "content": 6, "determined": 2}
 
 // IllustrateCover returns a 600×750 JPEG of the most cheerful of scenes, cropped on the child.
@@ -35,7 +37,7 @@ func (i *Illustrator) IllustrateCover(ctx context.Context, sheet book.CharacterS
 	}
 	defer renderLimit.Release(1)
 
-	page, err := composer.ComposePage(i.kit, sheet, selectCoverScene(scenes))
+	page, err := composer.ComposePage(i.kit, sheet, simplifyScene(selectCoverScene(scenes)))
 	if err != nil {
 		return nil, fmt.Errorf("compose cover: %w", err)
 	}
@@ -50,17 +52,30 @@ func selectCoverScene(scenes []book.Scene) book.Scene {
 	})
 }
 
+// simplifyScene returns scene as a close shot without extras and further people, so that the child
+// is large enough for a thumbnail.
+func simplifyScene(scene book.Scene) book.Scene {
+	scene.Extras = nil
+	scene.People = slices.DeleteFunc(slices.Clone(scene.People), func(person book.PersonFigure) bool {
+		return person.PersonIndex != book.HelperIndex
+	})
+	if scene.Seat == "" {
+		scene.Shot = "close"
+	}
+	return scene
+}
+
 // computeCoverScore prefers a happy child with the companion and the story's object, and no crowd.
 func computeCoverScore(scene book.Scene) int {
 	const maxUncrowdedCount = 3
 	score := coverScoreByExpression[composer.FindChild(scene).Expression]
-	if slices.ContainsFunc(scene.Figures, func(entry book.Figure) bool { return entry.Mood != "" && entry.Mood != "sad" }) {
+	if slices.ContainsFunc(scene.Figures, func(entry book.Figure) bool { return slices.Contains(coverMoods, entry.Mood) }) {
 		score += 3
 	}
 	if slices.ContainsFunc(scene.Figures, func(entry book.Figure) bool { return entry.Prop != "" || entry.HeldProp != "" }) {
 		score += 2
 	}
-	return score - 2*max(0, len(scene.Figures)+len(scene.People)+len(scene.Extras)-maxUncrowdedCount)
+	return score - 3*max(0, len(scene.Figures)+len(simplifyScene(scene).People)-maxUncrowdedCount)
 }
 
 // computeCoverViewport returns the smallest region of page whose narrow crop holds the child and
@@ -68,6 +83,7 @@ func computeCoverScore(scene book.Scene) int {
 func computeCoverViewport(page composer.Page) raster.Rect {
 	subject := page.Child.Drawing.Bounds()
 	for _, placed := range page.Layout.Actors {
+		subject.Bottom = max(subject.Bottom, placed.Footprint.Bottom)
 		for _, region := range slices.Concat(placed.Sprite.Faces, placed.Sprite.Details) {
 			subject = subject.Union(region.Bounds().Expand(region.Radius / 4))
 		}

@@ -3,7 +3,9 @@ package composer
 import (
 	"cmp"
 
+	"lullaleaf/server/internal/book"
 	"lullaleaf/server/internal/illustrator/figure"
+	"lullaleaf/server/internal/illustrator/kit"
 	"lullaleaf/server/internal/illustrator/stage"
 )
 
@@ -30,6 +32,8 @@ const (
 )
 
 var (
+	// scaleBySpecies separates the smallest and largest animals, which the kit draws at one size.
+	scaleBySpecies      = map[string]float64{"duckling": 0.82, "elephant": 1.12}
 	bothDirections      = []float64{stage.Right, stage.Left}
 	babyScales          = []float64{0.82, 0.75, 0.68}
 	petScales           = []float64{0.9, 0.8, 0.7}
@@ -46,7 +50,7 @@ func newChildActor(sprite figure.Sprite) *stage.Actor {
 func newCharacterActor(sprite figure.Sprite) *stage.Actor {
 	return &stage.Actor{
 		Sprite: sprite, HasShadow: true, Levels: stage.NewLevels(backY, frontY, 0, depthWeight),
-		Scales: []float64{0.96, 0.86, 0.76}, OcclusionWeight: 4, FeetWeight: feetWeight, SideOverflow: 0.04,
+		Scales: []float64{0.96, 0.88, 0.8}, OcclusionWeight: 4, FeetWeight: feetWeight, SideOverflow: 0.04,
 	}
 }
 
@@ -67,10 +71,22 @@ func (c *cast) newSeatActor(sprite figure.Sprite) *stage.Actor {
 	case seatBoat:
 		actor.Levels, actor.HasShadow = []stage.Level{{Y: -120}}, false
 	case seatBalloon, seatRocket:
-		actor.Levels, actor.HasShadow = []stage.Level{{Y: -75}}, false
-		actor.TopOverflow = 0.12 + actor.SideOverflow
+		actor.TopOverflow = 0.12
+		if isInFlight(c.scene) {
+			actor.Levels, actor.HasShadow = []stage.Level{{Y: -135}}, false
+		}
 	}
 	return actor
+}
+
+func isInFlight(scene book.Scene) bool {
+	return (scene.Seat == seatBalloon || scene.Seat == seatRocket) && scene.Shot == "wide"
+}
+
+// isAtAltitude reports whether the setting is far below the seat. People and extras need the ground,
+// so with them a seat in flight is only just above it.
+func isAtAltitude(setting kit.Setting, scene book.Scene) bool {
+	return isInFlight(scene) && len(scene.People)+len(scene.Extras) == 0 && !setting.IsIndoor && !setting.HasOwnSky
 }
 
 // restrictLevelsBesideSeat keeps every actor on the ground off the track of the train, and out of the

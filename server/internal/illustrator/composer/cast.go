@@ -1,19 +1,17 @@
 package composer
 
 import (
+	"cmp"
 	"slices"
 
 	"lullaleaf/server/internal/book"
 	"lullaleaf/server/internal/illustrator/figure"
 	"lullaleaf/server/internal/illustrator/kit"
 	"lullaleaf/server/internal/illustrator/stage"
+	"lullaleaf/server/internal/raster"
 )
 
-const (
-	facingLeft = "left"
-	// hoveringProp floats above the figure that is listed before it.
-	hoveringProp = "rain-cloud"
-)
+const facingLeft = "left"
 
 // cast holds the actors of one scene and the rules between them.
 type cast struct {
@@ -56,7 +54,6 @@ func FindChild(scene book.Scene) book.Figure {
 
 // addFigures adds the main row, in the order and the directions that the scene specifies.
 func (c *cast) addFigures() {
-	var row []*stage.Actor
 	for _, entry := range c.scene.Figures {
 		actor := c.buildFigureActor(entry)
 		actor.Directions = []float64{stage.Right}
@@ -64,8 +61,12 @@ func (c *cast) addFigures() {
 			actor.Directions = []float64{stage.Left}
 		}
 		c.actors = append(c.actors, actor)
-		if entry.Prop == hoveringProp && len(row) > 0 {
-			c.rules = append(c.rules, stage.NewHoverRule(actor, row[len(row)-1]))
+	}
+	var row []*stage.Actor
+	for index, actor := range c.actors {
+		if targetIndex := findHoverTargetIndex(c.scene.Figures, index); targetIndex >= 0 {
+			actor.Directions = c.actors[targetIndex].Directions
+			c.rules = append(c.rules, stage.NewHoverRule(actor, c.actors[targetIndex]))
 			continue
 		}
 		if len(row) > 0 {
@@ -76,6 +77,19 @@ func (c *cast) addFigures() {
 	if neighborIndex := slices.Index(row, c.child) + int(c.child.Directions[0]); neighborIndex >= 0 && neighborIndex < len(row) {
 		c.addReachRule(row[neighborIndex])
 	}
+}
+
+// findHoverTargetIndex returns the index of the animal that the figure at index floats above, or -1.
+func findHoverTargetIndex(figures []book.Figure, index int) int {
+	if !slices.Contains(hoveringProps, figures[index].Prop) {
+		return -1
+	}
+	for _, neighborIndex := range []int{index - 1, index + 1} {
+		if neighborIndex >= 0 && neighborIndex < len(figures) && figures[neighborIndex].Mood != "" {
+			return neighborIndex
+		}
+	}
+	return -1
 }
 
 // addReachRule puts neighbor, the figure that the child faces, at the reaching hand, beyond the
@@ -106,6 +120,8 @@ func (c *cast) buildFigureActor(entry book.Figure) *stage.Actor {
 	actor := newCharacterActor(c.buildCharacterSprite(entry))
 	if entry.Role == book.RoleBaby {
 		actor.Scales = babyScales
+	} else if scale, hasScale := scaleBySpecies[cmp.Or(entry.Creature, c.sheet.Companion)]; hasScale {
+		actor.Sprite = actor.Sprite.Transform(raster.Identity.Scale(scale, scale))
 	}
 	return actor
 }

@@ -56,7 +56,7 @@ func ComposePage(artKit *kit.Kit, sheet book.CharacterSheet, scene book.Scene) (
 		figures = append(figures, placed.Sprite.Drawing...)
 	}
 	scenery, lighting := drawScenery(parts, scene, page)
-	figures = append(figures, drawSnail(parts, scene, page.Layout.Camera, figures)...)
+	figures = append(figures, drawSnail(parts, scene, page, figures)...)
 	page.Drawing = slices.Concat(scenery, slices.Concat(shadows, figures).MapColors(lighting.Figures.Apply))
 	return page, parts.Err()
 }

@@ -165,6 +165,18 @@ func TestAnAnimalHelpersHeldPropIsDrawnOnTheGround(t *testing.T) {
 	assert.Empty(t, picturetest.ListMissingParts(t, page.Drawing, "props/scarf", "companions/rabbit/calm"))
 }
 
+func TestABalloonFliesInAWideShotAndRestsOnTheGroundInAMediumShot(t *testing.T) {
+	t.Parallel()
+	for shot, expectedAltitude := range map[string]float64{"wide": 130, "medium": 0} {
+		scene := newScene(newChild("wave"), companion)
+		scene.Seat, scene.Shot = "hot-air-balloon", shot
+
+		page := composePage(t, newSheet(), scene)
+
+		assert.InDelta(t, expectedAltitude, page.Layout.Camera.Origin.Y-page.Child.Drawing.Bounds().Bottom, 20, shot)
+	}
+}
+
 func TestComposePageDoesNotModifyTheScene(t *testing.T) {
 	t.Parallel()
 	scene := newScene(companion, newChild("stand"))

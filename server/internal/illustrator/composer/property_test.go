@@ -41,6 +41,7 @@ func TestEveryPlotWithARandomFamilyHasSafeUncoveredFacesAndTheSameAvatarOnSixPag
 
 					assertFacesAreSafeAndUncovered(t, page)
 					assertShowsAvatar(t, page, scene, sheet.Child)
+					t.Logf("%s shot at scale %.2f", scene.Shot, page.Layout.Camera.Scale)
 				})
 			}
 		}

@@ -1,6 +1,7 @@
 package composer
 
 import (
+	"cmp"
 	"math"
 	"slices"
 
@@ -16,41 +17,42 @@ const (
 	// maxSecondarySize limits the larger dimension of a secondary prop on the ground.
 	maxSecondarySize = 260
 	secondaryScale   = 0.85
-	handSizedScale   = 0.72
 	// waveProp brings the figures to the water's edge.
 	waveProp = "sea-wave"
 )
 
 var (
 	// flatProps lie in the ground plane.
-	flatProps = []string{"puddle", "stepping-stones", "footprints-dinosaur", "footprints-paint", "paint-spilled"}
+	flatProps = []string{"puddle", "stepping-stones", "footprints-dinosaur", "footprints-paint"}
 	// shadowlessProps are upright but not solid.
-	shadowlessProps = []string{"shadow-giant", waveProp}
-	// handSizedProps are drawn much larger than life in the kit.
-	handSizedProps = []string{"carrot", "crayon", "ice-cream", "letter", "milk", "spoon", "ticket", "toothbrush", "whistle"}
+	shadowlessProps = []string{"shadow-giant", "paint-spilled", waveProp}
+	// hoveringProps float above an animal that is listed next to them.
+	hoveringProps = []string{"rain-cloud", "bubbles", "smoke-puff"}
+	// scaleByProp corrects the props whose size in the kit looks wrong on the ground beside a child.
+	scaleByProp = map[string]float64{
+		"carrot": 0.7, "crayon": 0.7, "ice-cream": 0.7, "letter": 0.7, "milk": 0.75, "spoon": 0.7, "ticket": 0.7,
+		"toothbrush": 0.7, "whistle": 0.7, "kite-grounded": 0.85, "snow-pile": 1.4,
+	}
 )
 
 // buildUnheldProp returns the prop as it looks when nobody holds it.
 func (c *cast) buildUnheldProp(propID string) figure.Sprite {
 	sprite := c.builder.BuildProp(propID)
-	switch {
-	case slices.Contains(handSizedProps, propID):
-		return sprite.Transform(raster.Identity.Scale(handSizedScale, handSizedScale))
-	case propID == "umbrella":
+	if propID == "umbrella" {
 		// It rests on its handle and the rim of its canopy.
 		tilted := sprite.Transform(raster.Identity.Rotate(-58*math.Pi/180).Scale(0.7, 0.7))
 		bounds := tilted.Drawing.Bounds()
 		return tilted.Transform(raster.Identity.Translate(-bounds.Center().X, -15))
-	default:
-		return sprite
 	}
+	scale := cmp.Or(scaleByProp[propID], 1)
+	return sprite.Transform(raster.Identity.Scale(scale, scale))
 }
 
 func (c *cast) newPropActor(propID string) *stage.Actor {
 	sprite := c.buildUnheldProp(propID)
 	actor := &stage.Actor{
 		Sprite: sprite, HasShadow: !slices.Contains(shadowlessProps, propID), Levels: stage.NewLevels(-45, frontY, 30, depthWeight),
-		Scales: []float64{1, 0.9, 0.8}, Directions: []float64{stage.Right}, OcclusionWeight: 5, FeetWeight: 0.3,
+		Scales: []float64{1, 0.92, 0.84}, Directions: []float64{stage.Right}, OcclusionWeight: 5, FeetWeight: 0.3,
 	}
 	switch height := sprite.Drawing.Bounds().Height(); {
 	case c.parts.Props[propID].IsAirborne:
@@ -61,6 +63,8 @@ func (c *cast) newPropActor(propID string) *stage.Actor {
 		actor.Levels = stage.NewLevels(0, frontY, frontY, depthWeight)
 	case height > minSceneryHeight || propID == waveProp:
 		actor.Levels, actor.OcclusionWeight, actor.SideOverflow = stage.NewLevels(backY, -45, -60, depthWeight), 1, 0.1
+	case propID == "bush":
+		actor.SideOverflow, actor.OcclusionWeight = 0.35, 2
 	case height > minBulkyHeight:
 		actor.Levels, actor.OcclusionWeight = stage.NewLevels(backY, frontY, 0, depthWeight), 3.5
 	}

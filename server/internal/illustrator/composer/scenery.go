@@ -49,8 +49,10 @@ func drawOutdoors(parts *kit.PartReader, scene book.Scene, page Page, toPage ras
 	setting := slices.Concat(parts.ReadPart(path+".back").Transform(toPage), parts.ReadPart(path+".front").Transform(mirror))
 	var sky raster.Drawing
 	if !parts.Settings[scene.Setting].HasOwnSky {
-		offsetY := min(0, raster.Point{Y: horizonY}.Transform(toPage).Y-horizonY) * skyParallaxBySky[scene.Sky]
-		sky = parts.ReadPart("outdoors/skies/" + scene.Sky).Transform(mirror.Translate(0, offsetY))
+		pageHorizonY := raster.Point{Y: horizonY}.Transform(toPage).Y
+		// The sky moves up with a raised horizon, and a lowered one enlarges it.
+		offsetY, zoom := min(0, pageHorizonY-horizonY)*skyParallaxBySky[scene.Sky], max(1, pageHorizonY/horizonY)
+		sky = parts.ReadPart("outdoors/skies/" + scene.Sky).Transform(mirror.Translate(stage.Page.Center().X*(1-zoom), offsetY).Scale(zoom, zoom))
 		setting = setting.MapColors(lighting.Setting.Apply)
 	}
 	glow, weather := drawGlow(page, lighting.Glow.Color, lighting.Glow.Opacity), drawWeather(parts, scene.Weather, page.Layout)
@@ -102,6 +104,9 @@ func computeSettingMatrix(setting kit.Setting, scene book.Scene, camera stage.Ca
 	}
 	pageY, height, centerX := camera.Origin.Y, stage.Page.Height(), stage.Page.Center().X
 	zoom := max(shotByID[scene.Shot].settingZoom, pageY/settingY, (height-pageY)/(height-settingY))
+	if isAtAltitude(setting, scene) {
+		zoom, settingY = shotByID[scene.Shot].settingZoom, horizonY
+	}
 	pan := settingPans[int(scene.Seed)%len(settingPans)] * centerX * (zoom - 1)
 	return computeMirrorMatrix(scene.Seed).Translate(centerX+pan, pageY).Scale(zoom, zoom).Translate(-centerX, -settingY)
 }

@@ -21,17 +21,22 @@ const (
 
 // drawSnail returns the snail that every page hides, at the seeded position on the ground that
 // overlaps figures least.
-func drawSnail(parts *kit.PartReader, scene book.Scene, camera stage.Camera, figures raster.Drawing) raster.Drawing {
+func drawSnail(parts *kit.PartReader, scene book.Scene, page Page, figures raster.Drawing) raster.Drawing {
+	snail := parts.ReadPart("props/snail")
+	if isAtAltitude(parts.Settings[scene.Setting], scene) {
+		// There is no ground, so it is on the outside of the seat, below the child.
+		face := page.Child.Faces[0]
+		return snail.Transform(raster.Identity.Translate(face.X+0.7*face.Radius, face.Y+3.6*face.Radius).Scale(snailScale, snailScale))
+	}
 	canvas := raster.NewCanvas(int(stage.Page.Width())/coverageCellSize, int(stage.Page.Height())/coverageCellSize)
 	canvas.Render(figures, stage.Page)
 	coverage := canvas.ToImage()
 
-	ground := raster.Rect{Left: stage.FaceArea.Left, Top: camera.Origin.Y - 90, Right: stage.FaceArea.Right, Bottom: stage.Frame.Bottom}
+	ground := raster.Rect{Left: stage.FaceArea.Left, Top: page.Layout.Camera.Origin.Y - 90, Right: stage.FaceArea.Right, Bottom: stage.Frame.Bottom}
 	if scene.Seat == seatBoat || scene.Seat == seatTrain {
 		// Only the strip in front of the water or the track is ground.
 		ground.Top = ground.Bottom - coverageCellSize
 	}
-	snail := parts.ReadPart("props/snail")
 	random := rand.New(rand.NewPCG(uint64(scene.Seed), 0))
 	var best raster.Matrix
 	lowestCoverage := math.MaxInt

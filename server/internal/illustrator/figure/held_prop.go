@@ -9,8 +9,9 @@ import (
 )
 
 const (
-	// carriedSizeRatio enlarges a carried prop beyond the pose's maxSize, to be legible on a phone.
+	// These ratios enlarge a prop beyond the pose's maxSize, to be legible on a phone.
 	carriedSizeRatio = 1.35
+	offeredSizeRatio = 1.7
 	// maxGrippedSize limits a prop in one hand, unless it is in tiltByFullSizeProp.
 	maxGrippedSize = 150
 	// overheadUmbrellaTilt puts the canopy over the holder's own head, in degrees.
@@ -23,8 +24,11 @@ var tiltByFullSizeProp = map[string]float64{
 	"kite": 0, "balloon": 2, "flag": 12, "umbrella": 16, "lantern": -12, "lantern-lit": -12,
 }
 
-// propsWithHead are lifted to the cheek in a hug, so that the near hand is not on their face.
-var propsWithHead = []string{"teddy", "doll", "rubber-duck"}
+// propsWithFace are lifted to the cheek in a hug, so that the near hand is not on their face.
+var propsWithFace = []string{"teddy", "doll", "rubber-duck", "star", "star-dim"}
+
+// drapedProps hang over an offering hand.
+var drapedProps = []string{"scarf", "blanket"}
 
 // headwear describes a worn prop: its scale, and how far it overlaps the hair.
 type headwear struct{ scale, overlap float64 }
@@ -59,8 +63,10 @@ func (b Builder) buildHeldProp(person Person) Sprite {
 	switch {
 	case pose.Prop != nil && isFullSize:
 		return b.buildGrippedProp(person, raster.Point{X: pose.Prop.X, Y: pose.Prop.Y + 0.3*pose.Prop.MaxSize})
-	case person.Pose == "hug" && slices.Contains(propsWithHead, person.HeldProp):
-		return fitCarriedProp(b.BuildProp(person.HeldProp), *pose.Prop).Transform(raster.Identity.Translate(36, -56))
+	case person.Pose == "hug" && slices.Contains(propsWithFace, person.HeldProp):
+		return fitCarriedProp(b.BuildProp(person.HeldProp), *pose.Prop).Transform(raster.Identity.Translate(46, -52))
+	case person.Pose == "offer":
+		return fitOfferedProp(b.BuildProp(person.HeldProp), *pose.Prop, slices.Contains(drapedProps, person.HeldProp))
 	case pose.Prop != nil:
 		return fitCarriedProp(b.BuildProp(person.HeldProp), *pose.Prop)
 	case isHeadwear:
@@ -76,6 +82,19 @@ func fitCarriedProp(prop Sprite, anchor kit.PropAnchor) Sprite {
 	scale := min(1.1, carriedSizeRatio*anchor.MaxSize/bounds.Width(), 1.15*anchor.MaxSize/bounds.Height())
 	center := bounds.Center()
 	return prop.Transform(raster.Identity.Translate(anchor.X, anchor.Y).Scale(scale, scale).Translate(-center.X, -center.Y))
+}
+
+// fitOfferedProp puts prop on the extended hand. It grows away from the face, so it can be larger
+// than a carried prop.
+func fitOfferedProp(prop Sprite, anchor kit.PropAnchor, isDraped bool) Sprite {
+	bounds := prop.Drawing.Bounds()
+	scale := min(0.8, offeredSizeRatio*anchor.MaxSize/max(bounds.Width(), bounds.Height()))
+	centerX := anchor.X + max(0, scale*bounds.Width()-anchor.MaxSize)/2
+	bottom := anchor.Y + anchor.MaxSize/2
+	if isDraped {
+		bottom += 0.55 * scale * bounds.Height()
+	}
+	return prop.Transform(raster.Identity.Translate(centerX, bottom).Scale(scale, scale).Translate(-bounds.Center().X, 0))
 }
 
 // buildGrippedProp puts the grip anchor of person.HeldProp at hand.

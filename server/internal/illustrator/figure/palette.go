@@ -12,7 +12,9 @@ import (
 const (
 	// minHairDistance is the RGB distance below which hair blends with skin.
 	minHairDistance = 48
-	hairShadeStep   = 0.06
+	// darkHairLuma excludes blond and red hair, which would change hue if darkened.
+	darkHairLuma  = 100
+	hairShadeStep = 0.06
 	// deepSkinLuma is the skin luma below which a closed eye needs a lighter eyelid to be legible.
 	deepSkinLuma       = 85
 	eyelidHighlightMix = 0.4
@@ -23,14 +25,14 @@ var (
 	eyelidHighlight = raster.Color{R: 0xd8, G: 0x9c, B: 0x74}
 )
 
-// buildPalette returns the colors of avatar. It darkens hair that would blend with the skin, and
+// buildPalette returns the colors of avatar. It darkens brown hair that would blend with the skin, and
 // never changes the skin.
 func (b Builder) buildPalette(avatar book.Avatar) kit.Palette {
 	palettes := b.parts.Palettes
 	palette := maps.Clone(palettes.SkinTones[avatar.SkinTone])
 	maps.Copy(palette, palettes.HairColors[avatar.HairColor])
 	maps.Copy(palette, palettes.OutfitColors[avatar.OutfitColor])
-	for measureDistance(palette["hair"], palette["skin"]) < minHairDistance {
+	for palette["hair"].Luma() < darkHairLuma && measureDistance(palette["hair"], palette["skin"]) < minHairDistance {
 		for _, slot := range hairSlots {
 			palette[slot] = palette[slot].Mix(raster.Color{}, hairShadeStep)
 		}

@@ -8,7 +8,7 @@ settings: [meadow, farm, pond]
 scenes:
   - setting: cave
     sky: morning
-    shot: wide
+    shot: medium
     seat: hot-air-balloon
     person: {pose: wave, expression: happy, mood: happy}
     figures:
