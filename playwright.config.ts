@@ -61,7 +61,7 @@ export default defineConfig({
       timeout: 600_000,
     },
     {
-      command: `expo export dev --platform web --output-dir ${buildDirectory} && sirv dev/${buildDirectory} --single --quiet --port ${APP_PORT}`,
+      command: `expo export --platform web --output-dir ${buildDirectory} dev && sirv dev/${buildDirectory} --single --quiet --port ${APP_PORT}`,
       url: APP_URL,
       timeout: 600_000,
     },

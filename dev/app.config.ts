@@ -13,6 +13,5 @@ export default {
   ...config,
   name: 'Lullaleaf Dev',
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: config.icon },
   extra: { apiPort: process.env.HTTP_ADDRESS?.split(':').pop() ?? DEFAULT_API_PORT },
 } satisfies ExpoConfig;

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { Account, Story } from '@/core/api/generated';
 import { countStoryCredits } from '@/features/account/allowance';
 import { openPlans } from '@/features/plans/openPlans';
+import { setActiveProfileId } from '@/features/profiles/activeProfile';
 
 /** Opens the Reader for a ready story and the progress screen for any other. */
 export function openStory({ id, status }: Story): void {
@@ -18,7 +19,8 @@ export function openNewStory(account: Account | undefined): void {
   }
 }
 
-/** Returns the path of New Story with the choices of `story` filled in. */
-export function getRetryPath(story: Story): string {
-  return `/stories/new?retryStoryId=${story.id}`;
+/** Opens New Story for the child of a failed `story`, with its choices filled in. */
+export function retryStory(story: Story, navigate: (path: string) => void = router.navigate): void {
+  setActiveProfileId(story.profileId);
+  navigate(`/stories/new?retryStoryId=${story.id}`);
 }

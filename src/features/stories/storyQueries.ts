@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 
-import { isNotFoundError } from '@/core/api/errors';
+import { ignoreNotFoundError } from '@/core/api/errors';
 import { deleteStory } from '@/core/api/generated';
 import { queryClient } from '@/core/query/queryClient';
 import { invalidateAccount } from '@/features/account/accountQueries';
@@ -50,8 +50,11 @@ export function useStoryRefreshQuery(storyId: string): UseQueryResult<null> {
   return useQuery({
     ...getRefreshOptions(storyId),
     enabled: !record?.isDownloaded,
-    refetchInterval:
-      record && isStoryUnfinished(record.story) ? FOREGROUND_POLL_INTERVAL_MS : false,
+    refetchInterval: ({ state }) => {
+      const isDownloadDue = record?.story.status === 'ready' && state.status !== 'error';
+      const isPolling = isDownloadDue || (record !== undefined && isStoryUnfinished(record.story));
+      return isPolling && FOREGROUND_POLL_INTERVAL_MS;
+    },
   });
 }
 
@@ -72,9 +75,7 @@ export function useUnfinishedStoryPolling(): void {
 export function useDeleteStoryMutation(): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: async (storyId) => {
-      await deleteStory(storyId).catch((error: unknown) => {
-        if (!isNotFoundError(error)) throw error;
-      });
+      await deleteStory(storyId).catch(ignoreNotFoundError);
       await removeRecords([storyId]);
       void invalidateAccount();
     },
