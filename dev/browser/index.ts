@@ -1,7 +1,6 @@
 import type { DeviceServices } from '@/core/services/types';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
-
 import { createBrowserMediaCache } from './mediaCache';
 import { browserNotifier } from './notifier';
 import { browserPdfSharer } from './pdfSharer';
@@ -21,5 +20,7 @@ export function createBrowserServices(): DeviceServices {
     mediaCache: createBrowserMediaCache(),
     notifier: browserNotifier,
     pdfSharer: browserPdfSharer,
+    // A browser cannot detect a screen reader.
+    screenReader: { subscribeToState: () => () => undefined },
   };
 }

@@ -61,4 +61,8 @@ export const landscapeColors = {
   greenTree: '#A9C79A',
   amberTree: '#E9B77B',
   trunk: '#8B9470',
+  moon: '#F5DFAE',
+  moonCheek: '#F1C193',
+  moonFace: '#8A6A40',
+  nightCloud: '#565A96',
 } as const;

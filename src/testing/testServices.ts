@@ -11,6 +11,7 @@ export function createTestServices(): Services {
     apiUrl: API_URL,
     billing: { ...unavailableBilling },
     mediaCache: { ...phoneMediaCache },
+    screenReader: { subscribeToState: () => () => undefined },
     tokenStore: {
       readToken: async () => storedToken,
       writeToken: async (token) => void (storedToken = token),

@@ -11,7 +11,7 @@ import { useScrollState } from './useScrollState';
 
 export interface ScreenProps {
   /** The content of the fixed header, usually a TitleRow. */
-  header: ReactNode;
+  header: ReactNode | ((isScrolled: boolean) => ReactNode);
   sky?: SkyName;
   /** How far the landscape extends below the header. */
   landscapeHeight?: number;
@@ -36,7 +36,9 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={styles.screen}>
-      <HeaderBar isScrolled={isScrolled}>{header}</HeaderBar>
+      <HeaderBar isScrolled={isScrolled}>
+        {typeof header === 'function' ? header(isScrolled) : header}
+      </HeaderBar>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"

@@ -28,6 +28,8 @@ export interface SheetPanelProps {
   title: string;
   onClose: () => void;
   tone?: keyof typeof PALETTES;
+  /** Leaves the screen behind undimmed, and centres the title like a caption. */
+  isOverPicture?: boolean;
   /** The main action. It stays visible while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
@@ -38,6 +40,7 @@ export function SheetPanel({
   title,
   onClose,
   tone = 'day',
+  isOverPicture = false,
   footer,
   children,
 }: SheetPanelProps): ReactNode {
@@ -48,7 +51,11 @@ export function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.scrim, { paddingTop: insets.top + spacing.md }]}
+      style={[
+        styles.frame,
+        !isOverPicture && styles.scrim,
+        { paddingTop: insets.top + spacing.md },
+      ]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
@@ -66,7 +73,8 @@ export function SheetPanel({
             variant="title"
             color={palette.text}
             numberOfLines={2}
-            style={styles.title}
+            isCentered={isOverPicture}
+            style={[styles.title, isOverPicture && styles.centeredTitle]}
           >
             {title}
           </Text>
@@ -92,7 +100,8 @@ export function SheetPanel({
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  scrim: { backgroundColor: colors.scrim },
   panel: {
     flexShrink: 1,
     width: '100%',
@@ -109,6 +118,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.gutter,
   },
   title: { flex: 1 },
+  centeredTitle: { marginLeft: sizes.touchTarget + spacing.sm },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

@@ -17,6 +17,7 @@ export * from './ListCard';
 export * from './ListRow';
 export * from './MediaImage';
 export * from './MessageScreen';
+export * from './NightSky';
 export * from './OfflineBanner';
 export * from './Portrait';
 export * from './Screen';

@@ -20,6 +20,11 @@ export function isNotFoundError(error: unknown): boolean {
   return getErrorStatus(error) === HttpStatusCode.NotFound && getApiError(error) !== undefined;
 }
 
+/** Rethrows `error` unless it is the API's 404, which for a deletion means success. */
+export function ignoreNotFoundError(error: unknown): void {
+  if (!isNotFoundError(error)) throw error;
+}
+
 /** Returns the sentence that the app shows for `error`. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof DisplayableError) return error.message;

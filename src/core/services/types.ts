@@ -42,6 +42,11 @@ export interface PdfSharer {
   printPdf(fileUri: string): Promise<void>;
 }
 
+export interface ScreenReader {
+  /** Reports the current state and every change. Returns the function that unsubscribes. */
+  subscribeToState(listener: (isEnabled: boolean) => void): () => void;
+}
+
 export type PaidTier = Exclude<Tier, 'none'>;
 
 export type PurchaseResult =
@@ -68,6 +73,7 @@ export interface Services {
   mediaCache: MediaCache;
   notifier: Notifier;
   pdfSharer: PdfSharer;
+  screenReader: ScreenReader;
 }
 
 export type DeviceServices = Omit<Services, 'apiUrl' | 'billing'>;

@@ -57,7 +57,19 @@ function SignedInNavigator(): ReactNode {
     <Stack screenOptions={STACK_OPTIONS}>
       <Stack.Protected guard={profiles.data.length > 0}>
         <Stack.Screen name="index" />
+        <Stack.Screen name="stories/new" />
+        <Stack.Screen name="stories/[storyId]/progress" options={{ animation: 'fade' }} />
+        <Stack.Screen
+          name="stories/[storyId]/index"
+          options={{ ...NIGHT_OPTIONS, gestureEnabled: false, autoHideHomeIndicator: true }}
+        />
+        <Stack.Screen name="stories/[storyId]/goodnight" options={NIGHT_OPTIONS} />
+        <Stack.Screen name="settings" />
+        <Stack.Screen name="privacy" />
+        <Stack.Screen name="familiar" />
+        <Stack.Screen name="profiles/[profileId]" />
       </Stack.Protected>
+      <Stack.Screen name="profiles/new" />
     </Stack>
   );
 }

@@ -2,6 +2,7 @@ import type { DeviceServices } from '../types';
 import { phoneMediaCache } from './mediaCache';
 import { createPhoneNotifier } from './notifier';
 import { phonePdfSharer } from './pdfSharer';
+import { phoneScreenReader } from './screenReader';
 import { phoneTokenStore } from './tokenStore';
 
 export function createPhoneServices(): DeviceServices {
@@ -10,5 +11,6 @@ export function createPhoneServices(): DeviceServices {
     mediaCache: phoneMediaCache,
     notifier: createPhoneNotifier(),
     pdfSharer: phonePdfSharer,
+    screenReader: phoneScreenReader,
   };
 }

@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Story } from '@/core/api/generated';
+import { goBack } from '@/core/navigation';
+import { spacing } from '@/design-system';
+import { useAccountQuery } from '@/features/account/accountQueries';
+import { openPlans } from '@/features/plans/openPlans';
+import { toggleFavourite } from '@/features/stories/favourites';
+
+import { ReaderButton } from './ReaderButton';
+import { useIsBedtimeLight, useReaderPreferences } from './readerPreferences';
+
+interface ReaderToolbarProps {
+  story: Story;
+  isTextMenuOpen: boolean;
+  onToggleTextMenu: () => void;
+  onLock: () => void;
+  /** Called for a press that leaves the toolbar on the screen. */
+  onInteraction: () => void;
+}
+
+function PdfButton({ storyId }: { storyId: string }): ReactNode {
+  const { data: account } = useAccountQuery();
+  const path = `/stories/${storyId}/pdf`;
+  if (account?.tier === 't60') {
+    return (
+      <ReaderButton
+        aria-label="PDF"
+        icon="share-outline"
+        caption="PDF"
+        onPress={() => router.navigate(path)}
+      />
+    );
+  }
+  return (
+    <ReaderButton
+      aria-label="PDF, locked"
+      icon="lock-closed"
+      caption="PDF"
+      onPress={() => openPlans('pdf', path)}
+    />
+  );
+}
+
+export function ReaderToolbar({
+  story,
+  isTextMenuOpen,
+  onToggleTextMenu,
+  onLock,
+  onInteraction,
+}: ReaderToolbarProps): ReactNode {
+  const isBedtimeLight = useIsBedtimeLight();
+  return (
+    <View style={styles.toolbar}>
+      <ReaderButton aria-label="Close book" icon="close" onPress={goBack} />
+      <View style={styles.actions}>
+        <ReaderButton
+          aria-label="Text size"
+          aria-expanded={isTextMenuOpen}
+          icon="text"
+          onPress={onToggleTextMenu}
+        />
+        <ReaderButton
+          role="switch"
+          aria-label="Bedtime light"
+          aria-checked={isBedtimeLight}
+          icon={isBedtimeLight ? 'moon' : 'moon-outline'}
+          onPressIn={onInteraction}
+          onPress={() => useReaderPreferences.setState({ isBedtimeLight: !isBedtimeLight })}
+        />
+        <ReaderButton
+          aria-label="Touch lock"
+          icon="hand-left-outline"
+          onPressIn={onInteraction}
+          onPress={onLock}
+        />
+        <ReaderButton
+          role="switch"
+          aria-label="Favourite"
+          aria-checked={story.favourite}
+          icon={story.favourite ? 'heart' : 'heart-outline'}
+          color={story.favourite ? 'primary' : undefined}
+          onPressIn={onInteraction}
+          onPress={() => toggleFavourite(story.id)}
+        />
+        <PdfButton storyId={story.id} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  actions: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+});

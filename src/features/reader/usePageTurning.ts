@@ -1,0 +1,80 @@
+import { Gesture, type PanGesture, type TapGesture } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { PAGE_COUNT } from '@/features/stories/storyRecord';
+
+import { FIRST_PAGE_INDEX } from './bookmarks';
+import { getSwipeStep } from './gestureMath';
+import { PAGE_TURN_TIMING } from './settleAnimation';
+
+export const MAX_TAP_DISTANCE = 12;
+
+const SWIPE_ACTIVATION_DISTANCE = 8;
+const EDGE_WIDTH_RATIO = 0.2;
+
+interface PageTurningOptions {
+  initialPageIndex: number;
+  screenWidth: number;
+  onPageChange: (pageIndex: number) => void;
+  /** Called on a turn past the last page. */
+  onFinish: () => void;
+}
+
+interface PageTurning {
+  /** The fractional index of the page in the middle of the screen. */
+  position: SharedValue<number>;
+  turnPage: (step: number) => void;
+  swipe: PanGesture;
+  edgeTaps: TapGesture[];
+}
+
+export function usePageTurning({
+  initialPageIndex,
+  screenWidth,
+  onPageChange,
+  onFinish,
+}: PageTurningOptions): PageTurning {
+  const position = useSharedValue(initialPageIndex);
+  const targetIndex = useSharedValue(initialPageIndex);
+
+  function turnPage(step: number): void {
+    'worklet';
+    const nextIndex = targetIndex.get() + step;
+    if (nextIndex > PAGE_COUNT) {
+      scheduleOnRN(onFinish);
+    } else if (step !== 0 && nextIndex >= FIRST_PAGE_INDEX) {
+      targetIndex.set(nextIndex);
+      scheduleOnRN(onPageChange, nextIndex);
+    }
+    position.set(withTiming(targetIndex.get(), PAGE_TURN_TIMING));
+  }
+
+  const swipe = Gesture.Pan()
+    .maxPointers(1)
+    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
+    .onChange(({ changeX }) => {
+      const minPosition = Math.max(targetIndex.get() - 1, FIRST_PAGE_INDEX);
+      const maxPosition = Math.min(targetIndex.get() + 1, PAGE_COUNT);
+      position.set(
+        Math.min(Math.max(position.get() - changeX / screenWidth, minPosition), maxPosition),
+      );
+    })
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      turnPage(isCompleted ? getSwipeStep(translationX, velocityX) : 0);
+    });
+
+  const width = screenWidth * EDGE_WIDTH_RATIO;
+  const edgeTaps = [
+    Gesture.Tap()
+      .maxDistance(MAX_TAP_DISTANCE)
+      .hitSlop({ left: 0, width })
+      .onStart(() => turnPage(-1)),
+    Gesture.Tap()
+      .maxDistance(MAX_TAP_DISTANCE)
+      .hitSlop({ right: 0, width })
+      .onStart(() => turnPage(1)),
+  ];
+
+  return { position, turnPage, swipe, edgeTaps };
+}
