@@ -26,7 +26,7 @@ linters:
             - '!**/internal/apitest/**'
             - '!**/internal/httpapi/**'
           deny:
-            - pkg: lullaleaf/server/internal/app
+            - pkg: lullaleaf/server/internal/app$
               desc: Only the entries import the composition root.
             - pkg: lullaleaf/server/internal/httpapi
               desc: Domain packages do not depend on HTTP.

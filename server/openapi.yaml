@@ -239,6 +239,22 @@ paths:
         '204':
           description: Success.
         default: { $ref: '#/components/responses/Error' }
+  /items/preview:
+    post:
+      operationId: previewFamiliarItem
+      summary: Reports what a word or place would be drawn as. Stores nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/FamiliarItemInput' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/FamiliarItemPreview' }
+        default: { $ref: '#/components/responses/Error' }
   /avatars/preview:
     post:
       operationId: previewAvatar
@@ -361,7 +377,12 @@ paths:
   /talk/activities:
     get:
       operationId: listTalkActivities
-      summary: Lists the talk activities.
+      summary: Lists the talk activities. Counts no start.
+      parameters:
+        - name: profileId
+          in: query
+          description: The child whom the titles and summaries name.
+          schema: { type: string, format: uuid }
       responses:
         '200':
           description: Success.
@@ -373,6 +394,7 @@ paths:
     post:
       operationId: startTalkActivity
       summary: Counts one start per Idempotency-Key and returns the steps.
+      description: A repeated key is free with another `storyId`, and a 409 with another `activityId`.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -635,6 +657,12 @@ components:
       type: object
       required: [displayName, ageBand, language]
       properties:
+        id:
+          type: string
+          format: uuid
+          description: |
+            The id of a new profile. Creating a profile with an id that the account already has
+            updates that profile, so that a retry adds no second child.
         displayName: { type: string, description: 1 to 30 code points. }
         ageBand: { $ref: '#/components/schemas/AgeBand' }
         language: { $ref: '#/components/schemas/Language' }
@@ -697,6 +725,14 @@ components:
         avatar: { $ref: '#/components/schemas/Avatar' }
         portraitUrl: { type: string }
         labelByLanguage: { $ref: '#/components/schemas/SpellingByLanguage' }
+        drawnAs: { $ref: '#/components/schemas/DrawnAs' }
+    DrawnAs:
+      type: string
+      description: The English label of what a word or place is drawn as. Absent when it is not drawn.
+    FamiliarItemPreview:
+      type: object
+      properties:
+        drawnAs: { $ref: '#/components/schemas/DrawnAs' }
     StoryInput:
       type: object
       required: [profileId, theme, moralId, language, itemIds]
@@ -805,22 +841,25 @@ components:
         skill: { $ref: '#/components/schemas/TalkSkill' }
         title: { type: string }
         summary: { type: string }
-        pictureUrl: { type: string }
+        pictureUrl: { type: string, description: A square transparent PNG. }
     TalkStartInput:
       type: object
       required: [activityId, profileId]
       properties:
-        activityId: { type: string }
+        activityId: { type: string, example: who-says-that }
         profileId: { type: string, format: uuid }
-        storyId: { type: string, format: uuid }
+        storyId: { type: string, format: uuid, description: A ready story of the same child. }
     TalkStep:
       type: object
-      required: [line, tip, pictureUrl, altText]
+      required: [line, tip, pictureUrl, altText, canUseStory]
       properties:
         line: { type: string, description: "What the parent says, in the child's language." }
         tip: { type: string }
-        pictureUrl: { type: string }
+        pictureUrl: { type: string, description: A JPEG with the size and layout of a story page. }
         altText: { type: string }
+        canUseStory:
+          type: boolean
+          description: The step shows a page of the chosen story when that story has one that fits.
     TalkSession:
       type: object
       required: [steps]

@@ -99,6 +99,7 @@ func loadConfig(standInEnvironments ...map[string]string) (app.Config, error) {
 	for _, standInEnvironment := range standInEnvironments {
 		maps.Copy(environment, standInEnvironment)
 	}
+	environment["SERVER_ROLE"] = string(app.RoleAll)
 	// Each database has its own queue, so that several dev servers can share one Redis.
 	if environment["QUEUE_NAME"] == "" {
 		environment["QUEUE_NAME"] = fmt.Sprintf("dev-%.6x", sha256.Sum256([]byte(environment["DATABASE_URL"])))

@@ -54,6 +54,7 @@ func NewDeployment(ctx context.Context) (*Deployment, error) {
 		"DATABASE_URL":                databaseURL.String(),
 		"REDIS_URL":                   environment["REDIS_URL"],
 		"QUEUE_NAME":                  name,
+		"LOG_LEVEL":                   "info",
 		"HTTP_ADDRESS":                "127.0.0.1:0",
 		"SESSION_SECRET":              rand.Text() + rand.Text(),
 		"MEDIA_URL_SECRET":            rand.Text() + rand.Text(),

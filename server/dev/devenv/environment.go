@@ -18,6 +18,7 @@ import (
 var defaults = map[string]string{
 	"DATABASE_URL":                "postgres://postgres:postgres@localhost:5432/lullaleaf_dev",
 	"REDIS_URL":                   "redis://localhost:6379",
+	"LOG_LEVEL":                   "warn",
 	"MEDIA_DIRECTORY":             ".media",
 	"SESSION_SECRET":              "dev-session-secret",
 	"MEDIA_URL_SECRET":            "dev-media-url-secret",

@@ -2,6 +2,7 @@ package standin
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"strings"
@@ -132,15 +133,21 @@ func (f *FakeGenerator) IllustrateCover(
 	return f.wrapped.Illustrator.IllustrateCover(ctx, sheet, scenes)
 }
 
-// findCurrentStory identifies the story by the id of the Asynq task that ctx belongs to.
+// findCurrentStory identifies the story by the id of the Asynq task that ctx belongs to. It retries
+// after a lost connection, so that a fake adds no failure of its own to a fault test.
 func (f *FakeGenerator) findCurrentStory(ctx context.Context) (story.Story, error) {
 	taskID, _ := asynq.GetTaskID(ctx)
 	storyID, _, _ := strings.Cut(taskID, ":")
-	var current story.Story
-	if err := f.db.WithContext(ctx).Take(&current, "id = ?", storyID).Error; err != nil {
-		return story.Story{}, fmt.Errorf("find story of task %q: %w", taskID, err)
+	for {
+		var current story.Story
+		err := f.db.WithContext(ctx).Take(&current, "id = ?", storyID).Error
+		if err == nil || errors.Is(err, gorm.ErrRecordNotFound) {
+			return current, err
+		}
+		if err := waitForDuration(ctx, pausePollInterval); err != nil {
+			return story.Story{}, err
+		}
 	}
-	return current, nil
 }
 
 // waitWhilePaused returns the account's Behavior once it does not pause the story's current status.

@@ -84,6 +84,7 @@ func (p *IdentityProvider) serveWithClientHost(
 	recorder := httptest.NewRecorder()
 	handler.ServeHTTP(recorder, request)
 	maps.Copy(response.Header(), recorder.Header())
+	response.Header().Del("Content-Length")
 	response.WriteHeader(recorder.Code)
 	body := strings.ReplaceAll(recorder.Body.String(), p.server.Addr(), "http://"+request.Host)
 	_, _ = response.Write([]byte(body))

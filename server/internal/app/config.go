@@ -54,7 +54,7 @@ type Config struct {
 	GooglePlay googleplay.Config
 }
 
-// ParseConfig reads a Config from environment variables. Its error names each variable to correct.
+// ParseConfig reads a Config from environment variables.
 func ParseConfig(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {

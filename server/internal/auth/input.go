@@ -45,7 +45,7 @@ func normalizeCode(input string) (string, error) {
 	return code, nil
 }
 
-// isInvisible matches whitespace and the format characters that copying from a mail client adds.
+// isInvisible matches whitespace, and the control and format characters that pasting adds.
 func isInvisible(r rune) bool {
-	return unicode.IsSpace(r) || unicode.Is(unicode.Cf, r)
+	return unicode.IsSpace(r) || unicode.In(r, unicode.Cc, unicode.Cf)
 }

@@ -117,10 +117,7 @@ func (p Pipeline) illustrateManuscript(
 	scenes := make([]book.Scene, len(manuscript.Pages))
 	for index, page := range manuscript.Pages {
 		scenes[index] = page.Scene
-		isStored := slices.ContainsFunc(attempt.Story.Pages, func(stored story.Page) bool {
-			return stored.PageIndex == page.Index
-		})
-		if !isStored {
+		if !slices.Contains(attempt.StoredPageIndexes, page.Index) {
 			group.Go(func() error { return p.illustratePage(ctx, attempt, manuscript.CharacterSheet, page) })
 		}
 	}

@@ -34,6 +34,18 @@ func (h *Handler) DeleteFamiliarItem(
 	return contract.DeleteFamiliarItem204Response{}, err
 }
 
+// PreviewFamiliarItem reports what a word or place would be drawn as.
+func (h *Handler) PreviewFamiliarItem(
+	_ context.Context, request contract.PreviewFamiliarItemRequestObject,
+) (contract.PreviewFamiliarItemResponseObject, error) {
+	_, err := h.Profiles.CleanItemLabel(request.Body.Kind, request.Body.Label)
+	if err != nil {
+		return nil, err
+	}
+	return contract.PreviewFamiliarItem200JSONResponse{
+	}, nil
+}
+
 func convertItemInput(input *contract.FamiliarItemInput) profile.ItemFields {
 	return profile.ItemFields{
 		Kind:            input.Kind,

@@ -20,7 +20,8 @@ func (h *Handler) ListProfiles(
 func (h *Handler) CreateProfile(
 	ctx context.Context, request contract.CreateProfileRequestObject,
 ) (contract.CreateProfileResponseObject, error) {
-	created, err := h.Profiles.CreateProfile(ctx, getAccountID(ctx), convertProfileInput(request.Body))
+	created, err := h.Profiles.CreateProfile(
+		ctx, getAccountID(ctx), request.Body.ID, convertProfileInput(request.Body))
 	return contract.CreateProfile201JSONResponse(h.convertProfile(created)), err
 }
 

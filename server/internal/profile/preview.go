@@ -52,6 +52,12 @@ func (s *Service) PreviewAvatar(input PreviewInput) (AvatarPreview, error) {
 	}, nil
 }
 
+// CleanItemLabel validates a label that is still being typed, and so can be empty.
+func (s *Service) CleanItemLabel(kind book.ItemKind, label string) (string, error) {
+	err := usertext.CleanFields(s.checker, newLabelField("label", kind, &label))
+	return label, err
+}
+
 func (s *Service) buildPersonAvatar(person PersonDescription) (book.Avatar, error) {
 	err := usertext.CleanFields(s.checker,
 		newLabelField("person.label", book.ItemKindPerson, &person.Label),

@@ -1,9 +1,11 @@
 package profile
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -23,6 +25,8 @@ var (
 
 	errTooManyProfiles = apperror.New(apperror.KindConflict, "too_many_profiles", fmt.Sprintf(
 		"An account can have up to %d children. Delete a profile to add another.", MaxProfileCount))
+	errProfileIDInUse = apperror.New(apperror.KindConflict, "profile_id_in_use",
+		"This profile was started under another account. Please go back and add the child again.")
 )
 
 // Service manages the profiles of every account. Each method is scoped by its accountID.
@@ -69,27 +73,26 @@ func (s *Service) ListProfiles(ctx context.Context, accountID uuid.UUID) ([]Prof
 	return listProfiles(s.db.WithContext(ctx), accountID)
 }
 
-// CreateProfile adds a profile. The first profile of an account is always active.
-func (s *Service) CreateProfile(ctx context.Context, accountID uuid.UUID, input Input) (Profile, error) {
-	profile := Profile{ID: uuid.New(), AccountID: accountID}
-	if err := s.applyInput(&profile, input); err != nil {
-		return Profile{}, err
-	}
+// CreateProfile adds a profile with profileID, or with a new id for uuid.Nil. If the account already
+// has profileID, the call is a retry and updates that profile. An account's first profile is active.
+func (s *Service) CreateProfile(
+	ctx context.Context, accountID, profileID uuid.UUID, input Input,
+) (Profile, error) {
+	profile := Profile{ID: cmp.Or(profileID, uuid.New()), AccountID: accountID}
 	err := account.RunLocked(s.db.WithContext(ctx), accountID, func(tx *gorm.DB) error {
-		siblings, err := listProfiles(tx, accountID)
+		profiles, err := listProfiles(tx, accountID)
 		if err != nil {
 			return err
 		}
-		if len(siblings) >= MaxProfileCount {
+		if index := slices.IndexFunc(profiles, func(p Profile) bool { return p.ID == profileID }); index >= 0 {
+			profile = profiles[index]
+			return s.replaceFields(tx, &profile, input)
+		}
+		if len(profiles) >= MaxProfileCount {
 			return errTooManyProfiles
 		}
-		if err := tx.Create(&profile).Error; err != nil {
-			return fmt.Errorf("create profile of account %s: %w", accountID, err)
-		}
-		if input.IsActive || len(siblings) == 0 {
-			return activateProfile(tx, &profile)
-		}
-		return nil
+		input.IsActive = input.IsActive || len(profiles) == 0
+		return s.insertProfile(tx, &profile, input)
 	})
 	return profile, err
 }
@@ -100,18 +103,39 @@ func (s *Service) UpdateProfile(
 ) (updated Profile, err error) {
 	err = s.runWithProfile(ctx, accountID, profileID, func(tx *gorm.DB, profile Profile) error {
 		updated = profile
-		if err := s.applyInput(&updated, input); err != nil {
-			return err
-		}
-		if err := tx.Select("*").Omit(clause.Associations).Updates(&updated).Error; err != nil {
-			return fmt.Errorf("update profile %s: %w", profileID, err)
-		}
-		if input.IsActive {
-			return activateProfile(tx, &updated)
-		}
-		return nil
+		return s.replaceFields(tx, &updated, input)
 	})
 	return updated, err
+}
+
+func (s *Service) insertProfile(tx *gorm.DB, profile *Profile, input Input) error {
+	if err := s.applyInput(profile, input); err != nil {
+		return err
+	}
+	insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(profile)
+	if insertion.Error != nil {
+		return fmt.Errorf("create profile %s: %w", profile.ID, insertion.Error)
+	}
+	if insertion.RowsAffected == 0 {
+		return errProfileIDInUse
+	}
+	if input.IsActive {
+		return activateProfile(tx, profile)
+	}
+	return nil
+}
+
+func (s *Service) replaceFields(tx *gorm.DB, profile *Profile, input Input) error {
+	if err := s.applyInput(profile, input); err != nil {
+		return err
+	}
+	if err := tx.Select("*").Omit(clause.Associations).Updates(profile).Error; err != nil {
+		return fmt.Errorf("update profile %s: %w", profile.ID, err)
+	}
+	if input.IsActive {
+		return activateProfile(tx, profile)
+	}
+	return nil
 }
 
 // runWithProfile calls write with the profile, in a transaction that holds the account's lock.

@@ -23,8 +23,11 @@ var (
 // Attempt is one worker's claim on an unfinished story. Each write is conditional on the claim, and
 // returns ErrNotClaimed once the claim is lost.
 type Attempt struct {
-	// Story is the story at the time of the claim, with the pages that earlier attempts stored.
-	Story   Story
+	// Story is the story at the time of the claim.
+	Story Story
+	// StoredPageIndexes lists the pages that earlier attempts stored.
+	StoredPageIndexes []int
+
 	service *Service
 }
 
@@ -37,7 +40,8 @@ func (s *Service) ClaimStory(ctx context.Context, storyID uuid.UUID) (*Attempt, 
 		if err := checkClaim(update, "claim story"); err != nil {
 			return err
 		}
-		return loadPages(tx, &attempt.Story)
+		return tx.Model(&Page{}).Where("story_id = ?", storyID).
+			Pluck("page_index", &attempt.StoredPageIndexes).Error
 	})
 	return attempt, err
 }

@@ -2,7 +2,9 @@ package story
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,6 +12,8 @@ import (
 
 	"lullaleaf/server/internal/billing"
 )
+
+const deletionBatchSize = 500
 
 // pendingDeletion is committed with the deletion or failure of a story, and deleted after the
 // story's directory, so that a crash between the two leaves no orphan file.
@@ -38,23 +42,26 @@ func DeleteRows(tx *gorm.DB, accountID uuid.UUID, column string, id uuid.UUID) (
 				return nil, err
 			}
 		}
-		if err := scheduleFileDeletion(tx, story.ID); err != nil {
-			return nil, err
-		}
 	}
-	return storyIDs, nil
+	return storyIDs, scheduleFileDeletions(tx, storyIDs...)
 }
 
 // DeleteFiles carries out the scheduled file deletions of storyIDs. A failure is logged, and the
 // deletion stays scheduled for DeletePendingFiles.
 func (s *Service) DeleteFiles(ctx context.Context, storyIDs ...uuid.UUID) {
-	for _, storyID := range storyIDs {
-		err := s.files.RemoveDirectory(formatDirectoryKey(storyID))
-		if err == nil {
-			err = s.db.WithContext(ctx).Delete(&pendingDeletion{StoryID: storyID}).Error
+	for batch := range slices.Chunk(storyIDs, deletionBatchSize) {
+		var removedIDs []uuid.UUID
+		var batchErr error
+		for _, storyID := range batch {
+			if err := s.files.RemoveDirectory(formatDirectoryKey(storyID)); err != nil {
+				batchErr = errors.Join(batchErr, err)
+			} else {
+				removedIDs = append(removedIDs, storyID)
+			}
 		}
-		if err != nil {
-			s.logger.Error("file deletion failed", "storyId", storyID, "error", err)
+		err := s.db.WithContext(ctx).Delete(&pendingDeletion{}, "story_id IN ?", removedIDs).Error
+		if err := errors.Join(batchErr, err); err != nil {
+			s.logger.Error("file deletion failed", "error", err)
 		}
 	}
 }
@@ -70,10 +77,14 @@ func (s *Service) DeletePendingFiles(ctx context.Context) error {
 	return nil
 }
 
-func scheduleFileDeletion(tx *gorm.DB, storyID uuid.UUID) error {
-	err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&pendingDeletion{StoryID: storyID}).Error
+func scheduleFileDeletions(tx *gorm.DB, storyIDs ...uuid.UUID) error {
+	rows := make([]pendingDeletion, len(storyIDs))
+	for index, storyID := range storyIDs {
+		rows[index].StoryID = storyID
+	}
+	err := tx.Clauses(clause.OnConflict{DoNothing: true}).CreateInBatches(rows, deletionBatchSize).Error
 	if err != nil {
-		return fmt.Errorf("schedule file deletion of story %s: %w", storyID, err)
+		return fmt.Errorf("schedule file deletions of %d stories: %w", len(rows), err)
 	}
 	return nil
 }

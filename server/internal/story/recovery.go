@@ -85,7 +85,7 @@ func (s *Service) failStory(
 		return errors.Join(
 			billing.RefundCredit(tx, story.getCredit()),
 			tx.Delete(&Page{}, "story_id = ?", story.ID).Error,
-			scheduleFileDeletion(tx, story.ID),
+			scheduleFileDeletions(tx, story.ID),
 		)
 	})
 	if errors.Is(err, account.ErrDeleted) {

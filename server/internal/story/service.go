@@ -16,6 +16,13 @@ import (
 	"lullaleaf/server/internal/writer"
 )
 
+// responseColumns is the API's only source of stories, so no response can hold a page of an unfinished
+// story. The subquery reads the pages in the story's own round trip and snapshot.
+const responseColumns = `id, account_id, profile_id, title, closing_question, language, theme,
+	custom_theme, moral_id, item_ids, setting_note, favourite, entitlement_id, status, progress, created_at,
+	(SELECT json_agg(story_pages ORDER BY page_index) FROM story_pages
+		WHERE story_id = stories.id AND status = 'ready') AS pages`
+
 // ErrNotFound reports a story that is missing or belongs to another account.
 var ErrNotFound = apperror.New(apperror.KindNotFound, "story_not_found",
 	"We couldn't find that story. It may have been deleted.")
@@ -50,8 +57,7 @@ func (s *Service) GetStory(ctx context.Context, accountID, storyID uuid.UUID) (S
 func (s *Service) ListStories(
 	ctx context.Context, accountID uuid.UUID, cursor string, limit int,
 ) (stories []Story, nextCursor string, err error) {
-	db := s.db.WithContext(ctx)
-	query := queryStories(db, accountID).Order("created_at DESC, id DESC").Limit(limit + 1)
+	query := queryStories(s.db.WithContext(ctx), accountID).Order("created_at DESC, id DESC").Limit(limit + 1)
 	if cursor != "" {
 		createdAt, storyID, err := parseCursor(cursor)
 		if err != nil {
@@ -66,14 +72,14 @@ func (s *Service) ListStories(
 		stories = stories[:limit]
 		nextCursor = formatCursor(stories[limit-1].CreatedAt, stories[limit-1].ID)
 	}
-	return stories, nextCursor, loadReadyPages(db, stories)
+	return stories, nextCursor, nil
 }
 
 // SetFavourite stores whether the story is a favourite, and returns the story.
 func (s *Service) SetFavourite(
 	ctx context.Context, accountID, storyID uuid.UUID, isFavourite bool,
 ) (Story, error) {
-	err := queryStories(s.db.WithContext(ctx), accountID).Where("id = ?", storyID).
+	err := s.db.WithContext(ctx).Model(&Story{}).Where("account_id = ? AND id = ?", accountID, storyID).
 		Update("favourite", isFavourite).Error
 	if err != nil {
 		return Story{}, fmt.Errorf("set favourite of story %s: %w", storyID, err)
@@ -82,51 +88,17 @@ func (s *Service) SetFavourite(
 }
 
 func queryStories(db *gorm.DB, accountID uuid.UUID) *gorm.DB {
-	return db.Model(&Story{}).Omit("request", "manuscript").Where("account_id = ?", accountID)
+	return db.Select(responseColumns).Where("account_id = ?", accountID)
 }
 
 func findStory(db *gorm.DB, accountID uuid.UUID, condition string, key uuid.UUID) (Story, error) {
-	stories := make([]Story, 1)
-	err := queryStories(db, accountID).Take(&stories[0], condition, key).Error
+	var story Story
+	err := queryStories(db, accountID).Take(&story, condition, key).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Story{}, ErrNotFound
 	}
 	if err != nil {
 		return Story{}, fmt.Errorf("find story by %s: %w", key, err)
 	}
-	err = loadReadyPages(db, stories)
-	return stories[0], err
-}
-
-// loadReadyPages sets Pages of each ready story. It is the only source of pages for the API, so no
-// response can hold a page of an unfinished story.
-func loadReadyPages(db *gorm.DB, stories []Story) error {
-	var readyStories []*Story
-	for index := range stories {
-		if stories[index].Status == StatusReady {
-			readyStories = append(readyStories, &stories[index])
-		}
-	}
-	return loadPages(db, readyStories...)
-}
-
-func loadPages(db *gorm.DB, stories ...*Story) error {
-	if len(stories) == 0 {
-		return nil
-	}
-	storyIDs := make([]uuid.UUID, len(stories))
-	storyByID := make(map[uuid.UUID]*Story, len(stories))
-	for index, story := range stories {
-		storyIDs[index], storyByID[story.ID] = story.ID, story
-	}
-
-	var pages []Page
-	if err := db.Order("page_index").Find(&pages, "story_id IN ?", storyIDs).Error; err != nil {
-		return fmt.Errorf("load pages of %d stories: %w", len(stories), err)
-	}
-	for _, page := range pages {
-		story := storyByID[page.StoryID]
-		story.Pages = append(story.Pages, page)
-	}
-	return nil
+	return story, nil
 }
