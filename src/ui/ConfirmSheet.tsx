@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
 import { Sheet } from './Sheet';
+import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 
 interface ConfirmSheetProps {
@@ -15,6 +16,11 @@ interface ConfirmSheetProps {
   onClose: () => void;
   isLoading?: boolean;
   error?: unknown;
+  /**
+   * Renders no modal of its own, for use inside one that confirming closes. iOS leaves the outer of
+   * two modals on screen when both are dismissed at once.
+   */
+  isInline?: boolean;
 }
 
 export function ConfirmSheet({
@@ -26,9 +32,11 @@ export function ConfirmSheet({
   onClose,
   isLoading,
   error,
+  isInline = false,
 }: ConfirmSheetProps): ReactNode {
+  const Container = isInline ? SheetPanel : Sheet;
   return (
-    <Sheet
+    <Container
       title={title}
       onClose={onClose}
       footer={
@@ -42,6 +50,6 @@ export function ConfirmSheet({
         {message}
       </Text>
       <ErrorBanner error={error} />
-    </Sheet>
+    </Container>
   );
 }

@@ -22,6 +22,7 @@ export * from './OfflineBanner';
 export * from './Portrait';
 export * from './Screen';
 export * from './ScrollRow';
+export * from './Section';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';

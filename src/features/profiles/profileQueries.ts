@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { listProfiles, type Profile } from '@/core/api/generated';
-import { PERSISTED_QUERY_OPTIONS } from '@/core/query/queryClient';
+import { PERSISTED_QUERY_OPTIONS, queryClient } from '@/core/query/queryClient';
 
 export const PROFILES_QUERY_KEY = ['profiles'];
 
@@ -23,4 +23,23 @@ export function useProfiles(): Profile[] {
 
 export function useProfile(profileId: string | undefined): Profile | undefined {
   return useProfiles().find(({ id }) => id === profileId);
+}
+
+export function invalidateProfiles(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: PROFILES_QUERY_KEY });
+}
+
+/** Applies a confirmed write to the cached profiles, and drops any listing that predates it. */
+export async function updateCachedProfiles(
+  update: (profiles: Profile[]) => Profile[],
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: PROFILES_QUERY_KEY });
+  queryClient.setQueryData<Profile[]>(PROFILES_QUERY_KEY, (profiles) => update(profiles ?? []));
+}
+
+/** Returns `records` with `record` in place of the one with its id, or else at the end. */
+export function upsertById<Item extends { id: string }>(records: Item[], record: Item): Item[] {
+  return records.some(({ id }) => id === record.id)
+    ? records.map((current) => (current.id === record.id ? record : current))
+    : [...records, record];
 }

@@ -1,0 +1,1 @@
+export { FamiliarScreen as default } from '@/features/familiar/FamiliarScreen';
