@@ -26,7 +26,7 @@ func drawSnail(parts *kit.PartReader, scene book.Scene, page Page, figures raste
 	if isAtAltitude(parts.Settings[scene.Setting], scene) {
 		// There is no ground, so it is on the outside of the seat, below the child.
 		face := page.Child.Faces[0]
-		return snail.Transform(raster.Identity.Translate(face.X+0.7*face.Radius, face.Y+3.6*face.Radius).Scale(snailScale, snailScale))
+		return snail.Transform(raster.Identity.Translate(face.X, face.Y+3.6*face.Radius).Scale(snailScale, snailScale))
 	}
 	canvas := raster.NewCanvas(int(stage.Page.Width())/coverageCellSize, int(stage.Page.Height())/coverageCellSize)
 	canvas.Render(figures, stage.Page)
