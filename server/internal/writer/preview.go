@@ -63,6 +63,16 @@ func (w *Writer) FindDrawnLabel(kind book.ItemKind, label string) string {
 	return ""
 }
 
+// FindWordFigure returns the prop or creature that is drawn for a familiar word. The second result
+// is false when the lexicon has none.
+func (w *Writer) FindWordFigure(label string) (book.Figure, bool) {
+	subject := w.findItemSubject(book.Item{Kind: book.ItemKindWord, Label: label})
+	if subject == nil {
+		return book.Figure{}, false
+	}
+	return buildFigure(subject), true
+}
+
 // suggestThemes returns topic labels, first of unread plots and then of plots with moralID.
 func (w *Writer) suggestThemes(moralID book.MoralID, readPlotIDs []string) []string {
 	computeRank := func(ranked *plot.Plot) []int {

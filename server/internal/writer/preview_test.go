@@ -71,6 +71,16 @@ func TestFindDrawnLabelDependsOnTheItemKind(t *testing.T) {
 	}
 }
 
+func TestFindWordFigureReturnsTheFigureOfTheLastKnownWord(t *testing.T) {
+	t.Parallel()
+	for label, expected := range map[string]book.Figure{"mango milk": {Prop: "milk"}, "uh-oh": {}} {
+		actual, isFound := newWriter(t).FindWordFigure(label)
+
+		assert.Equal(t, expected, actual, label)
+		assert.Equal(t, expected != book.Figure{}, isFound, label)
+	}
+}
+
 func TestSettingNoteSetsTheSettingSkyAndWeather(t *testing.T) {
 	t.Parallel()
 	source := plottest.BuildPlot("sample")

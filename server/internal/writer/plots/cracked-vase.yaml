@@ -1,9 +1,9 @@
 id: cracked-vase
 moral: honesty
 themes: [animals, school, family, trains, dragons, familiar_words]
-companions: [dragon, engine, puppy, kitten, elephant, calf, dinosaur, robot]
+companions: [dragon, engine, puppy, kitten, elephant, calf, dinosaur, robot, rabbit, bear, monkey, lion, duckling]
 helperCreatures: [bear, rabbit]
-settings: [garden, schoolyard, station, farm, meadow]
+settings: [garden, schoolyard, station, farm, meadow, forest, pond, playground, beach]
 
 scenes:
   - sky: morning
@@ -59,6 +59,10 @@ languages:
       station: 'Outside the station'
       farm: 'On the farm'
       meadow: 'In the meadow'
+      forest: 'In the forest'
+      pond: 'By the pond'
+      playground: 'At the park'
+      beach: 'On the beach'
     pages:
       - altText: '{{.Setting}}, {{.Child}} runs at a ball near a blue vase, while a little {{.Companion}} sleeps.'
         2-3: '{{.Child}} kicked the ball. Boing, boing, BOING!'
@@ -114,6 +118,10 @@ languages:
       station: 'स्टेशन के पास'
       farm: 'खेत के पास'
       meadow: 'हरे मैदान में'
+      forest: 'जंगल में'
+      pond: 'तालाब किनारे'
+      playground: 'पार्क में'
+      beach: 'समुद्र किनारे'
     pages:
       - altText: '{{.Setting}} नीले फूलदान के पास {{.Child}} ने गेंद की ओर दौड़ लगाई है। नन्हा {{.Companion}} सो रहा है।'
         2-3: '{{.Child}} ने किक लगाई। टप्पा, टप्पा, टप्प!'
@@ -169,6 +177,10 @@ languages:
       station: 'സ്റ്റേഷനരികിൽ'
       farm: 'കൃഷിയിടത്തിൽ'
       meadow: 'പുൽമേട്ടിൽ'
+      forest: 'കാട്ടിൽ'
+      pond: 'കുളക്കരയിൽ'
+      playground: 'പാർക്കിൽ'
+      beach: 'കടപ്പുറത്ത്'
     pages:
       - altText: '{{.Setting}} നീലപ്പൂപ്പാത്രത്തിനടുത്ത് {{.Child}} പന്തു തട്ടാൻ ഓടുന്നു. {{.Companion}} ഉറങ്ങുന്നു.'
         2-3: '{{.Child}} പന്തു തട്ടി. ടും, ടും, ടുടും!'
@@ -224,6 +236,10 @@ languages:
       station: 'Devant la gare'
       farm: 'À la ferme'
       meadow: 'Dans le pré'
+      forest: 'Dans la forêt'
+      pond: 'Près de la mare'
+      playground: 'Au square'
+      beach: 'Sur la plage'
     pages:
       - altText: '{{.Setting}}, {{.Child}} court vers un ballon, près d’un vase bleu. Un petit {{.Companion}} dort.'
         2-3: '{{.Child}} joue au ballon. Boing, boing, BOING !'

@@ -3,9 +3,9 @@ moral: courage
 themes: [animals, school, family, trains, dragons, familiar_words]
 topics: [dark]
 fixedWeather: true
-companions: [dragon, engine, puppy, kitten, elephant, lion, dinosaur, robot]
+companions: [dragon, engine, puppy, kitten, elephant, lion, dinosaur, robot, rabbit, bear, monkey, calf, duckling]
 helperCreatures: [bear, rabbit]
-settings: [garden, schoolyard, station, forest, meadow, farm]
+settings: [garden, schoolyard, station, forest, meadow, farm, pond, beach, playground, mountain]
 
 scenes:
   - sky: dusk
@@ -60,6 +60,10 @@ languages:
       forest: 'Among the trees'
       meadow: 'In the meadow'
       farm: 'On the farm'
+      pond: 'By the pond'
+      beach: 'On the beach'
+      playground: 'At the park'
+      mountain: 'On the mountain'
     pages:
       - altText: '{{.Setting}} at dusk, {{.Child}} leads a little {{.Companion}} with a glowing lantern.'
         2-3: '{{.Child}} went to see the stars. Glow, little lantern, glow!'
@@ -116,6 +120,10 @@ languages:
       forest: 'पेड़ों के बीच'
       meadow: 'हरे मैदान में'
       farm: 'खेत के पास'
+      pond: 'तालाब किनारे'
+      beach: 'समुद्र किनारे'
+      playground: 'पार्क में'
+      mountain: 'पहाड़ पर'
     pages:
       - altText: 'साँझ है। {{.Setting}} {{.Child}} के हाथ में लालटेन है। नन्हा {{.Companion}} पीछे चल रहा है।'
         2-3: '{{.Child}} को तारे देखने थे। जगमग कर, लालटेन!'
@@ -172,6 +180,10 @@ languages:
       forest: 'മരങ്ങൾക്കിടയിൽ'
       meadow: 'പുൽമേട്ടിൽ'
       farm: 'കൃഷിയിടത്തിൽ'
+      pond: 'കുളക്കരയിൽ'
+      beach: 'കടപ്പുറത്ത്'
+      playground: 'പാർക്കിൽ'
+      mountain: 'മലമുകളിൽ'
     pages:
       - altText: 'സന്ധ്യയ്ക്ക് {{.Setting}} {{.Child}} റാന്തലുമായി നടക്കുന്നു. {{.Companion}} പിന്നാലെയുണ്ട്.'
         2-3: '{{.Child}} നക്ഷത്രം കാണാനിറങ്ങി. മിന്ന്, റാന്തലേ, മിന്ന്!'
@@ -228,6 +240,10 @@ languages:
       forest: 'Sous les arbres'
       meadow: 'Dans le pré'
       farm: 'À la ferme'
+      pond: 'Près de la mare'
+      beach: 'Sur la plage'
+      playground: 'Au square'
+      mountain: 'À la montagne'
     pages:
       - altText: '{{.Setting}}, le soir, {{.Child}} guide un petit {{.Companion}} avec une lanterne allumée.'
         2-3: '{{.Child}} va voir les étoiles. Brille, lanterne, brille !'

@@ -2,9 +2,9 @@ id: last-cookie
 moral: sharing
 themes: [animals, school, family, trains, dragons, familiar_words]
 fixedWeather: true
-companions: [dragon, engine, puppy, kitten, elephant, bear, lion, dinosaur, robot]
+companions: [dragon, engine, puppy, kitten, elephant, bear, lion, dinosaur, robot, rabbit, monkey, calf, duckling]
 helperCreatures: [rabbit, monkey]
-settings: [garden, schoolyard, station, meadow, pond, farm]
+settings: [garden, schoolyard, station, meadow, pond, farm, forest, beach, playground, mountain, market]
 
 scenes:
   - sky: afternoon
@@ -57,6 +57,11 @@ languages:
       meadow: 'In the meadow'
       pond: 'By the pond'
       farm: 'On the farm'
+      forest: 'In the forest'
+      beach: 'On the beach'
+      playground: 'At the park'
+      mountain: 'On the mountain'
+      market: 'At the market'
     pages:
       - altText: '{{.Setting}}, {{.Child}} holds one round cookie beside a plate of crumbs.'
         2-3: 'One last cookie! “Mine, all mine,” sang {{.Child}}.'
@@ -113,6 +118,11 @@ languages:
       meadow: 'हरे मैदान में'
       pond: 'तालाब के किनारे'
       farm: 'खेत के पास'
+      forest: 'जंगल में'
+      beach: 'समुद्र किनारे'
+      playground: 'पार्क में'
+      mountain: 'पहाड़ पर'
+      market: 'बाज़ार में'
     pages:
       - altText: '{{.Setting}} {{.Child}} के हाथ में एक गोल बिस्कुट है। प्लेट में बस चूरा बचा है।'
         2-3: 'आख़िरी बिस्कुट! {{.Child}} ने गाया, “मेरा है, बस मेरा!”'
@@ -169,6 +179,11 @@ languages:
       meadow: 'പുൽമേട്ടിൽ'
       pond: 'കുളക്കരയിൽ'
       farm: 'കൃഷിയിടത്തിൽ'
+      forest: 'കാട്ടിൽ'
+      beach: 'കടപ്പുറത്ത്'
+      playground: 'പാർക്കിൽ'
+      mountain: 'മലമുകളിൽ'
+      market: 'ചന്തയിൽ'
     pages:
       - altText: '{{.Setting}} {{.Child}} ഒരു വട്ടബിസ്കറ്റുമായി നിൽക്കുന്നു. പാത്രത്തിൽ പൊടി മാത്രം.'
         2-3: 'ഒരേയൊരു ബിസ്കറ്റ്! {{.Child}} പാടി: “എന്റേതാ, എന്റേതാ!”'
@@ -225,6 +240,11 @@ languages:
       meadow: 'Dans le pré'
       pond: 'Au bord de la mare'
       farm: 'À la ferme'
+      forest: 'Dans la forêt'
+      beach: 'Sur la plage'
+      playground: 'Au square'
+      mountain: 'À la montagne'
+      market: 'Au marché'
     pages:
       - altText: '{{.Setting}}, {{.Child}} tient un biscuit tout rond près d’une assiette de miettes.'
         2-3: 'Le dernier biscuit ! « À moi, rien qu’à moi ! » chante {{.Child}}.'

@@ -2,9 +2,9 @@ id: one-umbrella
 moral: kindness
 themes: [animals, school, family, trains, dragons, familiar_words]
 topics: [rain]
-companions: [dragon, engine, puppy, kitten, elephant, lion, rabbit, dinosaur, robot]
+companions: [dragon, engine, puppy, kitten, elephant, lion, rabbit, dinosaur, robot, bear, monkey, calf]
 helperCreatures: [duckling, bear]
-settings: [garden, schoolyard, station, meadow, farm, market, playground]
+settings: [garden, schoolyard, station, meadow, farm, market, playground, forest, pond, beach, mountain]
 fixedWeather: true
 
 scenes:
@@ -63,6 +63,10 @@ languages:
       farm: 'Down on the farm'
       market: 'At the market'
       playground: 'In the playground'
+      forest: 'In the forest'
+      pond: 'By the pond'
+      beach: 'On the beach'
+      mountain: 'On the mountain'
     pages:
       - altText: '{{.Setting}}, {{.Child}} laughs under an umbrella in the rain.'
         2-3: 'Pitter-patter! “Not a drop on me!” sang {{.Child}}.'
@@ -120,6 +124,10 @@ languages:
       farm: 'खेत के पास'
       market: 'बाज़ार में'
       playground: 'झूलों के पास'
+      forest: 'जंगल में'
+      pond: 'तालाब किनारे'
+      beach: 'समुद्र किनारे'
+      mountain: 'पहाड़ पर'
     pages:
       - altText: '{{.Setting}} बारिश हो रही है। {{.Child}} ने हँसते हुए छतरी तान रखी है।'
         2-3: 'टिप-टिप बरसे पानी, {{.Child}} ने छतरी तानी!'
@@ -177,6 +185,10 @@ languages:
       farm: 'കൃഷിയിടത്തിൽ'
       market: 'ചന്തയിൽ'
       playground: 'കളിസ്ഥലത്ത്'
+      forest: 'കാട്ടിൽ'
+      pond: 'കുളക്കരയിൽ'
+      beach: 'കടപ്പുറത്ത്'
+      mountain: 'മലമുകളിൽ'
     pages:
       - altText: '{{.Setting}} മഴ പെയ്യുന്നു. {{.Child}} കുട ചൂടി ചിരിക്കുന്നു.'
         2-3: '{{.Child}} കുട ചൂടി. “ചറപറ! ഞാൻ നനയില്ലല്ലോ!”'
@@ -234,6 +246,10 @@ languages:
       farm: 'À la ferme'
       market: 'Au marché'
       playground: 'Au square'
+      forest: 'Dans la forêt'
+      pond: 'À la mare'
+      beach: 'Sur la plage'
+      mountain: 'À la montagne'
     pages:
       - altText: '{{.Setting}}, {{.Child}} rit sous son parapluie.'
         2-3: 'Flic, flac ! « Pas une goutte pour moi ! » dit {{.Child}}.'

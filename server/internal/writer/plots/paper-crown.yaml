@@ -2,9 +2,9 @@ id: paper-crown
 moral: confidence
 themes: [animals, school, family, trains, dragons, familiar_words]
 topics: [music]
-companions: [dragon, engine, puppy, kitten, elephant, lion, calf, dinosaur, robot]
+companions: [dragon, engine, puppy, kitten, elephant, lion, calf, dinosaur, robot, rabbit, bear, monkey, duckling]
 helperCreatures: [rabbit, bear]
-settings: [garden, schoolyard, station, meadow, farm, playground]
+settings: [garden, schoolyard, station, meadow, farm, playground, forest, pond, beach, mountain, market]
 
 scenes:
   - sky: morning
@@ -58,6 +58,11 @@ languages:
       meadow: 'In the meadow'
       farm: 'Beside the barn'
       playground: 'In the playground'
+      forest: 'In the forest'
+      pond: 'By the pond'
+      beach: 'On the beach'
+      mountain: 'On the mountain'
+      market: 'At the market'
     pages:
       - altText: '{{.Setting}}, {{.Child}} sings in a paper crown for a happy little {{.Companion}}.'
         2-3: 'Tra-la-LOO! “It’s not me,” said {{.Child}}. “It’s the crown!”'
@@ -114,6 +119,11 @@ languages:
       meadow: 'हरे मैदान में'
       farm: 'खेत के पास'
       playground: 'झूलों के पास'
+      forest: 'जंगल में'
+      pond: 'तालाब किनारे'
+      beach: 'समुद्र किनारे'
+      mountain: 'पहाड़ पर'
+      market: 'बाज़ार में'
     pages:
       - altText: '{{.Setting}} {{.Child}} ने काग़ज़ का मुकुट पहनकर तान छेड़ी है। नन्हा {{.Companion}} झूम रहा है।'
         2-3: 'सा-रे-गा! {{.Child}} {{selectForm .Child "बोली" "बोला" "ने कहा"}}, “मैंने नहीं, मुकुट ने गाया!”'
@@ -170,6 +180,11 @@ languages:
       meadow: 'പുൽമേട്ടിൽ'
       farm: 'തൊഴുത്തിനരികിൽ'
       playground: 'കളിസ്ഥലത്ത്'
+      forest: 'കാട്ടിൽ'
+      pond: 'കുളക്കരയിൽ'
+      beach: 'കടപ്പുറത്ത്'
+      mountain: 'മലമുകളിൽ'
+      market: 'ചന്തയിൽ'
     pages:
       - altText: '{{.Setting}} കടലാസുകിരീടം വെച്ച് {{.Child}} പാടുന്നു. {{.Companion}} രസിച്ചു കേൾക്കുന്നു.'
         2-3: 'തന്നാനേ! {{.Child}} പറഞ്ഞു: “ഞാനല്ല, കിരീടമാ പാടിയത്!”'
@@ -226,6 +241,11 @@ languages:
       meadow: 'Dans le pré'
       farm: 'Devant la grange'
       playground: 'Au square'
+      forest: 'Dans la forêt'
+      pond: 'Près de la mare'
+      beach: 'Sur la plage'
+      mountain: 'À la montagne'
+      market: 'Au marché'
     pages:
       - altText: '{{.Setting}}, {{.Child}} chante avec une couronne en papier devant un petit {{.Companion}} ravi.'
         2-3: 'Turlututu ! « C’est ma couronne qui chante ! » dit {{.Child}}.'

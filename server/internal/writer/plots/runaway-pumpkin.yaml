@@ -2,9 +2,9 @@ id: runaway-pumpkin
 moral: teamwork
 themes: [animals, school, family, trains, dragons, familiar_words]
 topics: [farm]
-companions: [dragon, engine, puppy, kitten, elephant, bear, calf, dinosaur, robot]
+companions: [dragon, engine, puppy, kitten, elephant, bear, calf, dinosaur, robot, rabbit, monkey, lion, duckling]
 helperCreatures: [rabbit, monkey]
-settings: [garden, schoolyard, station, farm, market]
+settings: [garden, schoolyard, station, farm, market, forest, playground, mountain]
 
 scenes:
   - sky: morning
@@ -62,6 +62,9 @@ languages:
       station: 'On the station platform'
       farm: 'Down on the farm'
       market: 'At the market'
+      forest: 'In the forest'
+      playground: 'At the park'
+      mountain: 'On the mountain'
     pages:
       - altText: '{{.Setting}}, {{.Child}} and a little {{.Companion}} stand on either side of a huge pumpkin.'
         2-3: 'What a pumpkin! “I’ll push!” said {{.Child}}. “Me too!”'
@@ -117,6 +120,9 @@ languages:
       station: 'स्टेशन पर'
       farm: 'खेत में'
       market: 'बाज़ार में'
+      forest: 'जंगल में'
+      playground: 'पार्क में'
+      mountain: 'पहाड़ पर'
     pages:
       - altText: '{{.Setting}} बहुत बड़ा कद्दू है। एक ओर {{.Child}}, दूसरी ओर नन्हा {{.Companion}}।'
         2-3: 'इत्ता बड़ा कद्दू! {{.Child}} {{selectForm .Child "बोली" "बोला" "ने कहा"}}, “चलो, धकेलें!”'
@@ -172,6 +178,9 @@ languages:
       station: 'സ്റ്റേഷനിൽ'
       farm: 'കൃഷിയിടത്തിൽ'
       market: 'ചന്തയിൽ'
+      forest: 'കാട്ടിൽ'
+      playground: 'പാർക്കിൽ'
+      mountain: 'മലമുകളിൽ'
     pages:
       - altText: '{{.Setting}} വലിയൊരു മത്തങ്ങ. ഒരു വശത്ത് {{.Child}}, മറുവശത്ത് {{.Companion}}.'
         2-3: 'അമ്പോ, മത്തങ്ങ! {{.Child}} പറഞ്ഞു: “ഞാൻ തള്ളാം!”'
@@ -227,6 +236,9 @@ languages:
       station: 'Sur le quai'
       farm: 'À la ferme'
       market: 'Au marché'
+      forest: 'Dans la forêt'
+      playground: 'Au square'
+      mountain: 'À la montagne'
     pages:
       - altText: '{{.Setting}}, {{.Child}} et un petit {{.Companion}} entourent une énorme citrouille.'
         2-3: 'Quelle citrouille ! « Je pousse ! » dit {{.Child}}.'

@@ -1,9 +1,9 @@
 id: secret-basket
 moral: gratitude
 themes: [animals, school, family, trains, dragons, familiar_words]
-companions: [dragon, engine, puppy, kitten, elephant, bear, monkey, dinosaur]
+companions: [dragon, engine, puppy, kitten, elephant, bear, monkey, dinosaur, rabbit, lion, calf, duckling]
 helperCreatures: [rabbit, duckling]
-settings: [garden, schoolyard, station, meadow, farm]
+settings: [garden, schoolyard, station, meadow, farm, forest, pond, playground, mountain]
 
 scenes:
   - sky: morning
@@ -54,6 +54,10 @@ languages:
       station: 'At the little station'
       meadow: 'In the meadow'
       farm: 'Down on the farm'
+      forest: 'In the forest'
+      pond: 'By the pond'
+      playground: 'At the park'
+      mountain: 'On the mountain'
     pages:
       - altText: '{{.Setting}}, {{.Child}} cheers beside a basket of fruit. A little {{.Companion}} looks on.'
         2-3: '“Basket, basket, what’s for me?” Apples for {{.Child}}! Crunch!'
@@ -109,6 +113,10 @@ languages:
       station: 'छोटे-से स्टेशन पर'
       meadow: 'हरे मैदान में'
       farm: 'खेत के किनारे'
+      forest: 'जंगल में'
+      pond: 'तालाब किनारे'
+      playground: 'पार्क में'
+      mountain: 'पहाड़ पर'
     pages:
       - altText: '{{.Setting}} फलों की टोकरी देखकर {{.Child}} ने खुशी से हाथ उठाए हैं। पास में नन्हा {{.Companion}} है।'
         2-3: '“टोकरी, टोकरी, क्या लाई?” {{.Child}} के लिए सेब! कचर-कचर!'
@@ -164,6 +172,10 @@ languages:
       station: 'കൊച്ചു സ്റ്റേഷനിൽ'
       meadow: 'പുൽമേട്ടിൽ'
       farm: 'കൃഷിയിടത്തിൽ'
+      forest: 'കാട്ടിൽ'
+      pond: 'കുളക്കരയിൽ'
+      playground: 'പാർക്കിൽ'
+      mountain: 'മലമുകളിൽ'
     pages:
       - altText: '{{.Setting}} പഴക്കുട്ട കണ്ട് {{.Child}} തുള്ളിച്ചാടുന്നു. {{.Companion}} അടുത്തുണ്ട്.'
         2-3: '“കുട്ടേ, കുട്ടേ, എന്തുണ്ട്?” {{.Child}} നോക്കി. ഹായ്, ആപ്പിൾ!'
@@ -219,6 +231,10 @@ languages:
       station: 'À la petite gare'
       meadow: 'Dans le pré'
       farm: 'À la ferme'
+      forest: 'Dans la forêt'
+      pond: 'Près de la mare'
+      playground: 'Au square'
+      mountain: 'À la montagne'
     pages:
       - altText: '{{.Setting}}, {{.Child}} saute de joie devant un panier de fruits. Un petit {{.Companion}} regarde.'
         2-3: '« Panier, panier, qu’as-tu pour moi ? » Des pommes pour {{.Child}} ! Croc !'

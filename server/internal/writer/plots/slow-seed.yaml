@@ -2,9 +2,10 @@ id: slow-seed
 moral: patience
 themes: [animals, school, family, trains, dragons, familiar_words]
 topics: [gardening]
-companions: [dragon, engine, puppy, kitten, elephant, monkey, calf, dinosaur, robot]
+companions: [dragon, engine, puppy, kitten, elephant, monkey, calf, dinosaur, robot, rabbit, bear, lion, duckling]
 helperCreatures: [rabbit, bear]
-settings: [garden, schoolyard, station, meadow, farm]
+settings: [garden, schoolyard, station, meadow, farm, forest, pond, playground]
+fixedWeather: true
 
 scenes:
   - sky: morning
@@ -57,6 +58,9 @@ languages:
       station: 'On the station platform'
       meadow: 'At the edge of the meadow'
       farm: 'Beside the barn'
+      forest: 'In the forest'
+      pond: 'By the pond'
+      playground: 'At the park'
     pages:
       - altText: '{{.Setting}}, {{.Child}} plants a seed in a pot while a little {{.Companion}} watches.'
         2-3: '{{.Child}} planted a seed. Pat, pat. Anything? Just mud.'
@@ -112,6 +116,9 @@ languages:
       station: 'स्टेशन पर'
       meadow: 'मैदान के किनारे'
       farm: 'खेत के पास'
+      forest: 'जंगल में'
+      pond: 'तालाब किनारे'
+      playground: 'पार्क में'
     pages:
       - altText: '{{.Setting}} {{.Child}} ने गमले में बीज बोया है। नन्हा {{.Companion}} देख रहा है।'
         2-3: '{{.Child}} ने बीज बोया। कुछ दिखा? बस मिट्टी!'
@@ -167,6 +174,9 @@ languages:
       station: 'സ്റ്റേഷനിൽ'
       meadow: 'പുൽമേട്ടിൽ'
       farm: 'തൊഴുത്തിനരികിൽ'
+      forest: 'കാട്ടിൽ'
+      pond: 'കുളക്കരയിൽ'
+      playground: 'പാർക്കിൽ'
     pages:
       - altText: '{{.Setting}} {{.Child}} ചട്ടിയിൽ വിത്തു നടുന്നു. {{.Companion}} നോക്കിനിൽക്കുന്നു.'
         2-3: '{{.Child}} വിത്തു നട്ടു. വല്ലതും കണ്ടോ? മണ്ണു മാത്രം!'
@@ -222,6 +232,9 @@ languages:
       station: 'Sur le quai de la gare'
       meadow: 'Au bord du pré'
       farm: 'Près de la grange'
+      forest: 'Dans la forêt'
+      pond: 'Près de la mare'
+      playground: 'Au square'
     pages:
       - altText: '{{.Setting}}, {{.Child}} sème une graine dans un pot. Un petit {{.Companion}} regarde.'
         2-3: '{{.Child}} sème une graine. Alors ? Que de la terre.'

@@ -1,9 +1,9 @@
 id: stubborn-kite
 moral: perseverance
 themes: [animals, school, family, trains, dragons, familiar_words]
-companions: [dragon, engine, puppy, kitten, elephant, lion, rabbit, dinosaur, robot]
+companions: [dragon, engine, puppy, kitten, elephant, lion, rabbit, dinosaur, robot, bear, monkey, calf, duckling]
 helperCreatures: [bear, monkey]
-settings: [garden, schoolyard, meadow, farm, beach]
+settings: [garden, schoolyard, meadow, farm, beach, forest, pond, playground, mountain]
 
 scenes:
   - sky: morning
@@ -57,6 +57,10 @@ languages:
       meadow: 'Out in the meadow'
       farm: 'Behind the barn'
       beach: 'Down on the beach'
+      forest: 'In the forest'
+      pond: 'By the pond'
+      playground: 'At the park'
+      mountain: 'On the mountain'
     pages:
       - altText: '{{.Setting}}, {{.Child}} and a little {{.Companion}} look at a new kite on the ground.'
         2-3: '“Up, kite, up!” said {{.Child}}. One… FLOP.'
@@ -112,6 +116,10 @@ languages:
       meadow: 'खुले मैदान में'
       farm: 'खेत के पास'
       beach: 'समुद्र के किनारे'
+      forest: 'जंगल में'
+      pond: 'तालाब किनारे'
+      playground: 'पार्क में'
+      mountain: 'पहाड़ पर'
     pages:
       - altText: '{{.Setting}} {{.Child}} की नई पतंग ज़मीन पर पड़ी है। नन्हा {{.Companion}} देख रहा है।'
         2-3: '{{.Child}} ने कहा, “उड़ री पतंग!” एक… धप्प!'
@@ -167,6 +175,10 @@ languages:
       meadow: 'പുൽമേട്ടിൽ'
       farm: 'പാടത്തിനരികിൽ'
       beach: 'കടപ്പുറത്ത്'
+      forest: 'കാട്ടിൽ'
+      pond: 'കുളക്കരയിൽ'
+      playground: 'പാർക്കിൽ'
+      mountain: 'മലമുകളിൽ'
     pages:
       - altText: '{{.Setting}} വീണുകിടക്കുന്ന പട്ടം {{.Child}} ചൂണ്ടിക്കാണിക്കുന്നു. {{.Companion}} നോക്കുന്നു.'
         2-3: '“പൊങ്ങ് പട്ടമേ!” {{.Child}} പറഞ്ഞു. ഒന്ന്… പൊത്തോ!'
@@ -222,6 +234,10 @@ languages:
       meadow: 'Dans le pré'
       farm: 'Près de la grange'
       beach: 'Sur la plage'
+      forest: 'Dans la forêt'
+      pond: 'Près de la mare'
+      playground: 'Au square'
+      mountain: 'À la montagne'
     pages:
       - altText: '{{.Setting}}, {{.Child}} montre un cerf-volant tombé par terre. Un petit {{.Companion}} regarde.'
         2-3: '{{.Child}} lance son cerf-volant. « Décolle ! » Un… PLAF !'

@@ -1,9 +1,9 @@
 id: too-fast-tricycle
 moral: apology
 themes: [animals, school, family, trains, dragons, familiar_words]
-companions: [dragon, engine, puppy, kitten, elephant, rabbit, monkey, dinosaur, robot]
+companions: [dragon, engine, puppy, kitten, elephant, rabbit, monkey, dinosaur, robot, bear, lion, calf, duckling]
 helperCreatures: [bear, lion]
-settings: [garden, schoolyard, playground, meadow, beach]
+settings: [garden, schoolyard, playground, meadow, beach, forest, pond, farm]
 
 scenes:
   - sky: morning
@@ -59,6 +59,9 @@ languages:
       playground: 'At the playground'
       meadow: 'By a heap of sand'
       beach: 'On the beach'
+      forest: 'In the forest'
+      pond: 'By the pond'
+      farm: 'On the farm'
     pages:
       - altText: '{{.Setting}}, {{.Child}} races up with a red tricycle. A little {{.Companion}} has built a sandcastle.'
         2-3: 'Tring, tring! Here comes {{.Child}}! Mind the sandcastle!'
@@ -114,6 +117,9 @@ languages:
       playground: 'पार्क में'
       meadow: 'मैदान में'
       beach: 'समुद्र किनारे'
+      forest: 'जंगल में'
+      pond: 'तालाब किनारे'
+      farm: 'खेत में'
     pages:
       - altText: '{{.Setting}} {{.Child}} की लाल तिपहिया साइकिल है। नन्हे {{.Companion.Oblique}} ने रेत का महल बनाया है।'
         2-3: 'ट्रिन-ट्रिन! {{.Child}} की साइकिल आई! आगे रेत का महल!'
@@ -169,6 +175,9 @@ languages:
       playground: 'കളിസ്ഥലത്ത്'
       meadow: 'മൈതാനത്ത്'
       beach: 'കടപ്പുറത്ത്'
+      forest: 'കാട്ടിൽ'
+      pond: 'കുളക്കരയിൽ'
+      farm: 'കൃഷിയിടത്തിൽ'
     pages:
       - altText: '{{.Setting}} മുച്ചക്രസൈക്കിളുമായി {{.Child}} പാഞ്ഞുവരുന്നു. {{.Companion}} മണൽക്കൊട്ടാരം ഉണ്ടാക്കിയിരിക്കുന്നു.'
         2-3: 'ണിം, ണിം! {{.Child}} വരുന്നേ! മുന്നിലൊരു മണൽക്കോട്ട!'
@@ -224,6 +233,9 @@ languages:
       playground: 'Au square'
       meadow: 'Au bout du pré'
       beach: 'Sur la plage'
+      forest: 'Dans la forêt'
+      pond: 'Près de la mare'
+      farm: 'À la ferme'
     pages:
       - altText: '{{.Setting}}, {{.Child}} déboule avec un tricycle rouge. Un petit {{.Companion}} a bâti un château de sable.'
         2-3: 'Dring, dring ! Voilà {{.Child}} ! Attention au château !'

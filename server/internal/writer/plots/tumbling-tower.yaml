@@ -2,9 +2,9 @@ id: tumbling-tower
 moral: feelings
 themes: [animals, school, family, trains, dragons, familiar_words]
 fixedWeather: true
-companions: [dragon, engine, puppy, kitten, elephant, monkey, dinosaur, robot]
+companions: [dragon, engine, puppy, kitten, elephant, monkey, dinosaur, robot, rabbit, bear, lion, calf, duckling]
 helperCreatures: [bear, rabbit]
-settings: [garden, schoolyard, station, meadow, farm, playground]
+settings: [garden, schoolyard, station, meadow, farm, playground, forest, pond, beach, mountain]
 
 scenes:
   - sky: morning
@@ -57,6 +57,10 @@ languages:
       meadow: 'In the meadow'
       farm: 'On the farm'
       playground: 'At the playground'
+      forest: 'In the forest'
+      pond: 'By the pond'
+      beach: 'On the beach'
+      mountain: 'On the mountain'
     pages:
       - altText: '{{.Setting}}, {{.Child}} reaches up beside a tall tower of blocks. A little {{.Companion}} cheers.'
         2-3: 'Click, clack! {{.Child}} built a tower. Up, up, up!'
@@ -113,6 +117,10 @@ languages:
       meadow: 'हरे मैदान में'
       farm: 'खेत के पास'
       playground: 'झूलों के पास'
+      forest: 'जंगल में'
+      pond: 'तालाब किनारे'
+      beach: 'समुद्र किनारे'
+      mountain: 'पहाड़ पर'
     pages:
       - altText: '{{.Setting}} ब्लॉकों की ऊँची मीनार है। {{.Child}} ने हाथ ऊपर उठाया है। नन्हा {{.Companion}} खुश है।'
         2-3: 'खट, खट! {{.Child}} ने मीनार बनाई। ऊपर, ऊपर, और ऊपर!'
@@ -169,6 +177,10 @@ languages:
       meadow: 'പുൽമേട്ടിൽ'
       farm: 'കൃഷിയിടത്തിൽ'
       playground: 'കളിസ്ഥലത്ത്'
+      forest: 'കാട്ടിൽ'
+      pond: 'കുളക്കരയിൽ'
+      beach: 'കടപ്പുറത്ത്'
+      mountain: 'മലമുകളിൽ'
     pages:
       - altText: '{{.Setting}} {{.Child}} കട്ടകൾകൊണ്ടു ഗോപുരം പണിയുന്നു. {{.Companion}} സന്തോഷത്തോടെ നോക്കുന്നു.'
         2-3: 'ടക്, ടിക്! {{.Child}} കട്ടകൾ അടുക്കി. മേലേ, മേലേ, മേലോട്ട്!'
@@ -225,6 +237,10 @@ languages:
       meadow: 'Dans le pré'
       farm: 'À la ferme'
       playground: 'Au square'
+      forest: 'Dans la forêt'
+      pond: 'Près de la mare'
+      beach: 'Sur la plage'
+      mountain: 'À la montagne'
     pages:
       - altText: '{{.Setting}}, {{.Child}} lève le bras près d’une haute tour de cubes. Un petit {{.Companion}} se réjouit.'
         2-3: 'Clic, clac ! {{.Child}} fait une tour. Ça monte, ça monte !'

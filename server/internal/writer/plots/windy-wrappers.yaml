@@ -2,9 +2,9 @@ id: windy-wrappers
 moral: nature
 themes: [animals, school, family, trains, dragons, familiar_words]
 topics: [tidying]
-companions: [dragon, engine, puppy, kitten, elephant, rabbit, calf, duckling, dinosaur]
+companions: [dragon, engine, puppy, kitten, elephant, rabbit, calf, duckling, dinosaur, bear, monkey, lion]
 helperCreatures: [monkey, bear]
-settings: [garden, schoolyard, meadow, pond, beach]
+settings: [garden, schoolyard, meadow, pond, beach, forest, playground, mountain, farm]
 
 scenes:
   - sky: morning
@@ -64,6 +64,10 @@ languages:
       meadow: 'In the meadow'
       pond: 'By the pond'
       beach: 'On the beach'
+      forest: 'In the forest'
+      playground: 'At the park'
+      mountain: 'On the mountain'
+      farm: 'On the farm'
     pages:
       - altText: '{{.Setting}}, {{.Child}} waves goodbye to a heap of picnic litter.'
         2-3: 'Munch, munch. {{.Child}} dropped the wrappers. “Away you go!”'
@@ -119,6 +123,10 @@ languages:
       meadow: 'हरी घास पर'
       pond: 'तालाब के किनारे'
       beach: 'समुद्र किनारे'
+      forest: 'जंगल में'
+      playground: 'पार्क में'
+      mountain: 'पहाड़ पर'
+      farm: 'खेत में'
     pages:
       - altText: '{{.Setting}} कूड़ा बिखरा है। {{.Child}} ने उसे टाटा करने को हाथ उठाया है।'
         2-3: 'खाया-पिया। {{.Child}} ने पन्नियाँ फेंकीं। “जाओ, दूर जाओ!”'
@@ -174,6 +182,10 @@ languages:
       meadow: 'പുൽമേട്ടിൽ'
       pond: 'കുളക്കരയിൽ'
       beach: 'കടപ്പുറത്ത്'
+      forest: 'കാട്ടിൽ'
+      playground: 'പാർക്കിൽ'
+      mountain: 'മലമുകളിൽ'
+      farm: 'കൃഷിയിടത്തിൽ'
     pages:
       - altText: '{{.Setting}} ചിതറിക്കിടക്കുന്ന ചവറിനു നേരെ {{.Child}} കൈവീശുന്നു.'
         2-3: 'കറുമുറെ തിന്നു. {{.Child}} കവറെറിഞ്ഞു. “ദൂരെപ്പോ!”'
@@ -229,6 +241,10 @@ languages:
       meadow: 'Dans le pré'
       pond: 'Près de la mare'
       beach: 'Sur la plage'
+      forest: 'Dans la forêt'
+      playground: 'Au square'
+      mountain: 'À la montagne'
+      farm: 'À la ferme'
     pages:
       - altText: '{{.Setting}}, {{.Child}} dit au revoir aux déchets de son goûter.'
         2-3: 'Miam, miam. {{.Child}} jette les papiers. « Ouste, du vent ! »'
