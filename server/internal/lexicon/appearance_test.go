@@ -38,6 +38,20 @@ func TestApplyAppearanceReadsCurlyBlackHairGlassesYellowDressInEveryLanguage(t *
 	}
 }
 
+func TestApplyAppearanceReadsTheDeepestSkinToneAndEachHairStyleInRed(t *testing.T) {
+	t.Parallel()
+	lexicon := loadLexicon(t)
+
+	for _, option := range lexicon.kit.ListAvatarOptions(book.AgeGroupChild).HairStyles {
+		expected := buildChildAvatar()
+		expected.SkinTone, expected.HairStyle, expected.HairColor = "tone-10", option.ID, "red"
+
+		actual, _ := lexicon.ApplyAppearance(buildChildAvatar(), "deepest skin tone, "+option.Label+", red hair")
+
+		assert.Equal(t, expected, actual)
+	}
+}
+
 func TestApplyAppearanceGivesEachAdjectiveToItsOwnNoun(t *testing.T) {
 	t.Parallel()
 	for note, expected := range map[string][]string{
@@ -52,7 +66,8 @@ func TestApplyAppearanceGivesEachAdjectiveToItsOwnNoun(t *testing.T) {
 		"hair: black, skin: brown":          {"skin tone 7", "black hair"},
 		"yeux verts, cheveux longs et roux": {"long hair", "red hair"},
 		"बाल काले और रंग साँवला":            {"skin tone 7", "black hair"},
-		"a lovely smile":                    {},
+		"red hijab":      {"hijab", "red clothes"},
+		"a lovely smile": {},
 	} {
 		_, actual := loadLexicon(t).ApplyAppearance(buildChildAvatar(), note)
 

@@ -105,7 +105,7 @@
   ml: മൊട്ട, മുടിയില്ല*, മുടി ഇല്ല, മൊട്ടത്തല, കഷണ്ടി
   hi-Latn: ganj(a|i), takl(a|u)
   ml-Latn: motta, kashandi
-- noun: hair
+- noun: outfit
   hairStyle: hijab
   en: hijab(|i), headscarf, head scarf
   fr: voile, voilée, foulard
@@ -113,7 +113,7 @@
   ml: ഹിജാബ്, തട്ടം, തട്ടമി*, മഫ്ത
   hi-Latn: hijaab
   ml-Latn: thattam
-- noun: hair
+- noun: outfit
   hairStyle: patka
   en: patka, turban
   fr: turban
