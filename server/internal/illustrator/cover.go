@@ -32,10 +32,10 @@ func (i *Illustrator) IllustrateCover(ctx context.Context, sheet book.CharacterS
 	if len(scenes) == 0 {
 		return nil, errors.New("illustrate cover: scenes is empty")
 	}
-	if err := renderLimit.Acquire(ctx, 1); err != nil {
+	if err := acquireBackgroundSlot(ctx); err != nil {
 		return nil, fmt.Errorf("wait to illustrate cover: %w", err)
 	}
-	defer renderLimit.Release(1)
+	defer releaseBackgroundSlot()
 
 	page, err := composer.ComposePage(i.kit, sheet, simplifyScene(selectCoverScene(scenes)))
 	if err != nil {

@@ -5,10 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"runtime"
 	"sync"
-
-	"golang.org/x/sync/semaphore"
 
 	"lullaleaf/server/internal/book"
 	"lullaleaf/server/internal/illustrator/composer"
@@ -28,11 +25,7 @@ const (
 	jpegQuality     = 80
 )
 
-var (
-	// renderLimit bounds the concurrent renders of the whole process, and with them its pixel memory.
-	renderLimit    = semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))
-	pageCanvasPool = sync.Pool{New: func() any { return raster.NewCanvas(PageWidth, PageHeight) }}
-)
+var pageCanvasPool = sync.Pool{New: func() any { return raster.NewCanvas(PageWidth, PageHeight) }}
 
 // Illustrator is safe for concurrent use. Equal inputs give equal bytes.
 type Illustrator struct {
@@ -60,10 +53,10 @@ func (i *Illustrator) ValidateScene(scene book.Scene) error {
 
 // IllustratePage returns scene as a 1440×2880 JPEG with paper grain, and as a 360×720 thumbnail.
 func (i *Illustrator) IllustratePage(ctx context.Context, sheet book.CharacterSheet, scene book.Scene) (book.Illustration, error) {
-	if err := renderLimit.Acquire(ctx, 1); err != nil {
+	if err := acquireBackgroundSlot(ctx); err != nil {
 		return book.Illustration{}, fmt.Errorf("wait to illustrate page: %w", err)
 	}
-	defer renderLimit.Release(1)
+	defer releaseBackgroundSlot()
 
 	page, err := composer.ComposePage(i.kit, sheet, scene)
 	if err != nil {

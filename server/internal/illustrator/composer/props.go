@@ -24,8 +24,8 @@ const (
 var (
 	// flatProps lie in the ground plane.
 	flatProps = []string{"puddle", "stepping-stones", "footprints-dinosaur", "footprints-paint"}
-	// shadowlessProps are upright but not solid.
-	shadowlessProps = []string{"shadow-giant", "paint-spilled", waveProp}
+	// shadowlessProps are too low or not solid enough to cast a shadow.
+	shadowlessProps = []string{"shadow-giant", "paint-spilled", "scarf", waveProp}
 	// hoveringProps float above an animal that is listed next to them.
 	hoveringProps = []string{"rain-cloud", "bubbles", "smoke-puff"}
 	// scaleByProp corrects the props whose size in the kit looks wrong on the ground beside a child.
@@ -43,6 +43,10 @@ func (c *cast) buildUnheldProp(propID string) figure.Sprite {
 		tilted := sprite.Transform(raster.Identity.Rotate(-58*math.Pi/180).Scale(0.7, 0.7))
 		bounds := tilted.Drawing.Bounds()
 		return tilted.Transform(raster.Identity.Translate(-bounds.Center().X, -15))
+	}
+	if propID == "scarf" {
+		// Foreshortening lays it on the ground.
+		return figure.Sprite{Drawing: sprite.Drawing.Transform(raster.Identity.Scale(1, 0.42))}
 	}
 	scale := cmp.Or(scaleByProp[propID], 1)
 	return sprite.Transform(raster.Identity.Scale(scale, scale))
