@@ -2,12 +2,13 @@ import '@expo/metro-runtime';
 
 
 import { createPhoneServices } from '@/core/services/phone';
-import { unavailableBilling } from '@/core/services/phone/billing';
 import { registerApp } from '@/registerApp';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { createBrowserServices } from './browser';
+import { createFakeBilling } from './fakeBilling';
+import { showBrowserDialog, showPhoneDialog } from './fakeBilling/dialogs';
 
 declare global {
   /** Set by the end-to-end tests, which run the API on a port of their own. */
@@ -24,5 +25,5 @@ registerApp({
   ...(isBrowser ? createBrowserServices() : createPhoneServices()),
   apiUrl:
     globalThis.lullaleafApiUrl ?? `http://${hostname}:${Constants.expoConfig?.extra?.apiPort}`,
-  billing: unavailableBilling,
+  billing: createFakeBilling(isBrowser ? showBrowserDialog : showPhoneDialog),
 });

@@ -7,6 +7,7 @@ import { colors } from '@/design-system';
 import { signOut } from '@/features/auth/sessionActions';
 import { useCatalogQuery } from '@/features/catalog/catalogQueries';
 import { HomeSkeleton } from '@/features/home/HomeSkeleton';
+import { useStoryNotifications } from '@/features/notifications/useStoryNotifications';
 import { useProfilesQuery } from '@/features/profiles/profileQueries';
 import { useStorySyncQuery, useUnfinishedStoryPolling } from '@/features/stories/storyQueries';
 import { Button, MessageScreen, TextButton, Wordmark } from '@/ui';
@@ -28,6 +29,7 @@ function SessionEffects(): ReactNode {
   useSessionRenewal();
   useStorySyncQuery();
   useUnfinishedStoryPolling();
+  useStoryNotifications();
   return null;
 }
 
@@ -64,6 +66,10 @@ function SignedInNavigator(): ReactNode {
           options={{ ...NIGHT_OPTIONS, gestureEnabled: false, autoHideHomeIndicator: true }}
         />
         <Stack.Screen name="stories/[storyId]/goodnight" options={NIGHT_OPTIONS} />
+        <Stack.Screen name="plans" options={SHEET_OPTIONS} />
+        <Stack.Screen name="talk/index" />
+        <Stack.Screen name="talk/[activityId]" options={{ gestureEnabled: false }} />
+        <Stack.Screen name="library" />
         <Stack.Screen name="settings" />
         <Stack.Screen name="privacy" />
         <Stack.Screen name="familiar" />
