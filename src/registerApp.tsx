@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { registerServices } from '@/core/services/registry';
 import type { Services } from '@/core/services/types';
+import { checkWatchedStories } from '@/features/notifications/backgroundCheck';
 
 const routeContext = require.context('../app');
 
@@ -15,6 +16,7 @@ function App(): ReactNode {
 /** Starts the app with `services`. An entry point calls it once, at module scope. */
 export function registerApp(services: Services): void {
   registerServices(services);
+  services.notifier.defineBackgroundCheck(checkWatchedStories);
   void preventAutoHideAsync();
   registerRootComponent(App);
 }

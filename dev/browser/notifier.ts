@@ -1,24 +1,46 @@
-import type { Notifier } from '@/core/services/types';
+import type { Notifier, StoryNotification } from '@/core/services/types';
 
-const timeoutByStoryId = new Map<string, ReturnType<typeof setTimeout>>();
+const PERMISSION_KEY = 'notificationPermission';
+const NOTIFICATIONS_KEY = 'postedNotifications';
+const TAP_PARAMETER = 'tappedStoryId';
 
-/** Writes notifications to the console. */
+export interface PostedNotification extends StoryNotification {
+  deliveryTimeMs: number;
+}
+
+function readNotifications(): PostedNotification[] {
+  return JSON.parse(localStorage.getItem(NOTIFICATIONS_KEY) ?? '[]');
+}
+
+function replaceNotification(storyId: string, replacements: PostedNotification[]): void {
+  const others = readNotifications().filter((notification) => notification.storyId !== storyId);
+  localStorage.setItem(NOTIFICATIONS_KEY, JSON.stringify([...others, ...replacements]));
+}
+
+let tappedStoryId = new URLSearchParams(globalThis.location?.search).get(TAP_PARAMETER);
+
+/**
+ * Keeps notifications in localStorage, where they outlive the tab as a phone's outlive the app.
+ * Each is logged with a link that starts the app as a tap on it would.
+ */
 export const browserNotifier: Notifier = {
-  async requestPermission() {
-    console.info('[notifier] permission requested');
+  requestPermission: async () => localStorage.setItem(PERMISSION_KEY, 'granted'),
+  async postNotification(notification) {
+    if (localStorage.getItem(PERMISSION_KEY) !== 'granted') return;
+    const { storyId, title, body, delaySeconds = 0 } = notification;
+    const deliveryTimeMs = Date.now() + delaySeconds * 1000;
+    replaceNotification(storyId, [{ ...notification, deliveryTimeMs }]);
+    const tapUrl = `${location.origin}/?${TAP_PARAMETER}=${storyId}`;
+    console.info(`[notification in ${delaySeconds} s] ${title}: ${body} ${tapUrl}`);
   },
-  async postNotification({ storyId, title, body, delaySeconds = 0 }) {
-    clearTimeout(timeoutByStoryId.get(storyId));
-    const timeout = setTimeout(
-      () => console.info(`[notifier] ${title}: ${body}`),
-      delaySeconds * 1000,
-    );
-    timeoutByStoryId.set(storyId, timeout);
+  cancelNotification: async (storyId) => replaceNotification(storyId, []),
+  cancelAllNotifications: async () => localStorage.removeItem(NOTIFICATIONS_KEY),
+  subscribeToTaps(listener) {
+    if (tappedStoryId !== null) listener(tappedStoryId);
+    tappedStoryId = null;
+    return () => undefined;
   },
-  async cancelNotification(storyId) {
-    clearTimeout(timeoutByStoryId.get(storyId));
-  },
-  // A console line cannot be tapped, and a closed tab runs no task.
-  subscribeToTaps: () => () => undefined,
+  // A closed tab runs no task.
+  defineBackgroundCheck: () => undefined,
   setBackgroundCheckEnabled: async () => undefined,
 };

@@ -21,6 +21,8 @@ export function createTestServices(): Services {
       requestPermission: jest.fn(async () => undefined),
       postNotification: jest.fn(async () => undefined),
       cancelNotification: jest.fn(async () => undefined),
+      cancelAllNotifications: jest.fn(async () => undefined),
+      defineBackgroundCheck: jest.fn(),
       subscribeToTaps: jest.fn(() => () => undefined),
       setBackgroundCheckEnabled: jest.fn(async () => undefined),
     },

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { useIsOffline } from '@/core/network/connectivityStore';
+
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
+import { OfflineBanner } from './OfflineBanner';
 import { Sheet } from './Sheet';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
@@ -16,6 +19,8 @@ interface ConfirmSheetProps {
   onClose: () => void;
   isLoading?: boolean;
   error?: unknown;
+  /** Disables the action while offline. */
+  requiresConnection?: boolean;
   /**
    * Renders no modal of its own, for use inside one that confirming closes. iOS leaves the outer of
    * two modals on screen when both are dismissed at once.
@@ -32,8 +37,10 @@ export function ConfirmSheet({
   onClose,
   isLoading,
   error,
+  requiresConnection = false,
   isInline = false,
 }: ConfirmSheetProps): ReactNode {
+  const isUnavailable = useIsOffline() && requiresConnection;
   const Container = isInline ? SheetPanel : Sheet;
   return (
     <Container
@@ -41,7 +48,13 @@ export function ConfirmSheet({
       onClose={onClose}
       footer={
         <>
-          <Button label={confirmLabel} variant="danger" isLoading={isLoading} onPress={onConfirm} />
+          <Button
+            label={confirmLabel}
+            variant="danger"
+            isLoading={isLoading}
+            isDisabled={isUnavailable}
+            onPress={onConfirm}
+          />
           <Button label={cancelLabel} variant="secondary" onPress={onClose} />
         </>
       }
@@ -49,7 +62,11 @@ export function ConfirmSheet({
       <Text variant="body" color="textSecondary">
         {message}
       </Text>
-      <ErrorBanner error={error} />
+      {isUnavailable ? (
+        <OfflineBanner detail="This needs a connection." />
+      ) : (
+        <ErrorBanner error={error} />
+      )}
     </Container>
   );
 }

@@ -27,13 +27,18 @@ export interface StoryNotification {
   delaySeconds?: number;
 }
 
+/** Its asynchronous calls take effect in the order in which they are made. */
 export interface Notifier {
   requestPermission(): Promise<void>;
   /** Has no effect without permission. */
   postNotification(notification: StoryNotification): Promise<void>;
+  /** Removes the story's notification, whether it is scheduled or already delivered. */
   cancelNotification(storyId: string): Promise<void>;
+  cancelAllNotifications(): Promise<void>;
   /** Also reports the tap that launched the app. Returns the function that unsubscribes. */
   subscribeToTaps(listener: (storyId: string) => void): () => void;
+  /** Must be called at module scope, because a headless start renders nothing. */
+  defineBackgroundCheck(runCheck: () => Promise<void>): void;
   setBackgroundCheckEnabled(isEnabled: boolean): Promise<void>;
 }
 

@@ -18,6 +18,7 @@ import {
 } from '@/core/api/generated';
 import { queryClient } from '@/core/query/queryClient';
 import { invalidateAccount } from '@/features/account/accountQueries';
+import { watchStory } from '@/features/notifications/storyNotifications';
 import { getRecordsById } from '@/features/stories/storyStore';
 import { receiveStories } from '@/features/stories/storySync';
 
@@ -46,6 +47,7 @@ async function submitDraft(draftId: string, input: StoryInput): Promise<Story | 
   const recordsAtRequest = getRecordsById();
   const story = await createStory(input, { 'Idempotency-Key': draftId });
   void receiveStories([story], recordsAtRequest);
+  watchStory(story.id);
   return story;
 }
 

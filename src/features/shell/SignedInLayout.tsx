@@ -66,6 +66,7 @@ function SignedInNavigator(): ReactNode {
           options={{ ...NIGHT_OPTIONS, gestureEnabled: false, autoHideHomeIndicator: true }}
         />
         <Stack.Screen name="stories/[storyId]/goodnight" options={NIGHT_OPTIONS} />
+        <Stack.Screen name="stories/[storyId]/pdf" options={SHEET_OPTIONS} />
         <Stack.Screen name="plans" options={SHEET_OPTIONS} />
         <Stack.Screen name="talk/index" />
         <Stack.Screen name="talk/[activityId]" options={{ gestureEnabled: false }} />
