@@ -25,6 +25,16 @@ func TestAcceptanceCheck6OutOfCreditsReturns402UntilAPlanIsBought(t *testing.T) 
 	assert.Equal(t, http.StatusCreated, responseAfterPurchase.StatusCode)
 }
 
+func TestFreeStoriesAreUsedBeforePlanCredits(t *testing.T) {
+	t.Parallel()
+	buyer := newParent(t, newServer(t))
+	buyer.purchasePlan(t, buyer.newSubscription(billing.Tier15))
+
+	buyer.createStories(t, 2)
+
+	assert.Equal(t, balance{tier: billing.Tier15, freeStories: 1, planStories: 15}, buyer.getBalance(t))
+}
+
 func TestRenewalIsFoundAtThePeriodEndAndNothingRollsOver(t *testing.T) {
 	t.Parallel()
 	subscriber, _ := newSubscriber(t, billing.Tier15)
