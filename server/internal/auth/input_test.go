@@ -11,7 +11,7 @@ import (
 
 func TestNormalizeEmailCleansATypedAddress(t *testing.T) {
 	for input, expected := range map[string]string{
-		" Parent@Example.COM ":           "parent@example.com",
+		"\tParent@Example.COM\n":         "parent@example.com",
 		"\u200bparent@example.com\u00a0": "parent@example.com",
 		"d'arcy+books@example.co.in":     "d'arcy+books@example.co.in",
 		"Zoe\u0308@example.fr":           "zoë@example.fr",

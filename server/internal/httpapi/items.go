@@ -38,11 +38,12 @@ func (h *Handler) DeleteFamiliarItem(
 func (h *Handler) PreviewFamiliarItem(
 	_ context.Context, request contract.PreviewFamiliarItemRequestObject,
 ) (contract.PreviewFamiliarItemResponseObject, error) {
-	_, err := h.Profiles.CleanItemLabel(request.Body.Kind, request.Body.Label)
+	label, err := h.Profiles.CleanItemLabel(request.Body.Kind, request.Body.Label)
 	if err != nil {
 		return nil, err
 	}
 	return contract.PreviewFamiliarItem200JSONResponse{
+		DrawnAs: h.Writer.FindDrawnLabel(request.Body.Kind, label),
 	}, nil
 }
 
@@ -64,6 +65,7 @@ func (h *Handler) convertItem(item profile.FamiliarItem) contract.FamiliarItem {
 		LabelByLanguage: contract.SpellingByLanguage(item.LabelByLanguage),
 		Relation:        item.Relation,
 		Avatar:          item.Avatar,
+		DrawnAs:         h.Writer.FindDrawnLabel(item.Kind, item.Label),
 	}
 	if item.Avatar != nil {
 		converted.PortraitURL = h.Signer.SignURL(avatar.FormatPortraitKey(*item.Avatar))
