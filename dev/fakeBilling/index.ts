@@ -9,6 +9,11 @@ import { useSessionStore } from '@/core/session/sessionStore';
 
 import type { ShowDialog } from './dialogs';
 
+declare global {
+  /** When true, the fake has no prices, like the production service. */
+  var lullaleafIsStoreUnavailable: boolean | undefined;
+}
+
 const PRICE_BY_TIER: Record<PaidTier, string> = { t15: '$3.99', t30: '$6.99', t60: '$9.99' };
 
 interface Subscription {
@@ -44,7 +49,7 @@ export function createFakeBilling(showDialog: ShowDialog): BillingService {
 
   return {
     getTier: async () => subscriptionByAccountId.get(getAccountId())?.tier ?? 'none',
-    getPrices: async () => PRICE_BY_TIER,
+    getPrices: async () => (globalThis.lullaleafIsStoreUnavailable ? null : PRICE_BY_TIER),
     manageUrl: unavailableBilling.manageUrl,
 
     async purchase(tier) {

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import type { Profile } from '@/core/api/generated';
+
+import type { AccountApi } from './api';
+
 type StoreOutcome = 'Succeed' | 'Fail' | 'Cancel' | 'Find nothing';
 
 /** Answers the dialog of the fake billing service. */
@@ -23,4 +27,9 @@ export async function startRestore(page: Page, outcome: StoreOutcome) {
 export async function buyPlan(page: Page, storyCount: 15 | 30 | 60) {
   await startPurchase(page, storyCount, 'Succeed');
   await page.getByRole('button', { name: 'Continue', exact: true }).tap();
+}
+
+export async function spendFreeStories(api: AccountApi, profile: Profile) {
+  const storyCount = api.account.freeStoriesRemaining;
+  await Promise.all(Array.from({ length: storyCount }, () => api.createReadyStory(profile)));
 }

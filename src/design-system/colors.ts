@@ -32,7 +32,7 @@ export const colors = {
   narration: '#3E302C',
   bedtimeBand: '#2A2536',
   bedtimeNarration: '#EBD5B3',
-  bedtimeTint: 'rgba(46, 22, 6, 0.52)',
+  bedtimeTint: 'rgba(66, 24, 18, 0.48)',
   coverSpine: 'rgba(53, 50, 74, 0.12)',
 
   nightBackground: '#1F2140',
@@ -40,6 +40,12 @@ export const colors = {
   nightSurfaceRaised: '#3E4270',
   nightText: '#F6ECDC',
   nightTextMuted: '#B9B6D8',
+  nightBlue: '#9DB8EA',
+  nightTeal: '#86CCC6',
+  nightGreen: '#ABCF98',
+  nightPeach: '#EBA98A',
+  nightPink: '#F09DB2',
+  nightViolet: '#C9B4F0',
 } as const;
 
 export type ColorName = keyof typeof colors;

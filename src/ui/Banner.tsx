@@ -10,22 +10,26 @@ interface BannerProps {
   tone: 'success' | 'warning' | 'danger';
   icon: IconName;
   message: string;
+  /** Uses dim colours in place of the tone's, for a night screen. */
+  isNight?: boolean;
   /** Actions, shown below the message. */
   children?: ReactNode;
 }
 
-export function Banner({ tone, icon, message, children }: BannerProps): ReactNode {
+export function Banner({ tone, icon, message, isNight, children }: BannerProps): ReactNode {
+  const color = isNight ? 'bedtimeNarration' : tone;
+  const fill = isNight ? colors.nightSurfaceRaised : colors[`${tone}Soft`];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[`${tone}Soft`] }]}>
+    <View style={[styles.banner, { backgroundColor: fill }]}>
       <View style={styles.icon}>
-        <Icon name={icon} size={18} color={tone} />
+        <Icon name={icon} size={18} color={color} />
       </View>
       <View style={styles.content}>
         <Text
           role={tone === 'danger' ? 'alert' : 'status'}
           aria-live="polite"
           fontSize={15}
-          color={tone}
+          color={color}
         >
           {message}
         </Text>

@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { spacing } from '@/design-system';
 import { useActiveProfile } from '@/features/profiles/activeProfile';
+import { NowPlayingBar } from '@/features/sleep/NowPlayingBar';
 import { StorageErrorBanner } from '@/features/stories/StorageErrorBanner';
 import { isStoryUnfinished, type StoryRecord } from '@/features/stories/storyRecord';
 import { useStoryStore } from '@/features/stories/storyStore';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen header={<HomeHeader />} landscapeHeight={HERO_HEIGHT + spacing.md}>
       <HomeHero profile={profile} />
+      <NowPlayingBar />
       <OfflineBanner />
       <StorageErrorBanner />
       {statusRecords.map(({ story }) => (

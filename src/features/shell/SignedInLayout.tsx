@@ -68,6 +68,7 @@ function SignedInNavigator(): ReactNode {
         <Stack.Screen name="stories/[storyId]/goodnight" options={NIGHT_OPTIONS} />
         <Stack.Screen name="stories/[storyId]/pdf" options={SHEET_OPTIONS} />
         <Stack.Screen name="plans" options={SHEET_OPTIONS} />
+        <Stack.Screen name="sleep" options={NIGHT_OPTIONS} />
         <Stack.Screen name="talk/index" />
         <Stack.Screen name="talk/[activityId]" options={{ gestureEnabled: false }} />
         <Stack.Screen name="library" />
