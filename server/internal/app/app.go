@@ -22,6 +22,7 @@ import (
 	"lullaleaf/server/internal/queue"
 	"lullaleaf/server/internal/sleep"
 	"lullaleaf/server/internal/story"
+	"lullaleaf/server/internal/talk"
 )
 
 // App is one server process.
@@ -88,12 +89,15 @@ func (a *App) wireServices(dependencies Dependencies) *httpapi.Handler {
 		Profiles:   profile.NewService(a.db, dependencies.checker, dependencies.lexicon, dependencies.kit),
 		Stories:    stories,
 		PDFExports: pdfexport.NewService(a.db, a.files, stories),
+		Talk:       talk.NewService(a.db, dependencies.talkCatalog, stories),
 		Erasure:    erasure.NewService(a.db, stories),
 		Writer:     dependencies.writer,
 		Kit:        dependencies.kit,
 		Media: media.NewLibrary(a.files,
 			avatar.NewPortraitGenerator(dependencies.illustrator),
 			sleep.NewAudioGenerator(),
+			talk.NewIconGenerator(dependencies.talkCatalog, dependencies.kit),
+			talk.NewPictureGenerator(dependencies.illustrator),
 		),
 		Signer:      media.NewSigner(config.MediaURLSecret),
 		CheckHealth: a.checkHealth,

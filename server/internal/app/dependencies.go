@@ -11,6 +11,7 @@ import (
 	"lullaleaf/server/internal/illustrator/kit"
 	"lullaleaf/server/internal/lexicon"
 	"lullaleaf/server/internal/safety"
+	"lullaleaf/server/internal/talk"
 	"lullaleaf/server/internal/writer"
 )
 
@@ -27,6 +28,7 @@ type Dependencies struct {
 	lexicon     *lexicon.Lexicon
 	illustrator *illustrator.Illustrator
 	kit         *kit.Kit
+	talkCatalog *talk.Catalog
 }
 
 // LoadDependencies parses the embedded plots, term lists and art, and returns the built-in writer,
@@ -40,6 +42,10 @@ func LoadDependencies(logger *slog.Logger) (Dependencies, error) {
 	if err := errors.Join(writerErr, checkerErr, lexiconErr, illustratorErr, kitErr); err != nil {
 		return Dependencies{}, fmt.Errorf("load embedded content: %w", err)
 	}
+	talkCatalog, err := talk.LoadCatalog(storyWriter)
+	if err != nil {
+		return Dependencies{}, fmt.Errorf("load talk activities: %w", err)
+	}
 	return Dependencies{
 		Logger: logger,
 		Pipeline: generation.Pipeline{
@@ -50,5 +56,6 @@ func LoadDependencies(logger *slog.Logger) (Dependencies, error) {
 		lexicon:     terms,
 		illustrator: storyIllustrator,
 		kit:         artKit,
+		talkCatalog: talkCatalog,
 	}, nil
 }

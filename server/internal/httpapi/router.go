@@ -19,6 +19,7 @@ import (
 	"lullaleaf/server/internal/pdfexport"
 	"lullaleaf/server/internal/profile"
 	"lullaleaf/server/internal/story"
+	"lullaleaf/server/internal/talk"
 	"lullaleaf/server/internal/writer"
 )
 
@@ -29,6 +30,7 @@ type Handler struct {
 	Profiles   *profile.Service
 	Stories    *story.Service
 	PDFExports *pdfexport.Service
+	Talk       *talk.Service
 	Erasure    *erasure.Service
 	Writer     *writer.Writer
 	Kit        *kit.Kit

@@ -11,8 +11,5 @@ output-options:
   prefer-skip-optional-pointer-with-omitzero: true
   overlay:
     path: go-types.overlay.yaml
-  exclude-operation-ids:
-    - listTalkActivities
-    - startTalkActivity
 compatibility:
   always-prefix-enum-values: true
