@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefAttributes } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { spacing } from '@/design-system';
 
 /** A horizontally scrolling row that extends over the screen's gutters. */
-export function ScrollRow({ contentContainerStyle, ...scrollProps }: ScrollViewProps): ReactNode {
+export function ScrollRow({
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollViewProps & RefAttributes<ScrollView>): ReactNode {
   return (
     <ScrollView
       horizontal

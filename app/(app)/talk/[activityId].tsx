@@ -1,0 +1,1 @@
+export { TalkActivityScreen as default } from '@/features/talk/TalkActivityScreen';

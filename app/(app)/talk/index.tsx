@@ -1,0 +1,1 @@
+export { TalkListScreen as default } from '@/features/talk/TalkListScreen';
