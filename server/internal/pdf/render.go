@@ -41,11 +41,11 @@ type Page struct {
 // RenderStorybook returns a PDF with one A4 sheet for each page, and the title on the first.
 // The error wraps an *UnsupportedCharacterError when no embedded font can print a character.
 func RenderStorybook(storybook Storybook) ([]byte, error) {
-	title, err := shapeParagraph(storybook.Title, storybook.Language, getTitleStyle(storybook.Language))
+	title, err := newParagraph(storybook.Title, storybook.Language, getTitleStyle(storybook.Language))
 	if err != nil {
 		return nil, fmt.Errorf("shape title: %w", err)
 	}
-	narrations, narrationFontSize, err := shapeNarrations(storybook)
+	narrations, narrationFontSize, err := measureNarrations(storybook)
 	if err != nil {
 		return nil, err
 	}
@@ -55,7 +55,7 @@ func RenderStorybook(storybook Storybook) ([]byte, error) {
 	}
 
 	for index, page := range storybook.Pages {
-		pageNumber, err := shapeParagraph(strconv.Itoa(index+1), storybook.Language, pageNumberStyle)
+		pageNumber, err := newParagraph(strconv.Itoa(index+1), storybook.Language, pageNumberStyle)
 		if err != nil {
 			return nil, fmt.Errorf("shape page number %d: %w", index+1, err)
 		}
@@ -81,12 +81,12 @@ func RenderStorybook(storybook Storybook) ([]byte, error) {
 	return output.Bytes(), nil
 }
 
-// shapeNarrations returns the narration of each page, and the largest font size that fits them all.
-func shapeNarrations(storybook Storybook) (narrations []paragraph, fontSize float64, err error) {
+// measureNarrations returns the narration of each page, and the largest font size that fits them all.
+func measureNarrations(storybook Storybook) (narrations []paragraph, fontSize float64, err error) {
 	style := getNarrationStyle(storybook.Language)
 	fontSize = style.maxFontSize
 	for index, page := range storybook.Pages {
-		narration, err := shapeParagraph(page.Text, storybook.Language, style)
+		narration, err := newParagraph(page.Text, storybook.Language, style)
 		if err != nil {
 			return nil, 0, fmt.Errorf("shape narration of page %d: %w", index+1, err)
 		}
