@@ -1,6 +1,6 @@
 import type { StoryRecord } from '@/features/stories/storyRecord';
 
-import { getMonthIndex } from './dates';
+import { getMonthIndex, getMonthStart } from './dates';
 import { containsAllTerms, parseSearchTerms } from './storySearch';
 
 export interface LibraryFilters {
