@@ -116,7 +116,7 @@ func TestChangingAPersonToAWordRemovesTheAvatar(t *testing.T) {
 		contract.FamiliarItemInput{Kind: book.ItemKindWord, Label: "teddy", Avatar: item.Avatar})
 
 	apitest.RequireStatus(t, response, http.StatusOK)
-	expected := []contract.FamiliarItem{{ID: item.ID, Kind: book.ItemKindWord, Label: "teddy"}}
+	expected := []contract.FamiliarItem{{ID: item.ID, Kind: book.ItemKindWord, Label: "teddy", DrawnAs: "a teddy"}}
 	assert.Equal(t, expected, client.ListProfiles(t)[0].Items)
 }
 
