@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,9 @@ const PALETTES = {
   day: { panel: 'background', button: 'surface', text: 'text' },
   night: { panel: 'bedtimeBand', button: 'nightSurface', text: 'bedtimeNarration' },
 } as const;
+
+/** With large text in a shorter window, a fixed footer could fill the sheet or overflow it. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 440;
 
 const SLIDE_IN_ANIMATION = {
   animationName: {
@@ -47,6 +50,8 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isMotionReduced = useReducedMotion();
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
   const palette = PALETTES[tone];
   return (
     <KeyboardAvoidingView
@@ -57,7 +62,12 @@ export function SheetPanel({
         { paddingTop: insets.top + spacing.md },
       ]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.dismissArea]}
+      />
       <Animated.View
         accessibilityViewIsModal
         onAccessibilityEscape={onClose}
@@ -92,8 +102,9 @@ export function SheetPanel({
           contentContainerStyle={styles.content}
         >
           {children}
+          {!isFooterFixed && footer}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {isFooterFixed && footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -102,6 +113,7 @@ export function SheetPanel({
 const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'flex-end' },
   scrim: { backgroundColor: colors.scrim },
+  dismissArea: { outlineStyle: 'solid', outlineWidth: 0 },
   panel: {
     flexShrink: 1,
     width: '100%',
