@@ -116,7 +116,7 @@ function PdfSheet({ record }: { record: StoryRecord }): ReactNode {
           {getStoryTitle(story)}
         </Text>
         <Text variant="caption" color={palette.detail} isCentered>
-          Six A4 pages. Uses none of your stories.
+          Six A4 pages, sized for a home printer
         </Text>
       </View>
     </SheetPanel>

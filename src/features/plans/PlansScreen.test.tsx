@@ -76,7 +76,8 @@ test.each([
   ['needs a higher tier', 'reason=pdf&nextPath=/stories/story-1/pdf'],
 ])('returns to Home after a purchase when nextPath %s', async (_name, query) => {
   mockReceiptEndpoint(SUBSCRIBER);
-  await renderApp({ route: `/plans?${query}` });
+  const { user } = await renderApp({ route: `/plans?${query}` });
+  await user.press(await screen.findByRole('radio', { name: /^30 stories/ }));
   await pressButton('Choose 30 stories');
 
   await pressButton('Continue');

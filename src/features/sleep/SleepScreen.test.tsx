@@ -1,13 +1,16 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import { act, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { HttpResponse } from 'msw';
+import { useEffect } from 'react';
 
 import { getServices } from '@/core/services/registry';
 import { buildAccount, buildStory } from '@/testing/builders';
 import { pressButton, selectOption } from '@/testing/interactions';
 import { apiState, buildErrorResponse, mockEndpoint } from '@/testing/mockApi';
 import { renderApp } from '@/testing/renderApp';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 function mockSoundList() {
   mockEndpoint('get', '/sleep-sounds', () =>
@@ -90,15 +93,19 @@ test('Stop removes the now-playing bar from Home', async () => {
 });
 
 test('leave the Reader for Sleep Sounds: keep-awake is released', async () => {
-  const keepAwake = requireNativeModule('ExpoKeepAwake');
-  const activate = jest.spyOn(keepAwake, 'activate');
-  const deactivate = jest.spyOn(keepAwake, 'deactivate');
+  const events: string[] = [];
+  jest.mocked(useKeepAwake).mockImplementation(function useRecordedKeepAwake() {
+    useEffect(() => {
+      events.push('acquire');
+      return () => void events.push('release');
+    }, []);
+  });
   const story = buildStory();
   await renderApp({ route: `/stories/${story.id}`, stories: [story] });
-  await waitFor(() => expect(activate).toHaveBeenCalled());
+  await screen.findByText('Narration 1.');
 
   act(() => router.navigate('/sleep'));
 
   await screen.findByRole('button', { name: 'Soft rain, locked' });
-  expect(deactivate.mock.calls).toEqual(activate.mock.calls);
+  expect(events).toEqual(['acquire', 'release']);
 });

@@ -9,6 +9,7 @@ import { SCENE_BY_SOUND_ID } from './soundScenes';
 
 const SCENE_WIDTH = 390;
 const SCENE_HEIGHT = 230;
+const MOON_ELEVATION_RATIO = 0.6;
 /** The hills are equally high on every screen, so only what is above them is spread vertically. */
 const HILL_HEIGHT = 56;
 
@@ -37,8 +38,8 @@ export function SoundScenery({ soundId = '', height }: SoundSceneryProps): React
     <>
       <NightSky
         horizonY={horizonY}
-        moonY={horizonY - height * 0.58}
-        moonScale={height / SCENE_HEIGHT}
+        moonY={horizonY - height * MOON_ELEVATION_RATIO}
+        moonScale={Math.min(height / SCENE_HEIGHT, width / SCENE_WIDTH)}
       />
       <Svg aria-hidden width={width} height={horizonY} style={styles.scene}>
         {SCENE_BY_SOUND_ID[soundId]?.map(({ path, fill, stroke, opacity, placements }) =>

@@ -8,9 +8,14 @@ import { signOut } from '@/features/auth/sessionActions';
 import { disconnectApi, mockEndpoint } from '@/testing/mockApi';
 
 import type { FakeAudioPlayer } from './__mocks__/expo-audio';
+import { subscribeToHeadphonesDisconnect } from './modules/audio-output';
 import { pauseSound, playSound, setTimer, stopSound } from './sleepPlayer';
 import { usePlaybackStore } from './sleepStore';
 import type { TimerMinutes } from './sleepTimer';
+
+jest.mock('./modules/audio-output');
+
+const [disconnectHeadphones] = jest.mocked(subscribeToHeadphonesDisconnect).mock.calls[0]!;
 
 const MINUTE_SEC = 60;
 const RAIN = { id: 'rain', title: 'Rain', durationSec: 45, audioUrl: '/media/rain-v1.wav?s=1' };
@@ -178,6 +183,14 @@ test('a pause by the system, as for a call, is reported as paused', async () => 
   setPausedBySystem(true);
 
   expect(usePlaybackStore.getState().status).toBe('paused');
+});
+
+test('unplugged headphones pause playback', async () => {
+  const player = await playRain(15);
+
+  disconnectHeadphones();
+
+  expect(player.paused).toBe(true);
 });
 
 test('a player that is still loading is not reported as paused', async () => {

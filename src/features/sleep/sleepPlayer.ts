@@ -9,6 +9,7 @@ import { DisplayableError } from '@/core/api/errors';
 import type { SleepSound } from '@/core/api/generated';
 import { registerAccountReset } from '@/core/session/accountData';
 
+import { subscribeToHeadphonesDisconnect } from './modules/audio-output';
 import { usePlaybackStore, useSleepPreferences } from './sleepStore';
 import { computeVolume, createDeadline, type TimerMinutes } from './sleepTimer';
 import { downloadSound, findSoundFile } from './soundQueries';
@@ -22,6 +23,7 @@ let player: AudioPlayer | undefined;
 let latestRequestId = 0;
 
 registerAccountReset(stopSound);
+subscribeToHeadphonesDisconnect(pauseSound);
 
 /** Keeps a running timer, and restarts one that is fading or has ended. */
 function markPlaying(): void {

@@ -38,5 +38,6 @@ export function usePlaybackCaption(): string {
   if (status === 'paused') return 'Paused';
   if (timerMinutes === null) return 'Plays until you pause it';
   if (deadlineMs === null) return `Plays for ${timerMinutes} minutes`;
-  return `Fades out at ${new Date(deadlineMs).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' })}`;
+  const time = new Date(deadlineMs).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
+  return `Fades out at ${time}`;
 }

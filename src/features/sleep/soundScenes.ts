@@ -26,7 +26,7 @@ const NOTE = 'M2-16q2 4 9 6v5q-4-1-6.5-3V6a5.5 4.5 0 1 1-2.5-3.8z';
 // prettier-ignore
 const DROPS: Placement[] = [
   [28, -190, 0.8], [74, -168, 1], [40, -134, 1.1], [94, -112, 0.8], [66, -84, 0.9], [128, -66, 0.8],
-  [232, -58, 0.8], [266, -48, 1], [300, -60, 0.8], [316, -180, 0.9], [360, -156, 1.1], [336, -118, 0.8],
+  [232, -70, 0.8], [266, -60, 1], [300, -72, 0.8], [316, -180, 0.9], [360, -156, 1.1], [342, -118, 0.8],
 ];
 // prettier-ignore
 const FIREFLIES: Placement[] = [
@@ -61,7 +61,7 @@ export const SCENE_BY_SOUND_ID: Record<string, SceneLayer[]> = {
       path: WAVE,
       stroke: 'nightTeal',
       opacity: 0.7,
-      placements: [...createRow([62, 346], -38), ...createRow([154, 256], -22)],
+      placements: [...createRow([62, 346], -38), ...createRow([140, 278], -22)],
     },
   ],
   'night-garden': [
