@@ -15,6 +15,7 @@ import (
 	"lullaleaf/server/internal/illustrator/kit"
 	"lullaleaf/server/internal/profile"
 	"lullaleaf/server/internal/safety"
+	"lullaleaf/server/internal/writer/plotcheck"
 )
 
 func TestCatalogHasFourActivitiesForEachSkill(t *testing.T) {
@@ -136,23 +137,18 @@ func TestEveryLineIsShorterAt2To3ThanAt6To8(t *testing.T) {
 	}
 }
 
-func TestNoLineDependsOnTheFormOfAName(t *testing.T) {
+func TestEveryLineFollowsTheGrammarRulesForNames(t *testing.T) {
 	t.Parallel()
-	patternByLanguage := map[book.Language]string{
-		// A label can be in lower case or start with a vowel.
-		book.English: `(^|[.!?] |\b[Aa]n? )\{\{\.(Helper|Companion)`,
-		// A postposition needs the oblique form, and a person can need the honorific plural.
-		book.Hindi: `\.Companion\}\} (को|ने|से|का|की|के) |\.Helper\}\} (कहाँ )?है`,
-		// A case ending depends on the last sound of the name.
-		book.Malayalam: `\}\}\p{Malayalam}`,
-		// These words elide or contract.
-		book.French: `(?i)(^| )(à|de|le|la|que) \{\{`,
-	}
 
 	runForStepTemplates(loadTestCatalog(t), func(name string, template stepTemplate) {
-		for language, pattern := range patternByLanguage {
+		for _, language := range book.Languages {
 			for _, ageBand := range book.AgeBands {
-				assert.NotRegexp(t, pattern, template.getPrompt(ageBand).LineByLanguage.getText(language), name)
+				line := template.getPrompt(ageBand).LineByLanguage.getText(language)
+				if template.Subject == subjectCreature {
+					// Unlike a label, a sound is capitalised and can start a sentence.
+					line = strings.ReplaceAll(line, "{{.Item}}", "Moo")
+				}
+				assert.Empty(t, plotcheck.ListGrammarFaults(line, language), "%s: %s", name, line)
 			}
 		}
 	})

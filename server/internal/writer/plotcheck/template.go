@@ -2,6 +2,7 @@ package plotcheck
 
 import (
 	"errors"
+	"fmt"
 	"regexp"
 	"strings"
 
@@ -43,6 +44,21 @@ var (
 	missingElisionPattern = regexp.MustCompile(`(?i)(^|\PL)(le|de|du|au|ce) (éléphant|ourson)`)
 )
 
+// ListGrammarFaults returns one message for each rule of language that the template source breaks.
+func ListGrammarFaults(source string, language book.Language) []string {
+	var faults []string
+	neutralSource := genderedFormsPattern.ReplaceAllString(source, "")
+	for _, rule := range grammarRules {
+		if rule.language != "" && rule.language != language {
+			continue
+		}
+		if match := rule.pattern.FindString(neutralSource); match != "" {
+			faults = append(faults, fmt.Sprintf("at <%s>, %s", strings.TrimSpace(match), rule.advice))
+		}
+	}
+	return faults
+}
+
 // checkTemplate checks the syntax, grammar and safety of one required template.
 func (c narrationCheck) checkTemplate(location, source string, hasItem bool) {
 	if source == "" {
@@ -50,14 +66,8 @@ func (c narrationCheck) checkTemplate(location, source string, hasItem bool) {
 		return
 	}
 	c.checkPlaceholders(location, source, hasItem)
-	neutralSource := genderedFormsPattern.ReplaceAllString(source, "")
-	for _, rule := range grammarRules {
-		if rule.language != "" && rule.language != c.language {
-			continue
-		}
-		if match := rule.pattern.FindString(neutralSource); match != "" {
-			c.addFault(location, "at <%s>, %s", strings.TrimSpace(match), rule.advice)
-		}
+	for _, fault := range ListGrammarFaults(source, c.language) {
+		c.addFault(location, "%s", fault)
 	}
 	texts, err := c.renderVariants(source, typicalLabels)
 	c.addError(location, err)
