@@ -14,7 +14,6 @@ scenes:
     helper: {pose: stand, expression: smile, mood: calm}
     figures:
       - {role: child, pose: hold, expression: happy, heldProp: milk}
-      - {prop: bread}
   - sky: morning
     shot: wide
     person: {pose: walk, expression: smile, mood: walking}
@@ -59,30 +58,30 @@ languages:
       farm: 'Down by the barn'
     pages:
       - altText: 'In the kitchen, {{.Child}} holds a mug of milk, with {{.Helper}} nearby.'
-        2-3: 'Slurp! Milk and honey. “Thank you!” “Not me!” said {{.Helper}}.'
+        2-3: '{{.Child}} slurped milk and honey. “Thank the cow!” said {{.Helper}}.'
         4-5: 'Slurp! Milk and honey. “Thank you!” said {{.Child}}. “Don’t thank ME,” said {{.Helper}}. “Try the barn!”'
         6-8: 'Slurp! Milk and honey. “Thank you!” said {{.Child}}, through a milk moustache. “Don’t thank ME,” said {{.Helper}}. “I only fetched it. Try the barn!”'
 
       - altText: '{{.Setting}}, {{.Child}} shows the mug to a happy little {{.Companion}}.'
-        2-3: '“Thank you, little {{.Companion}}!” “Moo! Not me! Ask the bee.”'
-        4-5: '“Thank you!” “Moo! Don’t thank ME,” said the little {{.Companion}}. “Mum makes milk from flowers. Ask the bee!”'
+        2-3: '“Thank you for the milk!” “Moo! Now thank the bee!”'
+        4-5: '“Thank you!” “Moo! Don’t thank ME,” said the little {{.Companion}}. “Mum munches grass and flowers. Follow the bee!”'
         6-8: '“Moo! Don’t thank ME,” said the little {{.Companion}}. “Mum makes it from grass and flowers. Follow the bee. Nice moustache!”'
         person: 'Behind them trotted {{.Item}}.'
         word: '“Moo” is cow for “{{.Item}}”.'
-        place: 'Off they went, past a sign: {{.Item}}.'
+        place: 'So off they went, right past {{.Item}}.'
 
       - altText: '{{.Child}} and the little {{.Companion}} run after a bee across the meadow.'
-        2-3: '“Thank you, bee!” “Buzz! Not me! Ask the flowers.”'
+        2-3: '“Thank you for the honey!” “Buzz! Now thank the flowers!”'
         4-5: 'Zig, zag, puff, puff! “Thank you, bee!” “Buzz! Don’t thank ME. My honey comes from flowers!”'
         6-8: 'Zig, zag, puff! “Thank you for the honey!” “Buzz! Don’t thank ME. Thank the flowers!” This thank-you was getting heavy.'
         word: 'The bee buzzed, “{{.Item}}!”'
-        place: 'The bee’s next stop: {{.Item}}.'
+        place: 'The bee took a shortcut past {{.Item}}.'
 
       - altText: '{{.Child}} kneels by some drooping flowers. The little {{.Companion}} looks sad.'
         2-3: '“Thank you, flowers!” Droop, droop. Oh! They’re thirsty.'
         4-5: '“Thank you, flowers!” But the flowers only drooped. “You made my breakfast,” said {{.Child}}. “Who makes YOURS?”'
         6-8: '“Thank you, flowers!” They only drooped. {{.Child}}’s full tummy felt funny. “You made my breakfast. Who makes YOURS?”'
-        place: 'The rain was away on a trip: {{.Item}}.'
+        place: 'The rain had all gone to {{.Item}}.'
 
       - altText: '{{.Child}} waters the flowers, which stand tall again. The bee is back.'
         2-3: 'Splish, splosh! {{.Child}} brought water. “Breakfast, flowers!”'
@@ -92,7 +91,7 @@ languages:
         word: 'The smallest one sighed, “{{.Item}}”.'
 
       - altText: 'At sunset, {{.Child}} sits laughing with a flower, a mug and the little {{.Companion}}.'
-        2-3: '“Thank you, {{.Child}}!” “Not me! Thank the watering can!”'
+        2-3: '“Thank you for the water, {{.Child}}!” sang the flowers. Slurp!'
         4-5: '“Thank you,” whispered a flower. “Don’t thank ME,” giggled {{.Child}}. “Thank the watering can!” Slurp!'
         6-8: 'At sunset came a tiny, flowery whisper. “Thank you.” “Don’t thank ME, thank the…” {{.Child}} stopped, and smiled. “No, I’ll keep that one.”'
 
@@ -102,31 +101,31 @@ languages:
     settingPhrases:
       farm: 'गौशाला के पास'
     pages:
-      - altText: 'रसोई में {{.Child}} के हाथ में दूध का मग है। {{.Helper}} का साथ है।'
-        2-3: 'सुड़-सुड़! शहद वाला दूध। “शुक्रिया!” {{.Helper}} ने कहा, “मुझे नहीं!”'
+      - altText: 'रसोई में {{.Child}} के हाथ में दूध का मग है। {{.Helper}} की नज़र उसी पर है।'
+        2-3: 'सुड़-सुड़! {{.Child}} ने शहद वाला दूध पिया। {{.Helper}} ने कहा, “गाय को शुक्रिया कहो!”'
         4-5: 'सुड़-सुड़! शहद वाला दूध पीकर {{.Child}} ने कहा, “शुक्रिया!” {{.Helper}} ने कहा, “मुझे नहीं, गौशाला में कहो!”'
         6-8: 'सुड़-सुड़! शहद वाले दूध से {{.Child}} की मूँछें बन गईं। “शुक्रिया!” {{.Helper}} ने कहा, “मुझे नहीं! मैंने तो बस लाकर दिया। गौशाला में कहो!”'
 
       - altText: '{{.Setting}} {{.Child}} ने नन्हे {{.Companion.Oblique}} को अपना मग दिखाया है।'
-        2-3: '“शुक्रिया, नन्हे {{.Companion.Oblique}}!” “अम्माँऽ! मुझे नहीं, मधुमक्खी से कहो!”'
+        2-3: '“दूध के लिए शुक्रिया!” {{.Companion}} रँभाया, “अब मधुमक्खी से कहो!”'
         4-5: '“शुक्रिया!” नन्हा {{.Companion}} रँभाया, “मुझे नहीं! माँ घास और फूल खाकर दूध बनाती है। मधुमक्खी से पूछो!”'
         6-8: 'नन्हा {{.Companion}} रँभाया, “मुझे नहीं! दूध तो माँ बनाती है, घास और फूल खाकर। रास्ता मधुमक्खी जानती है। मूँछें बढ़िया हैं!”'
         person: '{{.Item}} ने कहा, “चलो, मैं भी चलूँ!”'
         word: 'जाते-जाते वह बोला, “{{.Item}}!”'
-        place: 'अब क्या {{.Item}} भी जाना पड़ेगा?'
+        place: 'रास्ते में {{.Item}} भी देखते चले।'
 
       - altText: 'मैदान में {{.Child}} और नन्हे {{.Companion.Oblique}} ने मधुमक्खी के पीछे दौड़ लगाई है।'
-        2-3: '“शुक्रिया, मधुमक्खी!” “भन-भन! मुझे नहीं, फूलों से कहो!”'
+        2-3: '“शहद के लिए शुक्रिया!” “भन-भन! अब फूलों से कहो!”'
         4-5: 'इधर भागो, उधर भागो! “शुक्रिया, मधुमक्खी!” “भन-भन! मुझे नहीं! शहद तो फूलों से आता है।”'
         6-8: 'इधर भागो, उधर भागो! “शहद का शुक्रिया!” “भन-भन! मुझे नहीं, फूलों से कहो!” उफ़, यह शुक्रिया तो कोई लेता ही नहीं!'
         word: '“{{.Item}}!” कहकर वह उड़ गई।'
-        place: 'मधुमक्खी को अभी {{.Item}} भी जाना था।'
+        place: 'मधुमक्खी {{.Item}} देखने उड़ चली।'
 
-      - altText: 'मुरझाए फूलों के पास {{.Child}} ने घुटने टिकाए हैं। नन्हा {{.Companion}} उदास है।'
+      - altText: 'मुरझाए फूलों के पास {{.Child}} घुटनों के बल {{selectForm .Child "बैठी है" "बैठा है" "है"}}। नन्हा {{.Companion}} उदास है।'
         2-3: '“शुक्रिया, फूलो!” फूल चुप। अरे, ये तो प्यासे हैं!'
         4-5: '“शुक्रिया, फूलो!” पर फूल मुरझाए पड़े थे। {{.Child}} ने पूछा, “मेरा नाश्ता तुमने बनाया। तुम्हारा कौन बनाता है?”'
         6-8: '“शुक्रिया, फूलो!” कोई जवाब नहीं। धूप में सबके सिर झुके थे। {{.Child}} को बुरा लगा, “मेरा नाश्ता तुमने बनाया। और तुम्हारा?”'
-        place: 'बादल तो {{.Item}} घूमने गए थे।'
+        place: 'बादल तो {{.Item}} देखने गए थे।'
 
       - altText: '{{.Child}} ने फूलों को पानी दिया है। फूल खिल उठे हैं और मधुमक्खी लौट आई है।'
         2-3: 'झर-झर! {{.Child}} ने पानी दिया। “लो फूलो, नाश्ता!”'
@@ -136,9 +135,9 @@ languages:
         word: 'सबसे छोटा फूल बोला, “{{.Item}}!”'
 
       - altText: 'शाम को फूल, मग और नन्हे {{.Companion.Oblique}} के बीच {{.Child}} की हँसी छूट गई है।'
-        2-3: '“शुक्रिया, {{.Child}}!” “मुझे नहीं, फुहारे से कहो!”'
+        2-3: 'फूल बोले, “पानी के लिए शुक्रिया, {{.Child}}!” सुड़-सुड़!'
         4-5: 'एक फूल फुसफुसाया, “शुक्रिया!” {{.Child}} {{selectForm .Child "खिलखिलाई" "खिलखिलाया" "ने हँसकर कहा"}}, “मुझे नहीं, फुहारे से कहो!” सुड़-सुड़!'
-        6-8: 'शाम को एक फूल फुसफुसाया, “शुक्रिया!” “मुझे नहीं…” कहते-कहते {{.Child}} {{selectForm .Child "मुस्कुराई" "मुस्कुराया" "ने मुस्कुरा दिया"}}, “अच्छा, लाओ। यह वाला मेरा!”'
+        6-8: 'शाम को एक फूल फुसफुसाया, “शुक्रिया!” “मुझे नहीं…” कहते-कहते {{.Child}} {{selectForm .Child "मुस्कुराई" "मुस्कुराया" "ने हँसकर कहा"}}, “अच्छा, लाओ। यह वाला मेरा!”'
 
   ml:
     title: '{{.Child}} കൊണ്ടുനടന്ന നന്ദി'
@@ -147,20 +146,20 @@ languages:
       farm: 'തൊഴുത്തിനരികിൽ'
     pages:
       - altText: 'അടുക്കളയിൽ {{.Child}} ഒരു കപ്പ് പാലുമായി നിൽക്കുന്നു. {{.Helper}} അടുത്തുണ്ട്.'
-        2-3: 'ഹായ്, തേൻ ചേർത്ത പാൽ! “നന്ദി!” {{.Helper}} പറഞ്ഞു: “എന്നോടല്ല!”'
+        2-3: '{{.Child}} തേൻ ചേർത്ത പാൽ കുടിച്ചു. {{.Helper}} പറഞ്ഞു: “പശുവിനോടു നന്ദി പറയണേ!”'
         4-5: 'തേൻ ചേർത്ത പാൽ {{.Child}} മടമടാ കുടിച്ചു. “നന്ദി!” {{.Helper}} പറഞ്ഞു: “എന്നോടല്ല! തൊഴുത്തിൽ ചെന്നു പറയൂ.”'
         6-8: 'തേൻ ചേർത്ത പാൽ {{.Child}} മടമടാ കുടിച്ചു. ദാ, പാൽമീശ! “നന്ദി!” {{.Helper}} പറഞ്ഞു: “എന്നോടല്ല! ഞാൻ കൊണ്ടുവന്നതേയുള്ളൂ. തൊഴുത്തിൽ ചെന്നു പറയൂ.”'
 
       - altText: '{{.Setting}} {{.Child}} കപ്പു നീട്ടിക്കാണിക്കുന്നു. {{.Companion}} തുള്ളിച്ചാടുന്നു.'
-        2-3: '“നന്ദി!” {{.Companion}} പറഞ്ഞു: “മ്പേ! എന്നോടല്ല, തേനീച്ചയോട്!”'
-        4-5: '“നന്ദി!” {{.Companion}} പറഞ്ഞു: “മ്പേ! എന്നോടല്ല! പുല്ലും പൂവും തിന്നാ അമ്മ പാൽ തരുന്നത്. തേനീച്ചയോടു ചോദിക്ക്!”'
+        2-3: '“പാലിനു നന്ദി!” “മ്പേ! ഇനി തേനീച്ചയോടു പറയൂ!”'
+        4-5: '“നന്ദി!” {{.Companion}} പറഞ്ഞു: “മ്പേ! എന്നോടല്ല! പുല്ലും പൂവും തിന്നിട്ടാ അമ്മ പാൽ തരുന്നത്. തേനീച്ചയോടു ചോദിക്ക്!”'
         6-8: '{{.Companion}} പറഞ്ഞു: “മ്പേ! എന്നോടല്ല! പുല്ലും പൂവും തിന്ന് അമ്മ തരുന്നതാ. വഴി തേനീച്ചയ്ക്കറിയാം. മീശ കൊള്ളാം!”'
         person: '{{.Item}} പിന്നാലെ കൂടി.'
         word: 'പിന്നെയൊരു നീട്ടിവിളി: “{{.Item}}!”'
         place: 'ഇനി {{.Item}} വരെ പോകേണ്ടിവരുമോ?'
 
       - altText: 'പുൽമേട്ടിൽ {{.Child}} തേനീച്ചയുടെ പിന്നാലെ ഓടുന്നു. {{.Companion}} കൂടെയുണ്ട്.'
-        2-3: '“നന്ദി, തേനീച്ചേ!” “മ്മ്മ്! എന്നോടല്ല, പൂക്കളോട്!”'
+        2-3: '“തേനിനു നന്ദി!” തേനീച്ച മൂളി: “ഇനി പൂക്കളോടു പറയൂ!”'
         4-5: 'അങ്ങോട്ടോടി, ഇങ്ങോട്ടോടി! “നന്ദി, തേനീച്ചേ!” തേനീച്ച മൂളി: “എന്നോടല്ല! തേൻ തരുന്നതു പൂക്കളാ!”'
         6-8: 'അങ്ങോട്ടോടി, ഇങ്ങോട്ടോടി! “തേനിനു നന്ദി!” തേനീച്ച മൂളി: “എന്നോടല്ല, പൂക്കളോട്!” ശ്ശെടാ, ഈ നന്ദി ആർക്കും വേണ്ടേ?'
         word: '“{{.Item}}” എന്നും പറഞ്ഞ് അതു പറന്നു.'
@@ -173,16 +172,16 @@ languages:
         place: 'മഴ {{.Item}} കാണാൻ പോയിരിക്കുകയാണ്.'
 
       - altText: '{{.Child}} പൂക്കൾ നനയ്ക്കുന്നു. അവ നിവർന്നുനിൽക്കുന്നു. തേനീച്ച തിരിച്ചെത്തി.'
-        2-3: 'ചിലുചിലെ {{.Child}} വെള്ളമൊഴിച്ചു. “കുടിച്ചോ, പൂക്കളേ!”'
-        4-5: '{{.Child}} പൂപ്പാട്ട താങ്ങിക്കൊണ്ടുവന്നു. ചിലുചിലെ വെള്ളം! “വയറുനിറയെ കുടിച്ചോ!” പൂക്കൾ നിവർന്നു. ടിങ്! ടിങ്!'
-        6-8: '{{.Child}} തൊഴുത്തിൽനിന്നു വെള്ളം താങ്ങിക്കൊണ്ടുവന്നു. ചിലുചിലെ ഒഴിച്ചു. “വയറുനിറയെ കുടിച്ചോ!” പൂക്കൾ തലപൊക്കി. ടിങ്! ടിങ്!'
+        2-3: 'ശുർർ! {{.Child}} വെള്ളമൊഴിച്ചു. “കുടിച്ചോളൂ, പൂക്കളേ!”'
+        4-5: '{{.Child}} വെള്ളം താങ്ങിക്കൊണ്ടുവന്നു. ശുർർ! “വയറുനിറയെ കുടിച്ചോളൂ!” പൂക്കൾ നിവർന്നു. ടിങ്! ടിങ്!'
+        6-8: '{{.Child}} തൊഴുത്തിൽനിന്നു വെള്ളം താങ്ങിക്കൊണ്ടുവന്നു. ശുർർ! “വയറുനിറയെ കുടിച്ചോളൂ!” പൂക്കൾ തലപൊക്കി. ടിങ്! ടിങ്!'
         person: '“ഇനിയും വേണോ?” {{.Item}} ചോദിച്ചു.'
         word: 'കുഞ്ഞുപൂവ് പറഞ്ഞു: “{{.Item}}!”'
 
       - altText: 'സന്ധ്യക്ക് പൂവിനും കപ്പിനുമരികിൽ {{.Child}} ചിരിച്ചുകൊണ്ടിരിക്കുന്നു. {{.Companion}} കൂടെയുണ്ട്.'
-        2-3: '“നന്ദി, {{.Child}}!” “എന്നോടല്ല, കിണറിനോട്!”'
-        4-5: 'ഒരു പൂവ് മന്ത്രിച്ചു: “നന്ദി!” {{.Child}} കുടുകുടെ ചിരിച്ചു: “എന്നോടല്ല, കിണറിനോടു പറയൂ!”'
-        6-8: 'സന്ധ്യക്ക് ഒരു പൂവ് മന്ത്രിച്ചു: “നന്ദി!” “എന്നോടല്ല…” {{.Child}} ഒന്നു നിർത്തി, പുഞ്ചിരിച്ചു. “അല്ലെങ്കിൽ വേണ്ട, ഇതു ഞാനെടുത്തോളാം!”'
+        2-3: 'പൂക്കൾ തലയാട്ടി: “വെള്ളത്തിനു നന്ദി, {{.Child}}!”'
+        4-5: 'ഒരു പൂവ് പതുക്കെ പറഞ്ഞു: “നന്ദി!” {{.Child}} കുടുകുടെ ചിരിച്ചു: “എന്നോടല്ല, കിണറിനോടു പറയൂ!”'
+        6-8: 'സന്ധ്യക്ക് ഒരു പൂവ് പതുക്കെ പറഞ്ഞു: “നന്ദി!” “എന്നോടല്ല…” {{.Child}} ഒന്നു നിർത്തി, പുഞ്ചിരിച്ചു. “അല്ലെങ്കിൽ വേണ്ട, ഇതു ഞാനെടുത്തോളാം!”'
 
   fr:
     title: '{{.Child}} et le merci voyageur'
@@ -191,30 +190,30 @@ languages:
       farm: 'Devant l’étable'
     pages:
       - altText: 'Dans la cuisine, {{.Child}} tient une tasse de lait. À côté, {{.Helper}} sourit.'
-        2-3: 'Slurp ! Du lait au miel. « Dis merci à la vache ! » dit {{.Helper}}.'
+        2-3: 'Slurp ! {{.Child}} boit du lait au miel. « Dis merci à la vache ! » sourit {{.Helper}}.'
         4-5: 'Slurp ! Du lait au miel. {{.Child}} dit merci. « Ce merci n’est pas pour moi, répond {{.Helper}}. Va voir à l’étable ! »'
         6-8: 'Slurp ! Du lait au miel. « Merci ! » dit {{.Child}} sous sa moustache blanche. « Ce merci n’est pas pour moi, répond {{.Helper}}. Va voir à l’étable ! »'
 
       - altText: '{{.Setting}}, {{.Child}} montre sa tasse à un petit {{.Companion}} joyeux.'
-        2-3: '« Merci, petit {{.Companion}} ! » « Meuh ! Dis merci à l’abeille ! »'
-        4-5: '« Meuh ! Pas pour moi, dit le petit {{.Companion}}. Maman fait son lait avec des fleurs. Suis l’abeille ! »'
-        6-8: '« Meuh ! Pas pour moi, dit le petit {{.Companion}}. Maman fait son lait avec des fleurs. Suis l’abeille. Jolie moustache ! »'
+        2-3: '« Merci pour le lait ! » « Meuh ! Dis merci à l’abeille ! »'
+        4-5: '« Meuh ! Pas pour moi, dit le petit {{.Companion}}. Maman broute de l’herbe et des fleurs. Suis l’abeille ! »'
+        6-8: '« Meuh ! Pas pour moi, dit le petit {{.Companion}}. Maman broute de l’herbe et des fleurs. Suis l’abeille. Jolie moustache ! »'
         person: 'Derrière, {{.Item}} trottine.'
         word: 'En vache, « {{.Item}} » se dit « meuh ».'
-        place: 'En route, un panneau : {{.Item}}.'
+        place: 'En route, on passe devant {{.Item}}.'
 
       - altText: '{{.Child}} et le petit {{.Companion}} courent après une abeille dans le pré.'
-        2-3: '« Merci, l’abeille ! » « Bzzz ! Dis merci aux fleurs ! »'
+        2-3: '« Merci pour le miel ! » « Bzzz ! Dis merci aux fleurs ! »'
         4-5: 'Zig, zag, ouf ! « Merci, l’abeille ! » « Bzzz ! Pas pour moi ! Mon miel vient des fleurs. »'
         6-8: 'Zig, zag, ouf ! « Merci pour le miel ! » « Bzzz ! Pas pour moi ! Pour les fleurs ! » Ce merci commence à peser lourd.'
         word: 'L’abeille fredonne « {{.Item}} ».'
-        place: 'L’abeille file. Direction : {{.Item}}.'
+        place: 'L’abeille fait un détour par {{.Item}}.'
 
       - altText: '{{.Child}} est à genoux près de fleurs fanées. Le petit {{.Companion}} est triste.'
         2-3: '« Merci, les fleurs ! » Oh… Elles ont soif !'
         4-5: '« Merci, les fleurs ! » Mais elles piquent du nez. « Vous faites mon petit déjeuner, dit {{.Child}}. Qui fait le vôtre ? »'
         6-8: '« Merci, les fleurs ! » Silence. Elles piquent du nez. {{.Child}} a le cœur serré. « Vous me nourrissez… Et vous, qui vous nourrit ? »'
-        place: 'La pluie est loin : {{.Item}}.'
+        place: 'La pluie préfère {{.Item}}.'
 
       - altText: '{{.Child}} arrose les fleurs, qui se redressent. L’abeille est revenue.'
         2-3: 'Flic, floc ! {{.Child}} apporte de l’eau. « À table, les fleurs ! »'
@@ -224,6 +223,6 @@ languages:
         word: 'La plus petite soupire : « {{.Item}} ».'
 
       - altText: 'Au coucher du soleil, {{.Child}} rit entre une fleur, sa tasse et le petit {{.Companion}}.'
-        2-3: '« Merci, {{.Child}} ! » « Dis merci à l’arrosoir ! »'
+        2-3: '« Merci pour l’eau, {{.Child}} ! » chantent les fleurs. Slurp !'
         4-5: '« Merci », murmure une fleur. « Pas pour moi, pouffe {{.Child}}. Pour l’arrosoir ! » Slurp !'
         6-8: 'Le soir, une fleur murmure : « Merci. » « Ce merci n’est pas pour… » {{.Child}} s’arrête et sourit. « Oh, et puis si. Celui-là, je le garde. »'

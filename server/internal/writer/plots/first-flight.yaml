@@ -58,11 +58,11 @@ languages:
       cave: 'Outside the cave'
     pages:
       - altText: '{{.Setting}}, {{.Child}} points at a stone. A little {{.Companion}} has just bumped down from it.'
-        2-3: 'A little {{.Companion}}, a little stone. Flap, flap… BUMP!'
+        2-3: '{{.Child}}’s little {{.Companion}} wanted to fly. Flap, flap… BUMP!'
         4-5: '{{.Child}}’s little {{.Companion}} wanted to fly. First, a stone. Flap, flap. “Am I flying?” BUMP.'
         6-8: '{{.Setting}}, {{.Child}} was giving flying lessons. The little {{.Companion}} hopped off a stone. Flap, flap. “Am I flying?” BUMP.'
         word: 'Up came a cross little “{{.Item}}”.'
-        place: 'The flight plan said: {{.Item}}.'
+        place: 'That was no way to get to {{.Item}}!'
 
       - altText: 'In the forest, {{.Child}} cheers on the little {{.Companion}} beside a log.'
         2-3: '“Try a log!” said {{.Child}}. Flap, flap… BUMP!'
@@ -80,33 +80,33 @@ languages:
         2-3: '{{.Child}} had an idea. “Don’t stop! One more flap!”'
         4-5: '{{.Child}} thought hard. “You stop flapping when you ask! This time, just do one more flap.”'
         6-8: '{{.Child}} was tired too, but thought through every bump. “That’s it! You stop flapping to ask! Once more? I’ll run with you.”'
-        place: '“Think where we could go: {{.Item}}!”'
+        place: '“Then we can fly to {{.Item}}!”'
 
       - altText: 'The little dragon flies through the sunset while {{.Child}} runs below.'
-        2-3: 'Flap! “One more!” Flap! “One more!” “I’m FLYING!”'
+        2-3: 'Flap! “One more!” Flap! “One more!” The little {{.Companion}} FLEW!'
         4-5: '{{.Child}} ran alongside. “Am I…” “One more flap!” “Am I…” “One more flap! Now… look DOWN!”'
         6-8: '{{.Child}} ran and flapped too. “Am I…” “One more flap!” “Am I…” “One more!” “Why have you gone so SMALL?” “You’re FLYING!”'
         person: 'Down ducked {{.Item}}. Whoosh!'
         word: 'A roar shook the clouds: “{{.Item}}!”'
-        place: '“I can see for miles! Look: {{.Item}}!”'
+        place: '“I can see {{.Item}} from here!”'
 
       - altText: 'At dusk, {{.Child}} sits by the little {{.Companion}}, asleep next to a bush.'
-        2-3: 'BUMP! “Tomorrow, we try landing,” said {{.Child}}.'
+        2-3: 'Down, down… BUMP! “Tomorrow, we’ll try landing,” said {{.Child}}.'
         4-5: 'Round the mountain, over the trees, and… BUMP. “Tomorrow,” whispered {{.Child}} to the sleepy {{.Companion}}, “we’ll try landing.”'
         6-8: 'The little {{.Companion}} flew until dusk. Then… BUMP, into a bush, already yawning. “Tomorrow,” whispered {{.Child}}, “we’ll start on landing.”'
 
   hi:
     title: '{{.Child}} और पहली उड़ान'
-    closingQuestion: 'कब तुम्हारा मन करता है कि अब बस? तब मैं क्या कहूँ कि एक बार और हो जाए?'
+    closingQuestion: 'कब तुम्हारा मन करता है कि अब रहने दें? तब मैं क्या कहूँ कि तुम एक बार और कोशिश करो?'
     settingPhrases:
       mountain: 'ऊँचे पहाड़ पर'
       cave: 'गुफा के बाहर'
     pages:
       - altText: '{{.Setting}} {{.Child}} का इशारा एक पत्थर की ओर है। नन्हा {{.Companion}} अभी उससे कूदा है।'
-        2-3: 'नन्हा {{.Companion}} पत्थर से कूदा। फड़-फड़… धम्म!'
+        2-3: 'नन्हे {{.Companion.Oblique}} को उड़ना था। फड़-फड़… धम्म!'
         4-5: '{{.Child}} के नन्हे {{.Companion.Oblique}} को उड़ना था। वह पत्थर से कूदा। फड़-फड़! “मैं उड़ा क्या?” धम्म!'
         6-8: '{{.Setting}} {{.Child}} ने उड़ने की पाठशाला खोली। नन्हा {{.Companion}} पत्थर से कूदा। फड़-फड़! “मैं उड़ा क्या?” धम्म!'
-        word: 'पूँछ सहलाकर बोला, “{{.Item}}!”'
+        word: 'वह पूँछ सहलाकर बोला, “{{.Item}}!”'
         place: 'उसे उड़कर {{.Item}} देखने जाना था।'
 
       - altText: 'जंगल में लट्ठे के पास {{.Child}} ने नन्हे {{.Companion.Oblique}} का हौसला बढ़ाया है।'
@@ -116,7 +116,7 @@ languages:
         person: '{{.Item}} ने हर बार कहा, “उई!”'
         word: '“{{.Item}}” बोलकर कूदा, तब भी धम्म।'
 
-      - altText: 'टीले के नीचे उदास नन्हे {{.Companion.Oblique}} के पास {{.Child}} ने घुटने टिकाए हैं। {{.Helper}} का साथ है।'
+      - altText: 'टीले के नीचे नन्हा {{.Companion}} उदास बैठा है। {{.Child}} और {{.Helper}} उसके पास हैं।'
         2-3: 'टीले से… धम्म-धड़ाम! {{.Helper}} ने कहा, “पंख अच्छे चले!”'
         4-5: 'अब टीला! “मैं उड़ा क्या?” लुढ़क-पुढ़क धम्म! {{.Helper}} ने कहा, “पंख जितनी देर चले, बढ़िया चले।”'
         6-8: 'अब टीला! “मैं उड़ा क्या?” लुढ़क-पुढ़क धम्म! {{.Companion}} सुबका, “मैं पैदल ही ठीक हूँ।” {{.Helper}} ने कहा, “पर पंख जितनी देर चले, बढ़िया चले।”'
@@ -125,7 +125,7 @@ languages:
         2-3: '{{.Child}} को सूझा, “रुकना मत! पंख चलाते रहो!”'
         4-5: '{{.Child}} ने खूब सोचा। “अरे, पूछते समय तुम पंख रोक देते हो! इस बार बस चलाते रहना।”'
         6-8: 'थकान तो {{.Child}} को भी थी। पर तभी सूझा, “पूछते समय तुम पंख रोक देते हो! चलो फिर से। इस बार हम साथ दौड़ेंगे।”'
-        place: '“फिर उड़कर {{.Item}} चलेंगे!”'
+        place: '“फिर उड़कर {{.Item}} देखेंगे!”'
 
       - altText: 'ढलते सूरज में नन्हा ड्रैगन उड़ रहा है। नीचे {{.Child}} ने दौड़ लगाई है।'
         2-3: 'फड़! “और चलाओ!” फड़! “और चलाओ!” वह उड़ गया!'
@@ -135,8 +135,8 @@ languages:
         word: 'वह बादलों से बोला, “{{.Item}}!”'
         place: 'अब वह {{.Item}} भी देख सकता था!'
 
-      - altText: 'साँझ को झाड़ी के पास नन्हा {{.Companion}} सो रहा है। {{.Child}} का साथ है।'
-        2-3: 'धम्म! {{.Child}} ने कहा, “उतरना कल सीखेंगे!”'
+      - altText: 'शाम को झाड़ी के पास नन्हा {{.Companion}} सो रहा है। {{.Child}} पास ही {{selectForm .Child "बैठी है" "बैठा है" "है"}}।'
+        2-3: 'नीचे, नीचे… धम्म! {{.Child}} ने कहा, “उतरना कल सीखेंगे!”'
         4-5: 'पहाड़ का चक्कर, पेड़ों की सैर, और… धम्म! {{.Child}} ने उनींदे {{.Companion.Oblique}} से कहा, “उतरना कल सीखेंगे।”'
         6-8: 'जुगनू निकलने तक {{.Companion}} उड़ता रहा। फिर जम्हाई लेते-लेते झाड़ी में… धम्म! {{.Child}} ने उसे थपकी दी, “सो जाओ। उतरना कल सीखेंगे।”'
 
@@ -148,7 +148,7 @@ languages:
       cave: 'ഗുഹയുടെ മുറ്റത്ത്'
     pages:
       - altText: '{{.Setting}} {{.Child}} ഒരു കല്ലു ചൂണ്ടിക്കാണിക്കുന്നു. അതിൽനിന്നു ചാടിയ {{.Companion}} അമ്പരന്നുനിൽക്കുന്നു.'
-        2-3: '{{.Companion}} കല്ലിൽനിന്നു ചാടി. പട, പട… ധും!'
+        2-3: '{{.Companion}} പറക്കാൻ നോക്കി. പട, പട… ധും!'
         4-5: 'പറക്കാൻ കൊതിച്ച് {{.Companion}} കല്ലിൽനിന്നു ചാടി. പട, പട! “{{.Child}}, ഞാൻ പറന്നോ?” ധും!'
         6-8: '{{.Setting}} {{.Child}} പറക്കൽ പഠിപ്പിക്കുകയാണ്. {{.Companion}} ഒരു കല്ലിൽനിന്നു ചാടി. പട, പട! “ഞാൻ പറന്നോ?” ധും!'
         word: 'വാലു തടവി പാവം പറഞ്ഞു: “{{.Item}}!”'
@@ -156,7 +156,7 @@ languages:
 
       - altText: 'കാട്ടിൽ തടിക്കരികിൽ {{.Companion}} നിൽക്കുന്നു. {{.Child}} പ്രോത്സാഹിപ്പിക്കുന്നു.'
         2-3: '{{.Child}} പറഞ്ഞു: “ഇനി തടിയിൽനിന്ന്!” പട, പട… ധും!'
-        4-5: '{{.Child}} പറഞ്ഞു: “ഇനി തടിയിൽനിന്നു ചാട്!” പട, പട, പട! “ഞാൻ പറന്നോ?” ധും! “പറക്കാറായതാ!”'
+        4-5: '{{.Child}} പറഞ്ഞു: “ഇനി തടിയിൽനിന്നു ചാട്!” പട, പട, പട! “ഞാൻ പറന്നോ?” ധും! “ഇത്തിരികൂടിയേ ഉള്ളൂ!”'
         6-8: 'ഇനി മരത്തടി. പട, പട, പട! “ഞാൻ പറന്നോ?” ധും! അങ്ങനെ പത്തു വട്ടം. {{.Child}} പറഞ്ഞു: “വീഴാൻ നീ നന്നായി പഠിച്ചു!”'
         person: 'ഓരോ വട്ടവും {{.Item}} കണ്ണടച്ചു.'
         word: '“{{.Item}}” പറഞ്ഞു ചാടിയിട്ടും ധും.'
@@ -167,7 +167,7 @@ languages:
         6-8: 'ഇനി കുന്ന്! “ഞാൻ പറന്നോ?” ഉരുണ്ടുരുണ്ട് ധും! “ഞാനിനി നടന്നോളാം,” {{.Companion}} തേങ്ങി. {{.Helper}} പറഞ്ഞു: “നിർത്തുംവരെ നല്ല ചിറകടിയായിരുന്നു.”'
 
       - altText: '{{.Child}} ഒരു സൂത്രം പറയുന്നു. {{.Companion}} ശ്രദ്ധിച്ചു കേൾക്കുന്നു.'
-        2-3: '{{.Child}} പറഞ്ഞു: “നിർത്തല്ലേ! വീശിക്കൊണ്ടേയിരിക്ക്!”'
+        2-3: '{{.Child}} പറഞ്ഞു: “നിർത്തല്ലേ! ചിറകു വീശ്, വീശ്!”'
         4-5: '{{.Child}} തലപുകച്ചു. “ചോദിക്കുമ്പോൾ നീ ചിറകു നിർത്തുന്നു! ഇത്തവണ വീശിക്കൊണ്ടേയിരിക്ക്.”'
         6-8: 'തളർന്നിട്ടും {{.Child}} ഓരോ വീഴ്ചയും ഓർത്തുനോക്കി. “ചോദിക്കുമ്പോൾ നീ ചിറകു നിർത്തുന്നു! വാ, ഞാനും കൂടെയോടാം.”'
         place: '“എന്നിട്ട് {{.Item}} കാണാൻ പോകാം!”'
@@ -181,7 +181,7 @@ languages:
         place: '“ഇവിടെനിന്ന് {{.Item}} കാണാം!”'
 
       - altText: 'സന്ധ്യക്ക് കുറ്റിച്ചെടിക്കരികിൽ {{.Companion}} ഉറങ്ങുന്നു. {{.Child}} അടുത്തിരിക്കുന്നു.'
-        2-3: 'ധും! {{.Child}} പറഞ്ഞു: “ഇറങ്ങാൻ നാളെ പഠിക്കാം!”'
+        2-3: 'താഴേക്ക്, താഴേക്ക്… ധും! {{.Child}} പറഞ്ഞു: “ഇറങ്ങാൻ നാളെ പഠിക്കാം!”'
         4-5: 'മല ചുറ്റി, മരം ചുറ്റി, ഒടുവിൽ… ധും! {{.Companion}} കോട്ടുവായിട്ടു. {{.Child}} പറഞ്ഞു: “ഇറങ്ങാൻ നാളെ പഠിക്കാം.”'
         6-8: 'മിന്നാമിനുങ്ങുകൾ വരുംവരെ {{.Companion}} പറന്നു. പിന്നെ കുറ്റിക്കാട്ടിലേക്ക്… ധും! {{.Child}} മെല്ലെ തലോടി: “ഉറങ്ങിക്കോ. ഇറങ്ങാൻ നാളെ പഠിക്കാം.”'
 
@@ -193,11 +193,11 @@ languages:
       cave: 'Devant la grotte'
     pages:
       - altText: '{{.Setting}}, {{.Child}} montre une pierre. Un petit {{.Companion}} vient d’en tomber.'
-        2-3: 'Un petit {{.Companion}} saute d’une pierre. Flap, flap… BOUM !'
+        2-3: 'Le petit {{.Companion}} veut voler. Flap, flap… BOUM !'
         4-5: 'Le petit {{.Companion}} {{elideWord "de" .Child}} veut voler. Il saute d’une pierre. Flap, flap. « Je vole, là ? » BOUM.'
         6-8: '{{.Setting}}, {{.Child}} donne des cours de vol. Le petit {{.Companion}} saute d’une pierre. Flap, flap. « Je vole, là ? » BOUM.'
         word: 'Il grogne : « {{.Item}} ! »'
-        place: 'Son rêve de voyage : {{.Item}}.'
+        place: 'Il rêve de voler vers {{.Item}}.'
 
       - altText: 'Dans la forêt, {{.Child}} encourage le petit {{.Companion}} près d’un tronc.'
         2-3: '« Essaie le tronc ! » dit {{.Child}}. Flap, flap… BOUM !'
@@ -212,10 +212,10 @@ languages:
         6-8: 'La colline ! « Je vole, là ? » Bada-BOUM. « Je serai un {{.Companion}} à pied », sanglote-t-il. « Jolis coups d’aile, dit {{.Helper}}. Dommage qu’ils s’arrêtent. »'
 
       - altText: '{{.Child}} a une idée. Le petit {{.Companion}} écoute.'
-        2-3: '{{.Child}} a une idée. « Ne t’arrête pas ! Continue ! »'
+        2-3: '{{.Child}} a une idée. « Encore un coup d’aile ! »'
         4-5: '{{.Child}} réfléchit. « Tu t’arrêtes pour poser ta question ! Cette fois, donne encore un coup d’aile. »'
         6-8: '{{.Child}} n’en peut plus, mais repense à chaque boum. « Tu t’arrêtes pour demander ! On recommence ? Je cours avec toi. »'
-        place: '« Pense au voyage : {{.Item}} ! »'
+        place: '« Après, on vole vers {{.Item}} ! »'
 
       - altText: 'Le petit dragon vole dans le soleil couchant. {{.Child}} court en dessous.'
         2-3: 'Flap ! « Encore ! » Flap ! « Encore ! » Regarde, il VOLE !'
@@ -223,9 +223,9 @@ languages:
         6-8: '{{.Child}} court. « Je v… » « Encore un coup d’aile ! » « Je v… » « Encore ! » « Pourquoi tu es minuscule ? » « Tu VOLES ! »'
         person: 'Fiou ! Vite, {{.Item}} se baisse.'
         word: 'Il crie « {{.Item}} » aux nuages.'
-        place: 'Et au loin, il aperçoit : {{.Item}} !'
+        place: 'De là-haut, il voit {{.Item}} !'
 
       - altText: 'Le soir, {{.Child}} veille sur le petit {{.Companion}} endormi près d’un buisson.'
-        2-3: 'BOUM ! « Demain, on apprend à atterrir », dit {{.Child}}.'
+        2-3: 'Il descend… BOUM ! « Demain, on apprend à atterrir », dit {{.Child}}.'
         4-5: 'Un tour de montagne, un tour de forêt et… BOUM. « Dors, chuchote {{.Child}}. Demain, on apprend à atterrir. »'
         6-8: 'Il vole jusqu’à l’heure des lucioles. Puis… BOUM, dans un buisson, en bâillant. « Dors, chuchote {{.Child}}. Demain, on apprend à atterrir. »'

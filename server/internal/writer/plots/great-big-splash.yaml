@@ -61,14 +61,14 @@ languages:
         4-5: 'Bath time for {{.Child}} and Duck! Splish, splosh. “Little splashes only,” said the little {{.Companion}}. “Pleeease!”'
         6-8: 'Bath time! {{.Child}} and Duck tested the water. Splish, splosh. “Small splashes only,” said the little {{.Companion}}. “I like being dry.”'
         word: 'Duck squeaked, “{{.Item}}!”'
-        place: 'Duck’s next port: {{.Item}}!'
+        place: 'Duck set sail for {{.Item}}.'
         wordThread: 'A little splash was called “{{.Item}}”.'
 
-      - altText: '{{.Child}} laughs in the bath as water flies everywhere. The little {{.Companion}} is soaked and startled.'
+      - altText: '{{.Child}} laughs in the bath as water flies everywhere. At the end of the tub, the little {{.Companion}} is soaked.'
         2-3: 'Splish, splosh… KER-SPLOOSH! One wet little {{.Companion}}!'
         4-5: 'But {{.Child}} had one great big splash left. Splish, splosh… KER-SPLOOSH! One very soggy little {{.Companion}}.'
         6-8: 'But a great big splash was tickling {{.Child}}’s toes. Splish, splosh… KER-SPLOOSH! It got the ceiling and ALL of the little {{.Companion}}.'
-        place: 'Flood warning: {{.Item}}!'
+        place: 'They felt drips at {{.Item}}!'
         wordThread: 'That one was called “{{.Item}}”.'
 
       - altText: '{{.Child}} holds up the duck beside a puddle and the sad little {{.Companion}}, while {{.Helper}} looks on.'
@@ -89,7 +89,7 @@ languages:
         4-5: '{{.Child}} fetched {{selectForm .Child "her" "his" "the"}} very own fluffiest towel. Rub-a-dub ears. Rub-a-dub tail. “Better?” “Nearly. You’ve missed a toe.”'
         6-8: '{{.Child}} gave up the big warm towel. Rub-a-dub nose, rub-a-dub tail, rub-a-dub floor. “Sorry to you too, Duck.” Squeak.'
         person: '“Me next,” dripped {{.Item}}.'
-        place: 'Dry enough for an outing: {{.Item}}!'
+        place: 'Dry enough for a trip to {{.Item}}!'
         wordThread: 'So ended the Great “{{.Item}}” Flood.'
 
       - altText: '{{.Child}} holds an umbrella over the happy little {{.Companion}}. The duck sits nearby.'
@@ -103,7 +103,7 @@ languages:
   hi:
     title: '{{.Child}} का बड़ा-सा छपाका'
     wordTitle: 'छप, छप, “{{.Item}}”!'
-    closingQuestion: 'ऐसा क्या है जो तुम्हें पसंद है, पर किसी और को नहीं? शुरू करने से पहले हम कैसे पूछें?'
+    closingQuestion: 'ऐसा कौन-सा खेल है जो तुम्हें पसंद है, पर किसी और को नहीं? खेलने से पहले हम उनसे कैसे पूछें?'
     settingPhrases:
       bathroom: 'गुसलखाने में'
     pages:
@@ -119,7 +119,7 @@ languages:
         2-3: 'छप, छप… छपाऽऽक! नन्हा {{.Companion}} तर-बतर!'
         4-5: 'पर {{.Child}} का मन कहाँ माना! छप, छप… छपाऽऽक! नन्हा {{.Companion}} नाक से पूँछ तक भीग गया।'
         6-8: 'पर {{.Child}} के पैरों में एक बड़ा छपाका कुलबुला रहा था। छप, छप… छपाऽऽक! दीवार गीली, छत गीली, और नन्हा {{.Companion}} तर-बतर!'
-        place: 'छींटे तो {{.Item}} तक गए होंगे!'
+        place: 'छींटे तो {{.Item}} भी देख आए!'
         wordThread: 'इस वाले का नाम था “{{.Item}}”।'
 
       - altText: 'उदास नन्हे {{.Companion.Oblique}} के सामने {{.Child}} ने बत्तख आगे की है। फ़र्श गीला है। {{.Helper}} की नज़र उसी पर है।'
@@ -136,19 +136,19 @@ languages:
         wordThread: 'छोटा वाला “{{.Item}}” ही काफ़ी था!'
 
       - altText: '{{.Child}} ने नन्हे {{.Companion.Oblique}} की ओर तौलिया बढ़ाया है।'
-        2-3: '{{.Child}} का नरम तौलिया। पोंछो, पोंछो! सूख गया।'
+        2-3: '{{.Child}} ने तौलिए से पोंछा। नाक सूखी, पूँछ सूखी!'
         4-5: '{{.Child}} ने अपना सबसे नरम तौलिया लिया। नाक पोंछी, पूँछ पोंछी। “अब ठीक?” “बस, एक पंजा रह गया!”'
         6-8: '{{.Child}} ने अपना गरम तौलिया दे दिया। नाक पोंछी, पूँछ पोंछी, फिर फ़र्श भी। “बत्तख, तुम भी माफ़ करना।” पीं!'
         person: '{{.Item}} ने कहा, “अब मेरी बारी!”'
-        place: 'अब तो वह {{.Item}} भी घूम आए!'
-        wordThread: '“{{.Item}}” की एक बूँद न बची।'
+        place: 'अब वह चाहे तो {{.Item}} देख आए!'
+        wordThread: '“{{.Item}}” वाला छपाका सूख गया।'
 
       - altText: '{{.Child}} ने खुश नन्हे {{.Companion.Oblique}} पर छाता ताना है। पास में बत्तख है।'
         2-3: 'अगली बार छाता! “तैयार?” “तैयार!” छप, छप… छपाक!'
         4-5: 'अगली बार नहाने से पहले {{.Child}} ने छाता ताना। “छपाका करूँ?” “हाँ, अब करो!” छप, छप… छपाक!'
         6-8: 'अगली बार {{.Child}} ने पहले छाता ताना, फिर पूछा, “छोटा या बड़ा?” नन्हा {{.Companion}} नीचे दुबककर बोला, “सबसे बड़ा!”'
         person: '{{.Item}} ने कहा, “पहले मुझे जाने दो!”'
-        word: 'इशारा था: “{{.Item}}!”'
+        word: 'छपाके का इशारा था: “{{.Item}}!”'
         wordThread: 'और बत्तख बोल पड़ी, “{{.Item}}!”'
 
   ml:
@@ -164,12 +164,12 @@ languages:
         6-8: 'കുളിക്കാറായി! പ്ലിം! {{.Child}} വെള്ളം തട്ടി. പ്ലും! താറാവും. {{.Companion}} പറഞ്ഞു: “പതുക്കെ! ഞാൻ വെയിൽ കാഞ്ഞു വന്നതേയുള്ളൂ.”'
         word: '“{{.Item}}” എന്നാണ് താറാവിന്റെ പേര്.'
         place: 'താറാവ് {{.Item}} കാണാൻ നീന്തി.'
-        wordThread: 'കുഞ്ഞോളത്തിന്റെ പേര് “{{.Item}}”.'
+        wordThread: 'കുഞ്ഞുതിരയുടെ പേര് “{{.Item}}”.'
 
       - altText: 'കുളിത്തൊട്ടിയിൽ {{.Child}} വെള്ളം തെറിപ്പിക്കുന്നു. {{.Companion}} നനഞ്ഞു ഞെട്ടുന്നു.'
-        2-3: 'പ്ലിം, പ്ലും… ബ്ലൂം! {{.Companion}} നനഞ്ഞുകുളിച്ചു!'
-        4-5: '{{.Child}} ഉണ്ടോ കേൾക്കുന്നു! പ്ലിം, പ്ലും… ബ്ലൂം! {{.Companion}} മൂക്കുമുതൽ വാലുവരെ നനഞ്ഞു.'
-        6-8: 'ഒരു വമ്പൻ തിരയായാലോ? {{.Child}} കാലുയർത്തി. പ്ലിം, പ്ലും… ബ്ലൂം! ചുമരു നനഞ്ഞു, മച്ചു നനഞ്ഞു, {{.Companion}} അടിമുടി നനഞ്ഞു!'
+        2-3: 'പ്ലിം, പ്ലും… ബ്ലും! {{.Companion}} നനഞ്ഞുകുളിച്ചു!'
+        4-5: '{{.Child}} അതു കേട്ടില്ലെന്നു നടിച്ചു. പ്ലിം, പ്ലും… ബ്ലും! {{.Companion}} മൂക്കുമുതൽ വാലുവരെ നനഞ്ഞു.'
+        6-8: 'ഒരു വമ്പൻ തിരയായാലോ? {{.Child}} കാലുയർത്തി. പ്ലിം, പ്ലും… ബ്ലും! ചുമരു നനഞ്ഞു, മച്ചു നനഞ്ഞു, {{.Companion}} അടിമുടി നനഞ്ഞു!'
         place: 'വെള്ളം {{.Item}} വരെ തെറിച്ചുകാണും!'
         wordThread: 'ഈ തിരയുടെ പേര് “{{.Item}}”.'
 
@@ -191,12 +191,12 @@ languages:
         4-5: '{{.Child}} സ്വന്തം തോർത്തെടുത്തു. മൂക്കു തുടച്ചു, വാലു തുടച്ചു. “മതിയോ?” “ഒരു വിരൽകൂടിയുണ്ട്!”'
         6-8: '{{.Child}} സ്വന്തം തോർത്തെടുത്തു. മൂക്കു തുടച്ചു, വാലു തുടച്ചു, തറയും തുടച്ചു. “താറാവേ, നീയും ക്ഷമിക്കണേ.” പീ!'
         person: '“ഇനി എന്നെ!” {{.Item}} പറഞ്ഞു.'
-        place: 'ഇനി {{.Item}} കാണാൻ വരെ പോകാം!'
-        wordThread: '“{{.Item}}” ഒരു തുള്ളിപോലും ബാക്കിയില്ല.'
+        place: 'ഇനി {{.Item}} കാണാൻ പോകാം!'
+        wordThread: '“{{.Item}}” എന്ന തിര വറ്റി!'
 
       - altText: '{{.Child}} കുട ചൂടിക്കുന്നു. {{.Companion}} ചിരിക്കുന്നു. താറാവ് അടുത്തുണ്ട്.'
-        2-3: 'പിറ്റേന്ന് ഒരു കുട! “റെഡിയാണോ?” “റെഡി!” ബ്ലൂം!'
-        4-5: 'പിറ്റേന്നു കുളിക്കുംമുമ്പ് {{.Child}} കുട നിവർത്തി. “തെറിപ്പിച്ചോട്ടേ?” “ഇനി ആയിക്കോ!” പ്ലിം, പ്ലും… ബ്ലൂം!'
+        2-3: 'പിറ്റേന്ന് ഒരു കുട! “റെഡിയാണോ?” “റെഡി!” ബ്ലും!'
+        4-5: 'പിറ്റേന്നു കുളിക്കുംമുമ്പ് {{.Child}} കുട നിവർത്തി. “തെറിപ്പിച്ചോട്ടേ?” “ഇനി ആയിക്കോ!” പ്ലിം, പ്ലും… ബ്ലും!'
         6-8: 'പിറ്റേന്നു കുളിക്കുംമുമ്പ് {{.Child}} കുട നിവർത്തി. “ചെറുതോ വലുതോ?” കുടക്കീഴിൽനിന്ന് {{.Companion}} പറഞ്ഞു: “ആനയോളം വലുത്!”'
         person: '“ഞാനൊന്നു മാറിക്കോട്ടെ!” {{.Item}} ഓടി.'
         word: '“{{.Item}}” എന്നാണ് അടയാളം!'
@@ -214,14 +214,14 @@ languages:
         4-5: 'Au bain ! Flic, fait {{.Child}}. Flac, fait Canard. « Des petits ploufs ! dit le petit {{.Companion}}. J’aime rester sec. »'
         6-8: '{{.Child}} et Canard tâtent l’eau du bain. Flic, flac. « Des petits ploufs ! dit le petit {{.Companion}}. Je suis tout chaud, tout sec. »'
         word: 'Le cri du bain : « {{.Item}} ! »'
-        place: 'Escale de Canard : {{.Item}} !'
+        place: 'Canard vogue vers {{.Item}} !'
         wordThread: 'Le petit plouf s’appelle « {{.Item}} ».'
 
       - altText: '{{.Child}} fait gicler l’eau du bain. Le petit {{.Companion}} est trempé.'
         2-3: 'Flic, flac… BADAPLOUF ! Le petit {{.Companion}} est trempé !'
         4-5: 'Mais {{.Child}} a encore un énorme plouf en réserve. Flic, flac… BADAPLOUF ! Le petit {{.Companion}} dégouline.'
         6-8: 'Mais un énorme plouf chatouille les orteils {{elideWord "de" .Child}}. Flic, flac… BADAPLOUF ! Les murs, le plafond, et TOUT le petit {{.Companion}} !'
-        place: 'Alerte inondation : {{.Item}} !'
+        place: 'La vague file vers {{.Item}} !'
         wordThread: 'Celui-là s’appelle « {{.Item}} ».'
 
       - altText: '{{.Child}} tend son canard au petit {{.Companion}} triste, près d’une flaque. À côté, {{.Helper}} observe.'
@@ -242,7 +242,7 @@ languages:
         4-5: '{{.Child}} prend sa serviette la plus douce. Frotti le nez, frotta le dos. « Ça va mieux ? » « Tu oublies un orteil. »'
         6-8: '{{.Child}} donne sa serviette chaude. Frotti le nez, frotta le dos, et le carrelage aussi. « Pardon à toi, Canard. » Pouet.'
         person: '« À mon tour ! » dit {{.Item}}.'
-        place: 'Assez sec pour sortir : {{.Item}} !'
+        place: 'Assez sec pour filer vers {{.Item}} !'
         wordThread: 'Fin de l’inondation « {{.Item}} » !'
 
       - altText: '{{.Child}} tient un parapluie au-dessus du petit {{.Companion}} ravi. Le canard est à côté.'
@@ -250,5 +250,5 @@ languages:
         4-5: 'Avant le bain suivant, {{.Child}} ouvre un parapluie. « Je peux ? » « Maintenant, oui ! » Flic, flac… PLOUF !'
         6-8: 'Avant le bain suivant, {{.Child}} ouvre un parapluie. « Petit ou gros ? » Le petit {{.Companion}} s’abrite. « ÉNORME, s’il te plaît. »'
         person: 'Vite, {{.Item}} se sauve.'
-        word: 'Le signal ? « {{.Item}} ! »'
+        word: 'Le signal, c’est « {{.Item}} » !'
         wordThread: 'Et Canard dit : « {{.Item}} ! »'

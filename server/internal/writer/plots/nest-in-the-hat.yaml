@@ -55,19 +55,19 @@ languages:
       garden: 'In the garden'
     pages:
       - altText: '{{.Setting}}, {{.Child}} wears a straw hat with a daisy. A little {{.Companion}} bounces nearby.'
-        2-3: '{{.Child}} had a lovely hat. “MY hat!”'
+        2-3: '“MY hat!” said {{.Child}}. But oops! It got left outside.'
         4-5: '{{.Child}} wore one hat everywhere. Even in the bath. “MY hat!” But one night, it stayed outside.'
-        6-8: '{{.Child}} wore one hat everywhere, even in the bath. The little {{.Companion}} never got a turn. Then, one week, it got left outside.'
+        6-8: '{{.Child}} wore one hat everywhere, even in the bath. The little {{.Companion}} never got a turn. Then it got left outside for a week.'
         person: 'Not even {{.Item}} noticed.'
-        word: 'It had a name: “{{.Item}}”.'
-        place: 'Its last outing: {{.Item}}.'
+        word: 'That hat’s name was “{{.Item}}”.'
+        place: 'No trip to {{.Item}} for that hat!'
 
       - altText: '{{.Child}} points crossly at a blue bird, who has built a nest in the hat.'
         2-3: 'A bird! A nest! “That’s MY hat!” “Tweet,” said Bird.'
         4-5: 'Twigs! Fluff! A bird had moved in. “Excuse me,” said {{.Child}}. “That’s MY hat!” “Tweet,” said the bird.'
         6-8: 'Twigs! Fluff! Somebody had moved in, and redecorated. “Excuse me,” said {{.Child}}. “That’s MY hat!” “Tweet,” said the bird, firmly.'
         word: 'That’s bird for “{{.Item}}”.'
-        place: '“Try this address: {{.Item}}!”'
+        place: '“Why not nest at {{.Item}}?”'
 
       - altText: '{{.Child}} offers the bird a bucket, while {{.Helper}} looks at the three eggs.'
         2-3: '“Have a bucket?” “Tweet!” “Look, eggs,” whispered {{.Helper}}.'
@@ -85,7 +85,7 @@ languages:
         6-8: 'For two whole weeks, {{.Child}} kept well back and shushed everyone, even the doorbell. Then… pip, pip, pip! A hatful of chicks!'
         person: '“What a hat!” breathed {{.Item}}.'
         word: 'Their first word was “{{.Item}}”.'
-        place: 'Their first flight plan: {{.Item}}!'
+        place: 'Soon they’d be flying to {{.Item}}!'
 
       - altText: 'At sunset, {{.Child}} and the little {{.Companion}} wave to the bird beside the empty hat.'
         2-3: 'Flutter, flutter, bye-bye! “Come back soon. It’s OUR hat!”'
@@ -99,19 +99,19 @@ languages:
       garden: 'आँगन में'
     pages:
       - altText: '{{.Setting}} {{.Child}} के सिर पर फूल वाली टोपी है। नन्हा {{.Companion}} उछल रहा है।'
-        2-3: '{{.Child}} की प्यारी टोपी। “मेरी टोपी!”'
+        2-3: '{{.Child}} की प्यारी टोपी। “मेरी टोपी!” अरे, बाहर छूट गई!'
         4-5: '{{.Child}} की टोपी हर जगह साथ जाती। नहाने भी! “मेरी टोपी!” पर एक रात वह बाहर छूट गई।'
         6-8: '{{.Child}} की टोपी हर जगह साथ जाती, नहाने भी! नन्हे {{.Companion.Oblique}} को छूने तक न मिलती। पर एक बार वह आँगन में छूट गई।'
         person: '{{.Item}} को भी पता न चला।'
         word: 'टोपी का नाम था “{{.Item}}”।'
-        place: 'वह {{.Item}} भी घूम आई थी।'
+        place: 'वह {{.Item}} भी देख आई थी।'
 
       - altText: 'नीली चिड़िया ने टोपी में घोंसला बनाया है। {{.Child}} ने नाराज़ होकर उँगली उठाई है।'
         2-3: 'टोपी में घोंसला! “यह मेरी टोपी है!” चिड़िया बोली, “चूँ!”'
         4-5: 'तिनके! रुई! टोपी में चिड़िया बस गई। {{.Child}} ने कहा, “सुनिए, यह मेरी टोपी है!” चिड़िया बोली, “चूँ!”'
         6-8: 'तिनके! रुई! कोई बिना किराए के आ बसा था। {{.Child}} ने कहा, “सुनिए, यह मेरी टोपी है!” चिड़िया अकड़कर बोली, “चूँ!”'
-        word: 'चिड़िया की बोली में यानी “{{.Item}}”।'
-        place: '“आप {{.Item}} क्यों नहीं जातीं?”'
+        word: 'यानी, “{{.Item}}!”'
+        place: '“आप {{.Item}} देख लीजिए न!”'
 
       - altText: '{{.Child}} ने चिड़िया को बाल्टी दिखाई है। {{.Helper}} की नज़र तीन अंडों पर है।'
         2-3: '“बाल्टी ले लो?” “चूँ!” {{.Helper}} ने कहा, “देखो, अंडे!”'
@@ -121,9 +121,9 @@ languages:
       - altText: 'बारिश में {{.Child}} ने टोपी के तीन अंडों पर छाता ताना है।'
         2-3: 'टप-टप! {{.Child}} ने अंडों पर छाता ताना। “यहीं रहो।”'
         4-5: 'टप-टप! अंडे कितने छोटे थे! {{.Child}} ने उन पर छाता तान दिया। “अच्छा बाबा, तुम्हारी टोपी।”'
-        6-8: 'टप-टप! बिना टोपी {{.Child}} के सिर को ठंड लगी। पर अंडों के तो बाल भी नहीं! झट छाता तन गया। “अच्छा बाबा, तुम्हारी टोपी।”'
+        6-8: 'टप-टप! टोपी के बिना {{.Child}} का सिर भीगा। पर अंडों के तो बाल भी नहीं! झट छाता तन गया। “अच्छा बाबा, तुम्हारी टोपी।”'
 
-      - altText: 'इंद्रधनुष के नीचे टोपी में तीन चूज़े हैं। {{.Child}} ने देखने को घुटने टिकाए हैं।'
+      - altText: 'इंद्रधनुष के नीचे टोपी में तीन चूज़े हैं। {{.Child}} ने झुककर उन्हें देखा है।'
         2-3: 'श्श्श! और फिर… चीं, चीं, चीं! तीन चूज़े!'
         4-5: 'कई दिन {{.Child}} ने सबको चुप कराया, “श्श्श!” और फिर… चीं, चीं, चीं! टोपी भर चूज़े!'
         6-8: 'पूरे दो हफ़्ते {{.Child}} ने दूर से पहरा दिया। कुकर तक से कहा, “श्श्श!” और फिर… चीं, चीं, चीं! टोपी भर चूज़े!'
@@ -131,7 +131,7 @@ languages:
         word: 'उनका पहला बोल था, “{{.Item}}!”'
         place: 'पंख आते ही ये {{.Item}} देखने जाएँगे।'
 
-      - altText: 'शाम को खाली टोपी के पास चिड़िया है। {{.Child}} और नन्हे {{.Companion.Oblique}} ने उसे विदा दी है।'
+      - altText: 'शाम को खाली टोपी के पास चिड़िया है। {{.Child}} और नन्हे {{.Companion.Oblique}} ने उसे विदा किया है।'
         2-3: 'फुर्र, फुर्र, टाटा! “फिर आना। यह हमारी टोपी है!”'
         4-5: 'एक दिन सब फुर्र! {{.Child}} ने टोपी अगले साल के लिए वहीं रहने दी। “हमारी टोपी।” “चूँ!”'
         6-8: 'एक दिन तीनों फुर्र! टोपी खाली हो गई। {{.Child}} ने उसे उठाया, देखा… और अगले साल के लिए वहीं रख दिया। “हमारी टोपी।” “चूँ!”'
@@ -143,7 +143,7 @@ languages:
       garden: 'വീട്ടുമുറ്റത്ത്'
     pages:
       - altText: '{{.Setting}} {{.Child}} പൂവുള്ള തൊപ്പിയും വെച്ചു നിൽക്കുന്നു. {{.Companion}} തുള്ളിച്ചാടുന്നു.'
-        2-3: '{{.Child}} തൊപ്പിയെടുത്തു. “ഇത് എന്റെ തൊപ്പി!”'
+        2-3: '“എന്റെ തൊപ്പി!” പക്ഷേ {{.Child}} അതു മുറ്റത്തു മറന്നുവെച്ചു.'
         4-5: 'കുളിക്കുമ്പോൾപോലും {{.Child}} തൊപ്പി ഊരില്ല. “എന്റെ തൊപ്പി!” പക്ഷേ ഒരു ദിവസം അതു മുറ്റത്തു മറന്നു.'
         6-8: 'കുളിക്കുമ്പോൾപോലും {{.Child}} തൊപ്പി ഊരില്ല. {{.Companion}} ചോദിച്ചാലും കൊടുക്കില്ല. പക്ഷേ ഒരിക്കൽ അതു മുറ്റത്തു മറന്നുവെച്ചു.'
         person: '{{.Item}} പോലും അതു കണ്ടില്ല.'
@@ -159,11 +159,11 @@ languages:
 
       - altText: '{{.Child}} കിളിക്ക് ബക്കറ്റ് നീട്ടുന്നു. {{.Helper}} മൂന്നു മുട്ടകൾ നോക്കുന്നു.'
         2-3: '“ബക്കറ്റ് മതിയോ?” “ചിൽ!” {{.Helper}} പറഞ്ഞു: “ദാ, മുട്ടകൾ!”'
-        4-5: '“ബക്കറ്റ് മതിയോ? ചിരട്ടയോ?” “ചിൽ!” {{.Helper}} മന്ത്രിച്ചു: “മൂന്നു മുട്ടയുണ്ട്. അവയ്ക്കു വീടു മാറാനാവില്ല.”'
+        4-5: '“ബക്കറ്റ് മതിയോ? ചിരട്ടയോ?” “ചിൽ!” {{.Helper}} പതുക്കെ പറഞ്ഞു: “മൂന്നു മുട്ടയുണ്ട്. അവയ്ക്കു വീടു മാറാനാവില്ല.”'
         6-8: '{{.Child}} ബക്കറ്റ് കാട്ടി. ചിരട്ട കാട്ടി. പുട്ടുകുറ്റിയും! “ചിൽ!” {{.Helper}} പറഞ്ഞു: “വേണമെങ്കിൽ എടുക്കാം. പക്ഷേ മുട്ടകൾ എങ്ങനെ വീടു മാറും?”'
 
       - altText: 'മഴയത്ത് തൊപ്പിയിലെ മുട്ടകൾക്ക് {{.Child}} കുട പിടിക്കുന്നു.'
-        2-3: 'ചറപറ മഴ! {{.Child}} കുട പിടിച്ചു. “ഇവിടെ കഴിഞ്ഞോ.”'
+        2-3: 'ചറപറ മഴ! {{.Child}} മുട്ടകൾക്കു കുട പിടിച്ചു. “ഇവിടെ ഇരുന്നോളൂ.”'
         4-5: 'ചറപറ മഴ! എത്ര കുഞ്ഞു മുട്ടകൾ! {{.Child}} കുട നിവർത്തിപ്പിടിച്ചു. “ശരി, ഇതു നിന്റെ തൊപ്പി.”'
         6-8: 'ചറപറ മഴ! തൊപ്പിയില്ലാതെ തല തണുത്തു. മുട്ടകൾക്കാണെങ്കിൽ മുടിപോലുമില്ല! {{.Child}} കുട നിവർത്തി. “ശരി, ഇതു നിന്റെ തൊപ്പി.”'
 
@@ -187,19 +187,19 @@ languages:
       garden: 'Au jardin'
     pages:
       - altText: '{{.Setting}}, {{.Child}} porte un chapeau de paille fleuri. Un petit {{.Companion}} gambade.'
-        2-3: '{{.Child}} a un beau chapeau. « MON chapeau ! »'
+        2-3: '« MON chapeau ! » dit {{.Child}}. Mais oups ! Il reste dehors.'
         4-5: '{{.Child}} garde son chapeau partout. Même dans le bain. « MON chapeau ! » Mais un soir, il reste dehors.'
         6-8: '{{.Child}} garde son chapeau partout, même au bain. Défense au petit {{.Companion}} d’y toucher ! Mais un jour, le chapeau reste dehors.'
         person: 'Même {{.Item}} ne le voit pas.'
         word: 'Son petit nom : « {{.Item}} ».'
-        place: 'Sa sortie préférée : {{.Item}}.'
+        place: 'Lui qui a connu {{.Item}} !'
 
       - altText: '{{.Child}} montre du doigt un oiseau bleu, qui a fait son nid dans le chapeau.'
         2-3: 'Un nid ! « C’est MON chapeau ! » « Cui », dit l’oiseau.'
         4-5: 'Des brindilles ! Du duvet ! Un oiseau s’est installé. « Pardon, dit {{.Child}}, c’est MON chapeau ! » « Cui. »'
         6-8: 'Quelqu’un a emménagé, et refait la décoration ! « Pardon, dit {{.Child}}, c’est MON chapeau ! » « Cui », dit l’oiseau, très ferme.'
         word: 'Traduction : « {{.Item}} ».'
-        place: '« Autre adresse : {{.Item}} ! »'
+        place: '« Essaie plutôt {{.Item}} ! »'
 
       - altText: '{{.Child}} propose un seau à l’oiseau. À côté, {{.Helper}} regarde les trois œufs.'
         2-3: '« Tu veux un seau ? » « Cui ! » « Des œufs ! » souffle {{.Helper}}.'
@@ -217,7 +217,7 @@ languages:
         6-8: 'Pendant quinze jours, {{.Child}} dit chut, même à la sonnette. Et… piou, piou, piou ! Un plein chapeau d’oisillons !'
         person: '« Chapeau ! » souffle {{.Item}}.'
         word: 'Leur premier mot : « {{.Item}} ».'
-        place: 'Premier vol prévu : {{.Item}} !'
+        place: 'Bientôt, ils verront {{.Item}} !'
 
       - altText: 'Le soir, {{.Child}} et le petit {{.Companion}} saluent l’oiseau près du chapeau vide.'
         2-3: 'Frrrt, au revoir ! « Revenez vite. C’est NOTRE chapeau ! »'

@@ -21,8 +21,8 @@ scenes:
     shot: wide
     helper: {pose: stand, expression: thoughtful, mood: calm}
     figures:
-      - {role: child, pose: push, expression: determined}
-      - {role: companion, mood: sad}
+      - {role: child, pose: reach-up, expression: worried, heldProp: flag}
+      - {role: companion, mood: sad, facing: left}
   - sky: overcast
     shot: close
     figures:
@@ -55,21 +55,21 @@ languages:
         6-8: '{{.Setting}}, {{.Child}} hopped from foot to foot. Chuff… chuff… chuff. In crept the little {{.Companion}}, just behind a snail.'
         person: 'Even {{.Item}} was yawning.'
         word: 'The softest whistle went “{{.Item}}”.'
-        place: 'The ticket said: {{.Item}}.'
+        place: 'It would take all day to reach {{.Item}}!'
 
       - altText: '{{.Child}} points crossly at the startled little {{.Companion}}.'
         2-3: '“Slowcoach!” shouted {{.Child}}. CLONK. What a heavy word!'
         4-5: '“You old SLOWCOACH!” shouted {{.Child}}. CLONK! The word landed on the little {{.Companion}}. It was very heavy.'
         6-8: '“You old SLOWCOACH!” shouted {{.Child}}. CLONK! The word landed on the little {{.Companion}}, heavier than ten trucks of coal. Chuff… stop.'
-        place: 'So much for the trip: {{.Item}}.'
+        place: 'Now who would get to {{.Item}}?'
 
-      - altText: '{{.Child}} tries to push the sad little {{.Companion}}, while {{.Helper}} watches.'
-        2-3: 'Push, push! No chuff. “That word hurt,” said {{.Helper}}.'
-        4-5: '“Only joking!” {{.Child}} pushed and pushed. Not one chuff. “That word is still on board,” said {{.Helper}}.'
-        6-8: '“Only joking!” {{.Child}} pushed. Not one chuff. “That word is still on board,” said {{.Helper}}. “Only you can lift it off.”'
+      - altText: '{{.Child}} waves a flag at the sad little {{.Companion}}, while {{.Helper}} watches.'
+        2-3: '“Go, go!” No chuff. “That word hurt,” said {{.Helper}}.'
+        4-5: '“Only joking!” {{.Child}} waved the flag. Not one chuff. “That word is still on board,” said {{.Helper}}.'
+        6-8: '“Only joking!” {{.Child}} waved the flag. No chuff. “That word is still on board,” said {{.Helper}}. “Only you can lift it off.”'
 
       - altText: '{{.Child}} kneels by a nest of chicks that the little {{.Companion}} was carrying.'
-        2-3: 'Cheep, cheep! Baby birds! “I went slowly for them.”'
+        2-3: 'Cheep! Baby birds! The little {{.Companion}} went slowly for them.'
         4-5: 'Cheep! {{.Child}} found a nest on board. “I didn’t want to joggle them,” whispered the little {{.Companion}}.'
         6-8: 'Cheep! There was a nest on board. “I didn’t want to joggle them,” whispered the little {{.Companion}}. Now {{.Child}} felt heavy too.'
         word: 'The smallest chick peeped, “{{.Item}}!”'
@@ -80,7 +80,7 @@ languages:
         6-8: '“It wasn’t a joke. It was mean, and I’m sorry,” said {{.Child}}. “May I call you Gentlecoach?” POOF! Up went the word, like steam.'
         person: '“There it goes!” said {{.Item}}.'
         word: 'The whistle sang, “{{.Item}}!”'
-        place: '“Hop on! Next stop: {{.Item}}!”'
+        place: '“All aboard for {{.Item}}!”'
 
       - altText: 'At sunset, {{.Child}} rides the train through the countryside, waving.'
         2-3: 'Chuff… chuff… cheep! “Nice and slow,” said {{.Child}}.'
@@ -99,20 +99,20 @@ languages:
         6-8: '{{.Setting}} {{.Child}} से और इंतज़ार नहीं हो रहा था। छुक… छुक… छुक। नन्हा {{.Companion}} आया भी, तो एक घोंघे के पीछे-पीछे!'
         person: '{{.Item}} को भी जम्हाई आ गई।'
         word: 'उसने धीमी सीटी दी, “{{.Item}}…”'
-        place: 'टिकट पर लिखा था: {{.Item}}।'
+        place: 'ऐसे तो {{.Item}} देख चुके!'
 
       - altText: '{{.Child}} ने गुस्से से नन्हे {{.Companion.Oblique}} की ओर उँगली उठाई है। वह सहम गया है।'
         2-3: '{{.Child}} ने कहा, “सुस्तराम!” धम्म! कितनी भारी बात!'
         4-5: '{{.Child}} ने चिढ़कर कहा, “ओ सुस्तराम!” धम्म! बात सीधे नन्हे {{.Companion.Oblique}} पर गिरी। बड़ी भारी थी।'
         6-8: '{{.Child}} ने चिढ़कर कहा, “ओ सुस्तराम!” धम्म! बात नन्हे {{.Companion.Oblique}} पर जा गिरी। कोयले के दस डिब्बों से भी भारी! वह वहीं रुक गया।'
-        place: 'अब {{.Item}} कैसे पहुँचेंगे?'
+        place: 'अब {{.Item}} देखने कैसे जाएँ?'
 
-      - altText: '{{.Child}} ने उदास नन्हे {{.Companion.Oblique}} को धक्का लगाया है। {{.Helper}} का साथ है।'
-        2-3: 'ज़ोर लगाओ! हिला ही नहीं। {{.Helper}} ने कहा, “वह उदास है।”'
-        4-5: '“मज़ाक था!” {{.Child}} ने धक्का लगाया। न छुक, न पुक। {{.Helper}} ने कहा, “वह बात अब भी उस पर लदी है।”'
-        6-8: '“मज़ाक था!” {{.Child}} ने धक्का लगाया। न छुक, न पुक। {{.Helper}} ने कहा, “बात अब भी उस पर लदी है। जिसने लादी, वही उतार सकता है।”'
+      - altText: '{{.Child}} ने उदास नन्हे {{.Companion.Oblique}} को झंडी दिखाई है। {{.Helper}} की नज़र दोनों पर है।'
+        2-3: '“चलो, चलो!” {{.Companion}} हिला ही नहीं। {{.Helper}} ने कहा, “उसे बुरा लगा है।”'
+        4-5: '“मज़ाक था!” {{.Child}} ने झंडी हिलाई। न छुक, न पुक। {{.Helper}} ने कहा, “वह बात अब भी उस पर लदी है।”'
+        6-8: '“मज़ाक था!” {{.Child}} ने झंडी हिलाई। न छुक, न पुक। {{.Helper}} ने कहा, “बात अब भी उस पर लदी है। जिसने लादी, वही उतार सकता है।”'
 
-      - altText: 'नन्हे {{.Companion.Oblique}} के पास चूज़ों का घोंसला है। {{.Child}} ने वहीं घुटने टिकाए हैं।'
+      - altText: 'नन्हे {{.Companion.Oblique}} के पास घोंसले में चिड़िया के बच्चे हैं। {{.Child}} ने झुककर उन्हें देखा है।'
         2-3: 'चीं-चीं! चिड़िया के बच्चे! इन्हीं के लिए वह धीरे चला।'
         4-5: 'चीं-चीं! {{.Child}} को रेल में एक घोंसला दिखा। नन्हा {{.Companion}} बोला, “तेज़ चलता तो इन्हें झटके लगते।”'
         6-8: 'चीं-चीं! रेल में तो घोंसला था! नन्हा {{.Companion}} बोला, “तेज़ चलता तो इन्हें झटके लगते।” अब {{.Child}} का मन भी भारी हो गया।'
@@ -122,9 +122,9 @@ languages:
         2-3: '“माफ़ कर दो। तुम प्यारे हो!” फुस्स! भारी बात उड़ गई।'
         4-5: '{{.Child}} ने कहा, “मैंने बुरी बात कही। माफ़ कर दो। तुम तो प्यारेलाल हो!” फुस्स! बोझ भाप बनकर उड़ गया।'
         6-8: '{{.Child}} ने कहा, “वह मज़ाक नहीं, बुरी बात थी। माफ़ कर दो। तुम्हें प्यारेलाल कहूँ?” फुस्स! सारा बोझ भाप बनकर उड़ गया।'
-        person: '{{.Item}} ने कहा, “वह गया!”'
+        person: '{{.Item}} ने उसे टाटा किया।'
         word: 'उसने खुलकर सीटी दी, “{{.Item}}!”'
-        place: '“बैठो! अगला स्टेशन: {{.Item}}!”'
+        place: '“बैठो, {{.Item}} देखने चलें!”'
 
       - altText: 'शाम को रेल की सवारी में {{.Child}} ने हाथ हिलाया है।'
         2-3: 'छुक… छुक… चीं! {{.Child}} ने कहा, “धीरे-धीरे चलो!”'
@@ -143,7 +143,7 @@ languages:
         6-8: '{{.Setting}} {{.Child}} കാത്തുനിന്നു മടുത്തു. ഛുക്… ഛുക്… ഛുക്. ഒടുവിൽ {{.Companion}} എത്തി, ഒരു ഒച്ചിന്റെ തൊട്ടുപിന്നാലെ!'
         person: '{{.Item}} കോട്ടുവായിട്ടു.'
         word: 'പതിഞ്ഞൊരു ചൂളം: “{{.Item}}…”'
-        place: '{{.Item}} കാണാനുള്ള യാത്രയാണ്.'
+        place: 'ഇങ്ങനെ എപ്പോൾ {{.Item}} കാണും?'
 
       - altText: '{{.Child}} ദേഷ്യത്തോടെ വിരൽചൂണ്ടുന്നു. {{.Companion}} ഞെട്ടുന്നു.'
         2-3: '“ഒച്ചുവണ്ടീ!” {{.Child}} വിളിച്ചു. ധിം! എന്തു കനമുള്ള വാക്ക്!'
@@ -151,13 +151,13 @@ languages:
         6-8: '“ഒച്ചുവണ്ടീ!” {{.Child}} കളിയാക്കി. ധിം! ആ വാക്ക് വണ്ടിയുടെ പുറത്തു വീണു. പത്താനയുടെ കനം! {{.Companion}} നിന്നുപോയി.'
         place: 'ഇനിയെങ്ങനെ {{.Item}} കാണും?'
 
-      - altText: '{{.Child}} വണ്ടി തള്ളിനോക്കുന്നു. {{.Companion}} സങ്കടത്തിലാണ്. {{.Helper}} അടുത്തുണ്ട്.'
-        2-3: 'തള്ളി, തള്ളി. അനങ്ങിയില്ല! {{.Helper}} പറഞ്ഞു: “സങ്കടമായിട്ടാ.”'
-        4-5: '“തമാശയല്ലേ!” {{.Child}} ആഞ്ഞുതള്ളി. വണ്ടി അനങ്ങിയില്ല. {{.Helper}} പറഞ്ഞു: “ആ വാക്ക് ഇപ്പോഴും അതിന്റെ പുറത്തുണ്ട്.”'
-        6-8: '“തമാശയല്ലേ!” {{.Child}} ആഞ്ഞുതള്ളി. അനക്കമില്ല. {{.Helper}} പറഞ്ഞു: “ആ വാക്ക് ഇപ്പോഴും വണ്ടിയിലുണ്ട്. കയറ്റിയ ആൾക്കേ ഇറക്കാൻ പറ്റൂ.”'
+      - altText: '{{.Child}} കൊടി വീശുന്നു. {{.Companion}} സങ്കടത്തിലാണ്. {{.Helper}} അടുത്തുണ്ട്.'
+        2-3: '“പോകാം, പോകാം!” വണ്ടി അനങ്ങിയില്ല. {{.Helper}} പറഞ്ഞു: “അതിനു സങ്കടമായി.”'
+        4-5: '“തമാശയല്ലേ!” {{.Child}} കൊടി വീശി. വണ്ടി അനങ്ങിയില്ല. {{.Helper}} പറഞ്ഞു: “ആ വാക്ക് ഇപ്പോഴും അതിന്റെ പുറത്തുണ്ട്.”'
+        6-8: '“തമാശയല്ലേ!” {{.Child}} കൊടി വീശി. അനക്കമില്ല. {{.Helper}} പറഞ്ഞു: “ആ വാക്ക് ഇപ്പോഴും വണ്ടിയിലുണ്ട്. കയറ്റിയ ആൾക്കേ ഇറക്കാൻ പറ്റൂ.”'
 
       - altText: 'കിളിക്കുഞ്ഞുങ്ങളുടെ കൂടിനരികിൽ {{.Child}} മുട്ടുകുത്തിയിരിക്കുന്നു. {{.Companion}} അടുത്തുണ്ട്.'
-        2-3: 'കീ, കീ! കിളിക്കുഞ്ഞുങ്ങൾ! അതാ വണ്ടി മെല്ലെ വന്നത്.'
+        2-3: 'കീ, കീ! കിളിക്കുഞ്ഞുങ്ങൾ! ഇവർക്കുവേണ്ടിയാ വണ്ടി മെല്ലെ വന്നത്.'
         4-5: 'കീ, കീ! വണ്ടിയിൽ {{.Child}} ഒരു കിളിക്കൂടു കണ്ടു. {{.Companion}} പറഞ്ഞു: “വേഗം ഓടിയാൽ ഇവർ പേടിക്കില്ലേ?”'
         6-8: 'കീ, കീ! വണ്ടിയിലൊരു കിളിക്കൂട്! {{.Companion}} പറഞ്ഞു: “വേഗം ഓടിയാൽ ഇവർ പേടിക്കില്ലേ?” {{.Child}} തലതാഴ്ത്തി. നെഞ്ചിലൊരു കനം.'
         word: 'കുഞ്ഞിക്കിളി ചിലച്ചു: “{{.Item}}!”'
@@ -187,18 +187,18 @@ languages:
         6-8: '{{.Setting}}, {{.Child}} ne tient plus en place. Tchou… tchou… tchou. Le petit {{.Companion}} arrive enfin, juste derrière un escargot.'
         person: 'Même {{.Item}} bâille.'
         word: 'Tout bas, il siffle « {{.Item}} ».'
-        place: 'Sur le billet : {{.Item}}.'
+        place: 'Et c’est loin, {{.Item}} !'
 
       - altText: 'En colère, {{.Child}} montre du doigt le petit {{.Companion}}, qui sursaute.'
         2-3: '« Traînard ! » crie {{.Child}}. BLONG. Quel mot lourd !'
         4-5: '« Vieux TRAÎNARD ! » crie {{.Child}}. BLONG ! Le mot tombe sur le petit {{.Companion}}. Il pèse très lourd.'
         6-8: '« Vieux TRAÎNARD ! » crie {{.Child}}. BLONG ! Le mot tombe sur le petit {{.Companion}}, plus lourd que dix wagons. Tout s’arrête.'
-        place: 'Tant pis pour la sortie : {{.Item}}.'
+        place: 'Plus de départ pour {{.Item}} !'
 
-      - altText: '{{.Child}} essaie de pousser le petit {{.Companion}} triste. À côté, {{.Helper}} observe.'
-        2-3: 'Pousse, pousse ! Rien. « Il est triste », dit {{.Helper}}.'
-        4-5: '« C’était pour rire ! » {{.Child}} pousse, pousse. Pas un tchou. « Il porte encore ton mot », dit {{.Helper}}.'
-        6-8: '« C’était pour rire ! » {{.Child}} pousse. Pas un tchou. « Il porte encore ton mot, dit {{.Helper}}. Il n’y a que toi pour le décharger. »'
+      - altText: '{{.Child}} agite un drapeau devant le petit {{.Companion}} triste. À côté, {{.Helper}} observe.'
+        2-3: '« Allez, avance ! » Rien. « Ton mot lui a fait mal », dit {{.Helper}}.'
+        4-5: '« C’était pour rire ! » {{.Child}} agite le drapeau. Pas un tchou. « Il porte encore ton mot », dit {{.Helper}}.'
+        6-8: '« C’était pour rire ! » {{.Child}} agite le drapeau. Pas un tchou. « Il porte encore ton mot, dit {{.Helper}}. Il n’y a que toi pour le décharger. »'
 
       - altText: '{{.Child}} est à genoux devant un nid d’oisillons, près du petit {{.Companion}}.'
         2-3: 'Piou, piou ! Des oisillons ! Il roulait doucement pour eux.'
@@ -212,7 +212,7 @@ languages:
         6-8: '« Ce n’était pas drôle, c’était méchant. Pardon, dit {{.Child}}. Je peux t’appeler Train-Câlin ? » PFUIT ! Le mot part en fumée.'
         person: '« Bon vent ! » dit {{.Item}}.'
         word: 'Léger, il siffle : « {{.Item}} ! »'
-        place: 'En voiture ! Direction : {{.Item}} !'
+        place: 'En voiture pour {{.Item}} !'
 
       - altText: 'Au coucher du soleil, {{.Child}} fait signe depuis le train.'
         2-3: 'Tchou… tchou… piou ! « Tout doux », dit {{.Child}}.'

@@ -3,7 +3,7 @@ moral: perseverance
 themes: [animals, school, family, trains, dragons, familiar_words]
 companions: [dragon, engine, puppy, kitten, elephant, lion, rabbit, dinosaur, robot, bear, monkey, calf, duckling]
 helperCreatures: [bear, monkey]
-settings: [garden, schoolyard, meadow, farm, beach, forest, pond, playground, mountain]
+settings: [garden, schoolyard, meadow, farm, beach, forest, playground, mountain]
 
 scenes:
   - sky: morning
@@ -58,7 +58,6 @@ languages:
       farm: 'Behind the barn'
       beach: 'Down on the beach'
       forest: 'In the forest'
-      pond: 'By the pond'
       playground: 'At the park'
       mountain: 'On the mountain'
     pages:
@@ -67,7 +66,7 @@ languages:
         4-5: '{{.Child}} threw the new kite. “Up, kite, up!” The little {{.Companion}} counted. “One…” FLOP.'
         6-8: '{{.Setting}}, {{.Child}} threw the new kite. “Up, kite, up!” The little {{.Companion}} counted how long it flew. “One…” FLOP.'
         word: 'The kite’s name was “{{.Item}}”.'
-        place: 'It had a long way to go: {{.Item}}!'
+        place: 'It would never reach {{.Item}}!'
         wordThread: 'The kite’s name was “{{.Item}}”.'
 
       - altText: '{{.Child}} runs with the little {{.Companion}}. The kite drags behind.'
@@ -82,13 +81,13 @@ languages:
         2-3: 'One, two, three… RRRIP! “You got to three!” said {{.Helper}}.'
         4-5: '{{.Child}} tried jumping. “One, two, three…” RRRIP! A bush! “Three is more than two,” said {{.Helper}}.'
         6-8: '{{.Child}} tried jumping. “One, two, three…” RRRIP! A bush. “It never flies!” “It flew for three,” said {{.Helper}}.'
-        wordThread: '{{.Child}} grumbled a grumpy “{{.Item}}”.'
+        wordThread: 'Even “{{.Item}}” couldn’t lift it.'
 
       - altText: '{{.Child}} kneels to mend the kite as the wind blows a leaf past.'
-        2-3: 'Stick, stick, pat. Whoosh, the wind! “One more go.”'
+        2-3: 'Pat, pat. {{.Child}} fixed the kite. “One more go!”'
         4-5: '{{.Child}} patched the hole. Pat, pat. A leaf skittered past. “Oh! The wind goes THAT way!”'
         6-8: 'Go home? Or try for four? {{.Child}} patched the hole. A leaf skittered past. “Oh! I’ve been running the wrong way!”'
-        place: 'Off blew the leaf. Next stop: {{.Item}}!'
+        place: 'The wind was off to {{.Item}}!'
         wordThread: '“Come on, {{.Item}}. You and me.”'
 
       - altText: 'The kite flies high above {{.Child}}. The little {{.Companion}} is delighted.'
@@ -96,15 +95,15 @@ languages:
         4-5: '{{.Child}} ran into the wind. “Up, kite, up!” “Three, four, five… a hundred!” No flop at all!'
         6-8: '{{.Child}} ran straight into the wind. “Three… four… FIVE!” Up it climbed, until the little {{.Companion}} ran right out of numbers.'
         person: '“Mind the clouds!” cheered {{.Item}}.'
-        word: 'Its tail wrote “{{.Item}}” on the sky.'
-        place: 'What a view it had: {{.Item}}!'
+        word: 'The kite’s tail wrote “{{.Item}}”.'
+        place: 'The kite could see {{.Item}}!'
         wordThread: '“Ready, steady, {{.Item}}!” Higher still!'
 
       - altText: 'At sunset the kite is still flying. {{.Child}} holds the string, and the little {{.Companion}} is asleep.'
         2-3: 'Home time. “Down, kite, down!” But the kite wouldn’t!'
         4-5: 'The sun went down. The little {{.Companion}} dozed. “Down, kite, down,” said {{.Child}}. But the kite wouldn’t!'
         6-8: 'Home time. “Down, kite, down!” The kite wouldn’t. {{.Child}} smiled at the snoozing {{.Companion}}. “This may take a few tries.”'
-        wordThread: '{{.Child}} sighed a happy “{{.Item}}”.'
+        wordThread: 'Even “{{.Item}}” couldn’t bring it down!'
 
   hi:
     title: '{{.Child}} और ज़िद्दी पतंग'
@@ -117,7 +116,6 @@ languages:
       farm: 'खेत के पास'
       beach: 'समुद्र के किनारे'
       forest: 'जंगल में'
-      pond: 'तालाब किनारे'
       playground: 'पार्क में'
       mountain: 'पहाड़ पर'
     pages:
@@ -137,23 +135,23 @@ languages:
         word: '“तैयार? {{.Item}}!” फिर से धप्प।'
         wordThread: '“तैयार? {{.Item}}!” फिर से धप्प।'
 
-      - altText: 'झाड़ी और फटी पतंग के पास {{.Child}} ने मुँह फुला रखा है। {{.Helper}} का साथ है।'
-        2-3: 'एक, दो, तीन… चर्र! {{.Helper}} ने कहा, “तीन तक तो उड़ी!”'
+      - altText: 'झाड़ी और फटी पतंग के पास {{.Child}} ने मुँह फुला रखा है। {{.Helper}} ने हौसला बढ़ाया है।'
+        2-3: 'एक, दो, तीन… चर्र! पतंग फटी। {{.Helper}} ने कहा, “तीन तक तो उड़ी!”'
         4-5: '{{.Child}} ने छलाँग लगाई। “एक, दो, तीन…” झाड़ी में चर्र! {{.Helper}} ने कहा, “तीन तो दो से ज़्यादा है!”'
         6-8: '{{.Child}} ने छलाँग लगाई। “एक, दो, तीन…” झाड़ी में चर्र! “यह कभी नहीं उड़ेगी!” {{.Helper}} ने कहा, “तीन तक तो उड़ी न?”'
-        wordThread: 'रुआँसी-सी आवाज़ निकली, “{{.Item}}…”'
+        wordThread: '“{{.Item}}” सुनकर भी पतंग न उठी।'
 
-      - altText: '{{.Child}} ने पतंग जोड़ने के लिए घुटने टिकाए हैं। हवा एक पत्ता उड़ा लाई है।'
-        2-3: 'चिप-चिप, थप-थप। सर्र, हवा आई! “एक बार और!”'
+      - altText: '{{.Child}} घुटनों के बल {{selectForm .Child "बैठकर पतंग जोड़ रही है" "बैठकर पतंग जोड़ रहा है" "फटी पतंग के पास है"}}। हवा एक पत्ता उड़ा लाई है।'
+        2-3: 'थप-थप! {{.Child}} ने पतंग चिपकाई। “एक बार और!”'
         4-5: '{{.Child}} ने पतंग चिपकाई। थप-थप! तभी एक पत्ता सर्र से उड़ा। “अच्छा! हवा तो उधर जाती है!”'
         6-8: 'घर चलें, या चार तक पहुँचें? {{.Child}} ने पतंग चिपकाई। तभी एक पत्ता सर्र से उड़ा। “अरे! दौड़ना तो दूसरी तरफ़ था!”'
-        place: 'पत्ता चला {{.Item}} देखने।'
+        place: 'हवा चली {{.Item}} देखने।'
         wordThread: '“चल, {{.Item}}! अबकी उड़ेंगे।”'
 
       - altText: '{{.Child}} की पतंग ऊँची उड़ रही है। नन्हा {{.Companion}} खुश है।'
         2-3: '“उड़ री पतंग!” तीन, चार, पाँच… फर-फर-फर!'
-        4-5: '{{.Child}} ने हवा से उलटी ओर दौड़ लगाई। “उड़ री पतंग, उड़!” “तीन, चार, पाँच… सौ!” और धप्प? हुई ही नहीं!'
-        6-8: '{{.Child}} ने हवा से उलटी ओर दौड़ लगाई। “तीन… चार… पाँच!” पतंग फर-फर चढ़ती गई। नन्हे {{.Companion.Oblique}} की तो गिनती ही खत्म हो गई!'
+        4-5: '{{.Child}} ने हवा के सामने दौड़ लगाई। “उड़ री पतंग, उड़!” “तीन, चार, पाँच… सौ!” और धप्प? हुई ही नहीं!'
+        6-8: '{{.Child}} ने हवा के सामने दौड़ लगाई। “तीन… चार… पाँच!” पतंग फर-फर चढ़ती गई। नन्हे {{.Companion.Oblique}} की तो गिनती ही खत्म हो गई!'
         person: '{{.Item}} ने कहा, “बादलों से बचके!”'
         word: 'पूँछ ने आसमान पर लिखा: “{{.Item}}”।'
         place: 'अब पतंग {{.Item}} भी देख सकती थी!'
@@ -163,7 +161,7 @@ languages:
         2-3: 'शाम हुई। “उतर री पतंग!” पर पतंग माने तब न!'
         4-5: 'सूरज ढला। नन्हा {{.Companion}} सो गया। {{.Child}} ने कहा, “उतर री पतंग, उतर!” पर पतंग माने तब न!'
         6-8: 'शाम हुई, नन्हा {{.Companion}} सो गया। “उतर री पतंग, उतर!” पर पतंग माने तब न! {{.Child}} {{selectForm .Child "हँसी" "हँसा" "ने हँसकर कहा"}}, “कोई बात नहीं। एक बार और!”'
-        wordThread: 'आसमान तक गूँजा: “{{.Item}}!”'
+        wordThread: '“{{.Item}}” सुनकर भी पतंग न उतरी!'
 
   ml:
     title: '{{.Child}} പറത്തിയ വാശിപ്പട്ടം'
@@ -176,7 +174,6 @@ languages:
       farm: 'പാടത്തിനരികിൽ'
       beach: 'കടപ്പുറത്ത്'
       forest: 'കാട്ടിൽ'
-      pond: 'കുളക്കരയിൽ'
       playground: 'പാർക്കിൽ'
       mountain: 'മലമുകളിൽ'
     pages:
@@ -189,7 +186,7 @@ languages:
         wordThread: '“{{.Item}}” എന്നാണ് പട്ടത്തിന്റെ പേര്.'
 
       - altText: '{{.Child}} ഓടുന്നു. {{.Companion}} കൂടെയുണ്ട്. പട്ടം പിന്നിൽ നിലത്താണ്.'
-        2-3: 'ഓടിയോടി! “പൊങ്ങ് പട്ടമേ!” ഒന്ന്, രണ്ട്… പൊത്തോ!'
+        2-3: '{{.Child}} ഓടി. “പൊങ്ങ് പട്ടമേ!” ഒന്ന്, രണ്ട്… പൊത്തോ!'
         4-5: '{{.Child}} ഓടിനോക്കി. കുടുകുടെ ഓടി! “പൊങ്ങ് പട്ടമേ, പൊങ്ങ്!” “ഒന്ന്, രണ്ട്…” പൊത്തോ!'
         6-8: '{{.Child}} ഓടിനോക്കി. “പൊങ്ങ് പട്ടമേ!” “ഒന്ന്, രണ്ട്…” പൊത്തോ! {{.Companion}} ചോദിച്ചു: “ഇതു പട്ടമാണോ, അതോ പായയാണോ?”'
         person: '“ഇത്തിരികൂടി!” {{.Item}} വിളിച്ചുപറഞ്ഞു.'
@@ -197,16 +194,16 @@ languages:
         wordThread: '“റെഡി, {{.Item}}!” പിന്നെയും പൊത്തോ.'
 
       - altText: 'കുറ്റിച്ചെടിക്കും കീറിയ പട്ടത്തിനുമരികിൽ {{.Child}} പിണങ്ങിയിരിക്കുന്നു. {{.Helper}} അടുത്തുണ്ട്.'
-        2-3: 'ഒന്ന്, രണ്ട്, മൂന്ന്… കീറി! {{.Helper}} പറഞ്ഞു: “മൂന്നായല്ലോ!”'
+        2-3: 'ഒന്ന്, രണ്ട്, മൂന്ന്… പട്ടം കീറി! {{.Helper}} പറഞ്ഞു: “മൂന്നുവരെ പറന്നല്ലോ!”'
         4-5: '{{.Child}} ചാടിനോക്കി. “ഒന്ന്, രണ്ട്, മൂന്ന്…” ചെടിയിൽ തട്ടി കീറി! {{.Helper}} പറഞ്ഞു: “മൂന്നുവരെ എത്തിയല്ലോ!”'
         6-8: '{{.Child}} ചാടിനോക്കി. “ഒന്ന്, രണ്ട്, മൂന്ന്…” ചെടിയിൽ തട്ടി കീറി! “ഇതു പറക്കില്ല!” {{.Helper}} ചോദിച്ചു: “മൂന്നുവരെ പറന്നില്ലേ?”'
-        wordThread: 'പതുക്കെ ഒരു തേങ്ങൽ: “{{.Item}}…”'
+        wordThread: '“{{.Item}}” കേട്ടിട്ടും പട്ടം പൊങ്ങിയില്ല.'
 
       - altText: '{{.Child}} മുട്ടുകുത്തി പട്ടം ഒട്ടിക്കുന്നു. കാറ്റിൽ ഒരില പറന്നെത്തുന്നു.'
-        2-3: 'പശ തേച്ചു, ഒട്ടിച്ചു. ശൂ, കാറ്റ്! “ഒന്നുകൂടി!”'
+        2-3: '{{.Child}} പട്ടം ഒട്ടിച്ചു. ശൂ, കാറ്റ്! “ഒന്നുകൂടി!”'
         4-5: '{{.Child}} പട്ടം ഒട്ടിച്ചു. ശൂ! ഒരില പറന്നുപോയി. “ഓഹോ, കാറ്റ് അങ്ങോട്ടാണല്ലേ!”'
         6-8: 'മതിയാക്കണോ, നാലുവരെ നോക്കണോ? {{.Child}} പട്ടം ഒട്ടിച്ചു. ശൂ! ഒരില പറന്നുപോയി. “ഓഹോ, ഓടേണ്ടത് മറ്റേ വശത്തേക്കാണ്!”'
-        place: 'ഇല {{.Item}} കാണാൻ പോവുകയാണ്.'
+        place: 'കാറ്റ് {{.Item}} കാണാൻ പോവുകയാണ്.'
         wordThread: '“വാ, {{.Item}}! ഇത്തവണ പറക്കും.”'
 
       - altText: '{{.Child}} പട്ടം ഉയരത്തിൽ പറത്തുന്നു. {{.Companion}} സന്തോഷിക്കുന്നു.'
@@ -222,7 +219,7 @@ languages:
         2-3: 'സന്ധ്യയായി. “ഇറങ്ങ് പട്ടമേ!” പട്ടമുണ്ടോ കേൾക്കുന്നു!'
         4-5: 'സന്ധ്യയായി. {{.Companion}} മയങ്ങി. {{.Child}} വിളിച്ചു: “ഇറങ്ങ് പട്ടമേ, ഇറങ്ങ്!” പട്ടമുണ്ടോ കേൾക്കുന്നു!'
         6-8: 'സന്ധ്യയായി, {{.Companion}} മയങ്ങി. “ഇറങ്ങ് പട്ടമേ, ഇറങ്ങ്!” പട്ടമുണ്ടോ കേൾക്കുന്നു! {{.Child}} ചിരിച്ചു: “ഒന്നുകൂടി നോക്കാം!”'
-        wordThread: 'മാനംമുട്ടെ ഒരു പാട്ട്: “{{.Item}}!”'
+        wordThread: '“{{.Item}}” കേട്ടിട്ടും പട്ടം ഇറങ്ങിയില്ല!'
 
   fr:
     title: '{{.Child}} et le cerf-volant têtu'
@@ -235,7 +232,6 @@ languages:
       farm: 'Près de la grange'
       beach: 'Sur la plage'
       forest: 'Dans la forêt'
-      pond: 'Près de la mare'
       playground: 'Au square'
       mountain: 'À la montagne'
     pages:
@@ -244,7 +240,7 @@ languages:
         4-5: '{{.Child}} lance son cerf-volant. « Vole, vole, décolle ! » Le petit {{.Companion}} compte : « Un… » PLAF !'
         6-8: '{{.Setting}}, {{.Child}} lance son cerf-volant. « Vole, vole, décolle ! » Le petit {{.Companion}} compte : « Un… » PLAF !'
         word: 'Ce têtu s’appelle « {{.Item}} ».'
-        place: 'Destination prévue : {{.Item}} !'
+        place: 'De là, on ne voit pas {{.Item}} !'
         wordThread: 'Ce têtu s’appelle « {{.Item}} ».'
 
       - altText: '{{.Child}} court avec le petit {{.Companion}}. Le cerf-volant traîne derrière.'
@@ -252,20 +248,20 @@ languages:
         4-5: 'Alors {{.Child}} essaie en courant. Tagada, tagada ! « Vole, vole, décolle ! » « Un, deux… » PLAF !'
         6-8: '{{.Child}} court. « Vole, vole, décolle ! » « Un, deux… » PLAF ! « C’est peut-être un paillasson », dit le petit {{.Companion}}.'
         person: '« Presque ! » crie {{.Item}}.'
-        word: '« À vos marques, {{.Item}} ! » Replaf.'
-        wordThread: '« À vos marques, {{.Item}} ! » Replaf.'
+        word: '« À vos marques, {{.Item}} ! » Re-plaf.'
+        wordThread: '« À vos marques, {{.Item}} ! » Re-plaf.'
 
       - altText: '{{.Child}} boude près d’un buisson et du cerf-volant déchiré. À côté, {{.Helper}} sourit.'
         2-3: 'Un, deux, trois… CRAC ! « Déjà trois ! » dit {{.Helper}}.'
         4-5: '{{.Child}} essaie en sautant. « Un, deux, trois… » CRAC, le buisson ! « Trois, c’est plus que deux », dit {{.Helper}}.'
         6-8: '{{.Child}} saute. « Un, deux, trois… » CRAC, le buisson ! « Il ne volera jamais ! » « Il a volé jusqu’à trois », dit {{.Helper}}.'
-        wordThread: '{{.Child}} grogne un gros « {{.Item}} ».'
+        wordThread: 'Même « {{.Item}} » ne le fait pas monter.'
 
       - altText: 'À genoux, {{.Child}} répare le cerf-volant. Le vent pousse une feuille.'
-        2-3: 'Colle, colle, tap, tap. Fiou, le vent ! « Encore une fois ! »'
-        4-5: '{{.Child}} recolle le trou. Tap, tap. Une feuille file. « Tiens ! Le vent va par là ! »'
+        2-3: 'Tap, tap, {{.Child}} répare tout. Voilà le vent ! « Encore ! »'
+        4-5: '{{.Child}} répare le trou. Tap, tap. Une feuille file. « Tiens ! Le vent va par là ! »'
         6-8: 'Rentrer ? Ou viser quatre ? {{.Child}} répare le trou. Fiou ! Une feuille file. « Mais… je courais dans le mauvais sens ! »'
-        place: 'Destination de la feuille : {{.Item}}.'
+        place: 'Il souffle vers {{.Item}}.'
         wordThread: '« Allez, {{.Item}}, on y retourne. »'
 
       - altText: 'Le cerf-volant vole très haut au-dessus {{elideWord "de" .Child}}. Le petit {{.Companion}} est ravi.'
@@ -274,11 +270,11 @@ languages:
         6-8: '{{.Child}} fonce face au vent. « Trois… quatre… CINQ ! » Ça monte, ça monte, et le petit {{.Companion}} n’a plus assez de nombres !'
         person: '« Gare aux nuages ! » lance {{.Item}}.'
         word: 'Les rubans écrivent « {{.Item}} ».'
-        place: 'De là-haut, quelle vue : {{.Item}} !'
+        place: 'De là-haut, on voit {{.Item}} !'
         wordThread: '« À vos marques, {{.Item}} ! » Plus haut !'
 
       - altText: 'Le soleil se couche et le cerf-volant vole encore. {{.Child}} tient le fil. Le petit {{.Companion}} dort.'
         2-3: 'On rentre. « Descends, cerf-volant ! » Ah non, il ne veut pas !'
         4-5: 'Le soir tombe, le petit {{.Companion}} s’endort. « Descends, descends, cerf-volant ! » dit {{.Child}}. Mais il ne veut pas !'
         6-8: 'Le petit {{.Companion}} s’endort. « Descends, cerf-volant ! » Rien à faire. {{.Child}} sourit : « Bon. Il va falloir quelques essais. »'
-        wordThread: '{{.Child}} chantonne un doux « {{.Item}} ».'
+        wordThread: 'Même « {{.Item}} » ne le fait pas descendre !'

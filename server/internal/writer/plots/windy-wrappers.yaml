@@ -74,7 +74,7 @@ languages:
         4-5: '{{.Setting}}, {{.Child}} finished a picnic. And the wrappers? Toss! “Away you go!”'
         6-8: '{{.Setting}}, {{.Child}} finished a picnic. The bin was twelve whole steps off. So, toss went the wrappers. “Away you go!”'
         person: '“Away where?” wondered {{.Item}}.'
-        place: '“First stop: {{.Item}}!”'
+        place: 'Off they blew, towards {{.Item}}.'
         wordThread: '{{.Child}}’s goodbye word was “{{.Item}}”.'
 
       - altText: 'The wind blows the litter back to {{.Child}} and a surprised little {{.Companion}}.'
@@ -93,9 +93,9 @@ languages:
       - altText: '{{.Child}} looks at the litter around a flower. The little {{.Companion}} is sad.'
         2-3: 'Oh, no. Wrappers on the flower. Poor little {{.Companion}}!'
         4-5: 'This time they landed on the little {{.Companion}}’s favourite flower. “Oh,” said {{.Child}}. “Yes. Those are mine.”'
-        6-8: 'Away turned out to be the little {{.Companion}}’s favourite flower. The butterfly had left. {{.Child}}’s cheeks grew hot. “Those are mine.”'
+        6-8: 'So “Away” was the little {{.Companion}}’s favourite flower. Its butterfly had gone. {{.Child}}’s cheeks grew hot. “Those are mine.”'
         word: 'The flower sighed, “{{.Item}}.”'
-        place: 'Next in their path: {{.Item}}!'
+        place: 'Would {{.Item}} be next?'
         wordThread: 'Saying “{{.Item}}” hadn’t made them vanish.'
 
       - altText: '{{.Child}} and the little {{.Companion}} chase the litter towards a bin.'
@@ -104,17 +104,17 @@ languages:
         6-8: '“Mine! Mine! Not mine, but I’ll take it!” {{.Child}} chased down every scrap. Into the bin, and on with the lid. CLANG!'
         person: '“One behind you!” called {{.Item}}.'
         word: 'The lid rang out, “{{.Item}}!”'
-        place: 'Next to tidy: {{.Item}}!'
+        place: 'Not one wrapper got to {{.Item}}!'
         wordThread: 'The wind blew “{{.Item}}”, but the lid held.'
 
       - altText: 'At sunset, {{.Child}} and the little {{.Companion}} watch a butterfly come to the clean flower.'
-        2-3: 'Whoosh… a butterfly! “Is this yoooours?” “No. Just visiting!”'
+        2-3: 'Whoosh… a butterfly! “Is this yoooours?” “No, it’s the flower’s!”'
         4-5: 'Whoosh… The wind brought one more thing. A butterfly! “Is this yoooours?” “No,” whispered {{.Child}}. “It lives here.”'
         6-8: 'Whoosh… Something bright came fluttering back. Another wrapper? The butterfly! “Is this yoooours?” “No,” smiled {{.Child}}. “It lives here.”'
         wordThread: 'Now only the leaves rustled “{{.Item}}”.'
 
   hi:
-    title: '{{.Child}} और भली-भोली हवा'
+    title: '{{.Child}} और भोली-भाली हवा'
     wordTitle: 'हवा बोली, “{{.Item}}”'
     closingQuestion: 'हमारा फेंका हुआ कूड़ा कहाँ जाता है? हम किस जगह को साफ़ रखें?'
     settingPhrases:
@@ -133,7 +133,7 @@ languages:
         4-5: '{{.Setting}} {{.Child}} ने मज़े से नाश्ता किया। और पन्नियाँ? वे उछाल दीं! “जाओ, दूर जाओ!”'
         6-8: '{{.Setting}} {{.Child}} ने डटकर नाश्ता किया। कूड़ेदान पूरे बारह कदम दूर था! सो पन्नियाँ वहीं उछाल दीं। “जाओ, दूर जाओ!”'
         person: '{{.Item}} ने पूछा, “दूर, यानी कहाँ?”'
-        place: '“जाओ, {{.Item}} घूम आओ!”'
+        place: 'वे उड़ चलीं {{.Item}} देखने।'
         wordThread: '“{{.Item}}!” यानी टाटा!'
 
       - altText: 'हवा कूड़ा वापस {{.Child}} के पास ले आई है। नन्हा {{.Companion}} चौंक गया है।'
@@ -152,9 +152,9 @@ languages:
       - altText: 'फूल के पास कूड़ा पड़ा है। नन्हा {{.Companion}} उदास है और {{.Child}} को चिंता है।'
         2-3: 'अरे रे! फूल पर पन्नियाँ! नन्हा {{.Companion}} उदास।'
         4-5: 'इस बार वे नन्हे {{.Companion.Oblique}} के प्यारे फूल पर जा गिरीं। {{.Child}} ने धीरे से कहा, “हाँ। ये मेरी हैं।”'
-        6-8: 'दूर तो नन्हे {{.Companion.Oblique}} का प्यारा फूल रहता था! कूड़ा देखकर तितली चली गई थी। {{.Child}} का सिर झुक गया, “हाँ। ये मेरी हैं।”'
+        6-8: 'दूर तो नन्हे {{.Companion.Oblique}} का प्यारा फूल था! कूड़ा देखकर तितली चली गई थी। {{.Child}} का सिर झुक गया, “हाँ। ये मेरी हैं।”'
         word: 'उस फूल का नाम था “{{.Item}}”।'
-        place: 'कल ये {{.Item}} पहुँच गईं तो?'
+        place: 'कल ये {{.Item}} देखने चल दीं तो?'
         wordThread: '“{{.Item}}” कहने से कूड़ा थोड़े ही जाता है!'
 
       - altText: '{{.Child}} और नन्हे {{.Companion.Oblique}} ने कूड़े के पीछे दौड़ लगाई है। आगे कूड़ेदान है।'
@@ -163,8 +163,8 @@ languages:
         6-8: '“यह मेरी! यह भी! यह मेरी नहीं, पर चलो!” {{.Child}} ने दौड़-दौड़कर सब बटोरा। सारा कूड़ा कूड़ेदान में, ढक्कन बंद। टन्न!'
         person: '{{.Item}} ने पुकारा, “एक पीछे भी है!”'
         word: 'ढक्कन बोला, “{{.Item}}!”'
-        place: 'अगली सफ़ाई कहाँ? {{.Item}}!'
-        wordThread: 'हवा ने फूँका, “{{.Item}}!” ढक्कन न हिला।'
+        place: 'अब चलो, {{.Item}} भी चमका दें!'
+        wordThread: 'हवा गरजी, “{{.Item}}!” ढक्कन न हिला।'
 
       - altText: 'शाम को साफ़ फूल पर तितली आई है। {{.Child}} और नन्हा {{.Companion}} उसे देख रहे हैं।'
         2-3: 'सर्र… तितली! “यह तुम्हारी है क्याऽऽ?” “नहीं, फूल की!”'
@@ -188,11 +188,11 @@ languages:
       farm: 'കൃഷിയിടത്തിൽ'
     pages:
       - altText: '{{.Setting}} ചിതറിക്കിടക്കുന്ന ചവറിനു നേരെ {{.Child}} കൈവീശുന്നു.'
-        2-3: 'കറുമുറെ തിന്നു. {{.Child}} കവറെറിഞ്ഞു. “ദൂരെപ്പോ!”'
+        2-3: 'പലഹാരം തിന്ന് {{.Child}} കവർ വലിച്ചെറിഞ്ഞു. “ദൂരെപ്പോ!”'
         4-5: '{{.Setting}} {{.Child}} പലഹാരം കറുമുറെ തിന്നു. കവറുകളോ? ഒറ്റയേറ്! “പോ, ദൂരെപ്പോ!”'
         6-8: '{{.Setting}} {{.Child}} പലഹാരം തിന്നു. ചവറ്റുകുട്ടയിലേക്ക് പത്തടി നടക്കണം! അതുകൊണ്ട് കവറുകൾ ഒറ്റയേറ്. “പോ, ദൂരെപ്പോ!”'
         person: '“ദൂരെ എവിടെ?” {{.Item}} ചോദിച്ചു.'
-        place: '“പോയി {{.Item}} കണ്ടോ!”'
+        place: 'കവർ {{.Item}} കാണാൻ പറന്നു.'
         wordThread: 'റ്റാറ്റയ്ക്കു പകരം ഒരു “{{.Item}}”!'
 
       - altText: 'കാറ്റ് ചവറു തിരികെ കൊണ്ടുവരുന്നു. {{.Child}} അമ്പരക്കുന്നു. {{.Companion}} ഞെട്ടുന്നു.'
@@ -209,7 +209,7 @@ languages:
         wordThread: 'കവറുകൾ കിരുകിരുത്തു: “{{.Item}}!”'
 
       - altText: 'പൂവിനരികിലെ ചവറ് {{.Child}} നോക്കുന്നു. {{.Companion}} സങ്കടപ്പെടുന്നു.'
-        2-3: 'അയ്യോ, പൂവിന്മേൽ കവറുകൾ! {{.Companion}} വിതുമ്പി.'
+        2-3: 'അയ്യോ, പൂവിന്മേൽ കവറുകൾ! {{.Companion}} കരഞ്ഞു.'
         4-5: 'ഇത്തവണ അവ വീണത് {{.Companion}} നട്ട പൂച്ചെടിയിൽ! {{.Child}} പതുക്കെ പറഞ്ഞു: “അതെ. ഇത് എന്റെയാ.”'
         6-8: 'ദൂരെയായിരുന്നു {{.Companion}} നട്ട പൂച്ചെടി. ചവറു കണ്ട് പൂമ്പാറ്റ പൊയ്ക്കളഞ്ഞു. {{.Child}} തലതാഴ്ത്തി: “അതെ. ഇത് എന്റെയാ.”'
         word: '“{{.Item}}” എന്നാണ് ആ പൂവിന്റെ പേര്.'
@@ -217,7 +217,7 @@ languages:
         wordThread: '“{{.Item}}” പറഞ്ഞാലൊന്നും ചവറു പോവില്ല!'
 
       - altText: '{{.Child}} ചവറിനു പിന്നാലെ ചവറ്റുകുട്ടയുടെ നേരെ ഓടുന്നു. {{.Companion}} കൂടെയുണ്ട്.'
-        2-3: '{{.Child}} ഓടിപ്പിടിച്ചു. ചവറ്റുകുട്ടയിലിട്ടു. ഠിം!'
+        2-3: '{{.Child}} കവറെല്ലാം പെറുക്കി ചവറ്റുകുട്ടയിലിട്ടു. ഠിം!'
         4-5: '“ഇതെന്റെ! ഇതും എന്റെ!” {{.Child}} ഓരോന്നും ഓടിപ്പിടിച്ചു. ചവറ്റുകുട്ടയിലിട്ട് അടച്ചു. ഠിം!'
         6-8: '“ഇതെന്റെ! ഇതും! ഇതെന്റെയല്ല, എന്നാലും പോരട്ടെ!” {{.Child}} എല്ലാം ഓടിപ്പിടിച്ചു. ചവറ്റുകുട്ടയിലിട്ട് അടച്ചു. ഠിം!'
         person: '“പിന്നിലൊന്നുകൂടി!” {{.Item}} വിളിച്ചു.'
@@ -251,8 +251,8 @@ languages:
         4-5: '{{.Setting}}, {{.Child}} finit son goûter. Et les papiers ? Hop, par terre ! « Ouste, du vent ! »'
         6-8: '{{.Setting}}, {{.Child}} finit son goûter. La poubelle ? À douze pas, trop loin ! Hop, les papiers : « Allez voir ailleurs ! »'
         person: '« Mais où ? » se demande {{.Item}}.'
-        place: '« Filez ! Direction : {{.Item}} ! »'
-        wordThread: 'Son mot d’adieu : « {{.Item}} » !'
+        place: 'Ils s’envolent vers {{.Item}}.'
+        wordThread: 'Pour dire adieu, on crie « {{.Item}} » !'
 
       - altText: 'Le vent rapporte les déchets à {{.Child}}. Le petit {{.Companion}} sursaute.'
         2-3: 'FIOUUU ! Les revoilà. « C’est à vouuus ? » chante le vent.'
@@ -272,7 +272,7 @@ languages:
         4-5: 'Cette fois, ils tombent sur la fleur préférée du petit {{.Companion}}. « Oh, dit {{.Child}}. Oui, c’est à moi. »'
         6-8: 'Ailleurs, c’est la fleur préférée du petit {{.Companion}}. Son papillon est parti. {{.Child}} a les joues en feu. « Oui. C’est à moi. »'
         word: 'La fleur gémit « {{.Item}} ».'
-        place: 'Prochaine escale : {{.Item}} !'
+        place: 'Et s’ils salissaient {{.Item}} ?'
         wordThread: 'Dire « {{.Item}} » n’a rien fait disparaître.'
 
       - altText: '{{.Child}} et le petit {{.Companion}} poursuivent les déchets jusqu’à la poubelle.'
@@ -281,7 +281,7 @@ languages:
         6-8: '« À moi ! À moi ! Pas à moi, mais je prends ! » {{.Child}} attrape tout. À la poubelle, et le couvercle par-dessus : BLING !'
         person: '« Derrière toi ! » crie {{.Item}}.'
         word: 'Le couvercle résonne : « {{.Item}} ! »'
-        place: 'Prochain nettoyage : {{.Item}} !'
+        place: 'Ils ne saliront pas {{.Item}} !'
         wordThread: 'Le vent siffle « {{.Item}} ». Ça tient !'
 
       - altText: 'Au coucher du soleil, {{.Child}} et le petit {{.Companion}} regardent un papillon revenir sur la fleur.'
