@@ -51,19 +51,19 @@ scenes:
 languages:
   en:
     title: '{{.Child}} and the Dragon Balloon'
-    closingQuestion: 'Close your eyes. Shall I steer you across the room with only two words?'
+    closingQuestion: 'Hold my hand and close your eyes. Can I steer you with only two words?'
     settingPhrases:
       meadow: 'Over the meadow'
       farm: 'Over the farm'
       pond: 'Over the pond'
     pages:
       - altText: 'Outside a cave, {{.Child}} and a little dragon are ready in a balloon basket.'
-        2-3: '“To the mountain!” said {{.Child}}. “Dragon, you puff!”'
+        2-3: 'A big balloon! “To the mountain!” said {{.Child}}. “Puff, Dragon!”'
         4-5: '{{.Child}} had a big balloon. The little dragon had warm puff. “To the top of the mountain!”'
-        6-8: '{{.Child}} had a balloon but no puff. The dragon had puff but tiny wings. Both longed to see the mountaintop.'
+        6-8: '{{.Child}} had a balloon but no puff. A little dragon had puff but tiny wings. Both longed to see the mountaintop.'
         person: '“Send a postcard!” said {{.Item}}.'
         word: 'They named the balloon “{{.Item}}”.'
-        place: 'First thing to spot: {{.Item}}!'
+        place: '“We’ll fly over {{.Item}}!”'
 
       - altText: '{{.Setting}}, {{.Child}} points from the balloon. The dragon’s eyes are shut.'
         2-3: 'Puff! Up! But Dragon puffs with both eyes shut.'
@@ -76,10 +76,10 @@ languages:
         4-5: '{{.Child}} pointed harder. “THAT way!” “WHICH way?” Down, down… BUMP. Into a bush.'
         6-8: '{{.Child}} pointed harder, with both arms. “What thing?” asked the dragon. BUMP. “That thing,” said a voice in a bush.'
         person: '“Back so soon?” asked {{.Item}}.'
-        place: 'So much for their next stop: {{.Item}}.'
+        place: 'They hadn’t even reached {{.Item}}.'
 
       - altText: '{{.Child}} thinks with closed eyes, beside the dragon and {{.Helper}}.'
-        2-3: '“Shut YOUR eyes,” said {{.Helper}}. Oh! Dark!'
+        2-3: '“Dragon can’t see,” said {{.Helper}}. “But Dragon can hear!”'
         4-5: '“Shut your eyes,” said {{.Helper}}. “Now go that way.” “Which way?” said {{.Child}}. “Ohhh.”'
         6-8: '“Dragon never looks!” “Shut your eyes,” said {{.Helper}}, “and go that way.” “Which way?” said {{.Child}}. Oh. You can’t hear a finger.'
 
@@ -91,20 +91,20 @@ languages:
       - altText: 'On the mountain at dusk, the dragon stares in wonder. {{.Child}} holds a warm cup.'
         2-3: 'The top! “Open your eyes, Dragon.” Ooooh.'
         4-5: '“Now YOU look,” said {{.Child}}. “Ooooh,” said the dragon. And {{.Child}} did the puffing, to cool their milk.'
-        6-8: 'At the top, two dragon eyes opened. “Ooooh! Which way do I look?” “Every way,” said {{.Child}}, puffing on the hot milk.'
-        word: '“{{.Item}},” said the echo.'
-        place: 'And there, so tiny: {{.Item}}.'
+        6-8: 'At the top, two dragon eyes opened. “Ooooh! Which way do I look?” “Every way,” said {{.Child}}, puffing on their warm milk.'
+        word: 'The echo called, “{{.Item}}!”'
+        place: 'Far below lay {{.Item}}.'
 
   hi:
     title: '{{.Child}} और ड्रैगन का गुब्बारा'
-    closingQuestion: 'आँखें बंद करो। सिर्फ़ दो शब्दों से तुम्हें कमरे के उस पार पहुँचाऊँ?'
+    closingQuestion: 'मेरा हाथ पकड़कर आँखें बंद करो। सिर्फ़ दो शब्दों से तुम्हें कमरे के उस पार पहुँचाऊँ?'
     settingPhrases:
       meadow: 'मैदान के ऊपर'
       farm: 'खेत के ऊपर'
       pond: 'तालाब के ऊपर'
     pages:
       - altText: 'गुफा के बाहर {{.Child}} और नन्हा ड्रैगन गुब्बारे की टोकरी में तैयार हैं।'
-        2-3: '{{.Child}} ने कहा, “चलो पहाड़! ड्रैगन, फूँको!”'
+        2-3: 'बड़ा गुब्बारा! {{.Child}} ने कहा, “चलो पहाड़! ड्रैगन, फूँको!”'
         4-5: '{{.Child}} के पास बड़ा गुब्बारा था, ड्रैगन के पास गरम फूँक। “चलो, पहाड़ की चोटी पर!”'
         6-8: '{{.Child}} के पास गुब्बारा था, पर गरम हवा नहीं। ड्रैगन के पास गरम फूँक थी, पर पंख छोटे। और पहाड़ की चोटी दोनों को देखनी थी।'
         person: '{{.Item}} ने कहा, “चिट्ठी लिखना!”'
@@ -125,7 +125,7 @@ languages:
         place: 'ऐसे तो {{.Item}} देखने से रहे!'
 
       - altText: 'ड्रैगन के पास {{.Child}} ने आँखें मूँद रखी हैं। {{.Helper}} ने कुछ कहा है।'
-        2-3: '{{.Helper}} ने कहा, “तुम भी आँखें मूँदो।” अरे, अँधेरा!'
+        2-3: '{{.Helper}} ने कहा, “ड्रैगन को दिखता नहीं। बोलकर बताओ!”'
         4-5: '{{.Helper}} ने कहा, “आँखें मूँदो। अब उधर जाओ।” {{.Child}} {{selectForm .Child "बोली" "बोला" "ने पूछा"}}, “किधर? ओहो!”'
         6-8: '“ड्रैगन देखता ही नहीं!” {{.Helper}} ने कहा, “आँखें मूँदो। अब उधर जाओ।” {{.Child}} {{selectForm .Child "बोली" "बोला" "ने पूछा"}}, “किधर?” ओहो! उँगली सुनाई थोड़े ही देती है!'
 
@@ -139,18 +139,18 @@ languages:
         4-5: '“अब तुम देखो!” ड्रैगन देखता ही रह गया। इस बार फूँकने की बारी {{.Child}} की थी, गरम दूध पर।'
         6-8: 'चोटी पर ड्रैगन ने आँखें खोलीं। “वाह! किधर देखूँ?” “जिधर चाहो!” अब फूँकने की बारी {{.Child}} की थी, दोनों के गरम दूध पर।'
         word: 'पहाड़ों में गूँजा, “{{.Item}}…”'
-        place: 'और वह देखो, दूर: {{.Item}}!'
+        place: '“वह देखो, {{.Item}}!”'
 
   ml:
     title: '{{.Child}} പറത്തിയ ഡ്രാഗൺബലൂൺ'
-    closingQuestion: 'കണ്ണടയ്ക്കൂ. രണ്ടേ രണ്ടു വാക്കുകൊണ്ട് ഞാൻ മുറിയുടെ അപ്പുറത്തെത്തിക്കട്ടേ?'
+    closingQuestion: 'എന്റെ കൈ പിടിച്ച് കണ്ണടയ്ക്കൂ. രണ്ടേ രണ്ടു വാക്കുകൊണ്ട് ഞാൻ മുറിയുടെ അപ്പുറത്തെത്തിക്കട്ടേ?'
     settingPhrases:
       meadow: 'പുൽമേടിനു മീതെ'
       farm: 'കൃഷിയിടത്തിനു മീതെ'
       pond: 'കുളത്തിനു മീതെ'
     pages:
       - altText: 'ഗുഹയ്ക്കു മുന്നിൽ കുഞ്ഞുഡ്രാഗണിനൊപ്പം {{.Child}} ബലൂണിന്റെ കൊട്ടയിൽ നിൽക്കുന്നു.'
-        2-3: '{{.Child}} പറഞ്ഞു: “മലയിലേക്ക്! ഡ്രാഗൺ, ഊതിക്കോ!”'
+        2-3: 'വലിയ ബലൂൺ! {{.Child}} പറഞ്ഞു: “മലയിലേക്ക്! ഡ്രാഗൺ, ഊതിക്കോ!”'
         4-5: '{{.Child}} വലിയൊരു ബലൂൺ കൊണ്ടുവന്നു. ഡ്രാഗണിനു ചൂടുകാറ്റ് ഊതാനറിയാം. “വാ, മലമുകളിലേക്ക്!”'
         6-8: '{{.Child}} ബലൂൺ കൊണ്ടുവന്നു, പക്ഷേ ചൂടുകാറ്റില്ല. ഡ്രാഗണിനു ചൂടുകാറ്റുണ്ട്, പക്ഷേ ചിറകു ചെറുത്. രണ്ടാൾക്കും മലമുകളിലെത്തണം.'
         person: '“കത്തയയ്ക്കണേ!” {{.Item}} പറഞ്ഞു.'
@@ -171,14 +171,14 @@ languages:
         place: 'ഇങ്ങനെ {{.Item}} വരെ പോലും എത്തില്ല!'
 
       - altText: 'ഡ്രാഗണിനരികിൽ {{.Child}} കണ്ണടച്ച് ആലോചിക്കുന്നു. {{.Helper}} അടുത്തുണ്ട്.'
-        2-3: '{{.Helper}} പറഞ്ഞു: “നീയും കണ്ണടയ്ക്ക്.” അയ്യോ, ഇരുട്ട്!'
+        2-3: '{{.Helper}} പറഞ്ഞു: “ഡ്രാഗൺ കാണുന്നില്ല. വഴി പറഞ്ഞുകൊടുക്ക്!”'
         4-5: '{{.Helper}} പറഞ്ഞു: “കണ്ണടയ്ക്ക്. ഇനി അങ്ങോട്ടു നടക്ക്.” {{.Child}} ചോദിച്ചു: “എങ്ങോട്ട്? ഓഹോ!”'
         6-8: '“ഡ്രാഗൺ നോക്കുന്നേയില്ല!” {{.Helper}} പറഞ്ഞു: “കണ്ണടച്ച് അങ്ങോട്ടു നടക്ക്.” {{.Child}} ചോദിച്ചു: “എങ്ങോട്ട്?” ഓ! ചൂണ്ടുന്നത് കേൾക്കാൻ പറ്റില്ലല്ലോ!'
 
       - altText: 'മലകൾക്കു മീതെ ബലൂണിൽ ഡ്രാഗണിനൊപ്പം {{.Child}} ആർത്തുവിളിക്കുന്നു.'
         2-3: '“ഊത്!” മേലോട്ട്. “മതി!” താഴോട്ട്. {{.Child}} വഴി പറഞ്ഞു.'
         4-5: '{{.Child}} പറഞ്ഞു: “ഞാൻ നോക്കാം, നീ കേട്ടാൽ മതി.” “ഊത്!” മേലോട്ട്. “നിർത്ത്!” താഴോട്ട്. “ഊത്!” മലയിലോട്ട്!'
-        6-8: '{{.Child}} പറഞ്ഞു: “കണ്ണ് എന്റേത്, കാറ്റ് നിന്റേത്.” “ഊത്!” മരങ്ങൾക്കു മേലോട്ട്. “നിർത്ത്!” കൊക്കുകൾക്കു താഴോട്ട്. “ഊത്, ഊത്!” മലയിലോട്ട്!'
+        6-8: '{{.Child}} പറഞ്ഞു: “കണ്ണ് എന്റേത്, കാറ്റ് നിന്റേത്.” “ഊത്!” മരം കടന്ന് മേലോട്ട്. “നിർത്ത്!” മേഘം തൊടാതെ താഴോട്ട്. “ഊത്, ഊത്!” മലയിലോട്ട്!'
 
       - altText: 'സന്ധ്യക്ക് മലമുകളിൽ ഡ്രാഗൺ അതിശയിച്ചു നോക്കുന്നു. {{.Child}} ചൂടുപാൽ പിടിച്ചിരിക്കുന്നു.'
         2-3: 'മുകളിലെത്തി! “ഡ്രാഗൺ, കണ്ണു തുറക്ക്.” ഹായ്!'
@@ -189,19 +189,19 @@ languages:
 
   fr:
     title: '{{.Child}} et la montgolfière à dragon'
-    closingQuestion: 'Ferme les yeux. Je te guide à travers la pièce avec deux mots seulement ?'
+    closingQuestion: 'Donne-moi la main et ferme les yeux. Je te guide à travers la pièce avec deux mots seulement ?'
     settingPhrases:
       meadow: 'Au-dessus du pré'
       farm: 'Au-dessus de la ferme'
       pond: 'Au-dessus de la mare'
     pages:
       - altText: 'Devant une grotte, {{.Child}} et un petit dragon sont dans la nacelle d’une montgolfière.'
-        2-3: '« À la montagne ! dit {{.Child}}. Dragon, souffle ! »'
+        2-3: 'Un gros ballon ! « À la montagne ! dit {{.Child}}. Souffle, dragon ! »'
         4-5: '{{.Child}} a une montgolfière. Le petit dragon a le souffle chaud. « En route pour le sommet ! »'
         6-8: '{{.Child}} a une montgolfière sans air chaud. Le dragon a du souffle, mais de petites ailes. Tous deux rêvent du sommet.'
         person: '« Écrivez-moi ! » dit {{.Item}}.'
-        word: 'Le ballon s’appelle « {{.Item}} ».'
-        place: 'Première escale : {{.Item}}.'
+        word: 'Le mot du départ : « {{.Item}} ! »'
+        place: 'On survolera {{.Item}} !'
 
       - altText: '{{.Setting}}, {{.Child}} tend le doigt depuis la nacelle. Le dragon a les yeux fermés.'
         2-3: 'Pfff ! Ça monte ! Mais le dragon ferme les yeux.'
@@ -214,10 +214,10 @@ languages:
         4-5: '{{.Child}} montre plus fort. « Par LÀ ! » « Par OÙ ? » Ça descend… BOUM. Dans un buisson.'
         6-8: '{{.Child}} montre plus fort, à deux bras. « Quel truc ? » demande le dragon. BOUM. « Celui-là », répond le buisson.'
         person: '« Déjà de retour ? » dit {{.Item}}.'
-        place: 'Adieu, prochaine escale : {{.Item}} !'
+        place: 'On n’a même pas vu {{.Item}}.'
 
       - altText: '{{.Child}} réfléchit, les yeux fermés, près du dragon. À côté, {{.Helper}} sourit.'
-        2-3: '« Ferme les yeux », dit {{.Helper}}. Oh ! Tout noir !'
+        2-3: '« Il ne voit rien, dit {{.Helper}}. Parle-lui ! »'
         4-5: '« Ferme les yeux, dit {{.Helper}}. Maintenant, va par là. » « Par où ? demande {{.Child}}. Aaah… »'
         6-8: '« Il ne regarde jamais ! » « Ferme les yeux, dit {{.Helper}}, et va par là. » « Par où ? » demande {{.Child}}. Ah. Un doigt, ça ne s’entend pas.'
 
@@ -231,4 +231,4 @@ languages:
         4-5: '« À toi de regarder ! » « Oooh », fait le dragon. Et c’est {{.Child}} qui souffle… sur le lait chaud.'
         6-8: 'Au sommet, le dragon ouvre les yeux. « Oh ! Je regarde par où ? » « Partout », dit {{.Child}}, en soufflant sur le lait chaud.'
         word: 'L’écho répond : « {{.Item}}… »'
-        place: 'Au loin, un point : {{.Item}}.'
+        place: 'Ce point, c’est {{.Item}} !'

@@ -61,23 +61,23 @@ languages:
         4-5: 'The class had a new drum! “Me next? Me next?” But {{.Child}} was last in line.'
         6-8: 'The class had a new drum, and {{.Child}}’s fingers itched to play it. “Me next?” But somebody has to be last in line.'
         word: 'The drum was called “{{.Item}}”.'
-        place: 'Coming soon, their concert: {{.Item}}!'
+        place: 'Did the line reach {{.Item}}?'
 
       - altText: 'The elephant plays the drum. {{.Child}} waits, frowning.'
         2-3: 'Elephant went BOOM… BOOM… So slow! “Me next?”'
         4-5: 'Elephant went first. BOOM… and, after a while… BOOM. “Me next?” No, Monkey next.'
         6-8: 'Elephant played BOOM. Then Elephant had a little think. Then Elephant played BOOM. “Me next?” groaned {{.Child}}. No, Monkey next.'
         person: 'Between booms, {{.Item}} yawned.'
-        word: 'Even “{{.Item}}” didn’t hurry it.'
-        place: 'Time enough for a trip: {{.Item}}!'
+        word: 'Even “{{.Item}}” didn’t help.'
+        place: 'Time enough to visit {{.Item}}!'
 
       - altText: '{{.Child}} rushes at the drum, and the monkey stops in surprise.'
-        2-3: 'Monkey went tippy-tap. “ME NEXT!” Oops. Monkey started again.'
+        2-3: 'Monkey went tippy-tap. “ME NEXT!” Oops! Monkey started again.'
         4-5: 'Tippy-tappy went Monkey. {{.Child}} rushed up. “ME NEXT!” “Oh, I’ve lost my place,” said Monkey. “I’ll start again.”'
         6-8: 'Tippy-tappy, tippy-tappy. Monkey had nearly finished when {{.Child}} barged up. “ME NEXT!” “Now I’ve lost my place,” said Monkey. “From the beginning!”'
 
       - altText: '{{.Child}} sits and listens beside {{.Helper}}, while a little {{.Companion}} plays the drum.'
-        2-3: 'The {{.Companion}} went pom. “Listen,” said {{.Helper}}. Pom!'
+        2-3: '“Listen while you wait,” said {{.Helper}}. Pom, went the {{.Companion}}.'
         4-5: '“Your ears can have a turn now,” said {{.Helper}}. So {{.Child}} listened. Pom, went the little {{.Companion}}.'
         6-8: '“Your ears needn’t wait,” said {{.Helper}}. So {{.Child}} sat and listened. Pom, went the little {{.Companion}}. Ooh. That would fit nicely after a tippy-tappy…'
 
@@ -92,7 +92,7 @@ languages:
         6-8: 'Boom, tippy-tappy, pom, they marched home. “Go first tomorrow,” said the {{.Companion}}. “No, thanks,” said {{.Child}}. “Me last!”'
         person: 'Even {{.Item}} walked in time.'
         word: 'The song had one word: “{{.Item}}”.'
-        place: 'Next parade: {{.Item}}!'
+        place: 'They boomed right past {{.Item}}.'
 
   hi:
     title: '{{.Child}} की सबसे आख़िरी बारी'
@@ -105,7 +105,7 @@ languages:
         4-5: '{{.Setting}} नया ढोल आया! “अब मेरी बारी? अब मेरी बारी?” पर {{.Child}} {{selectForm .Child "सबसे पीछे थी" "सबसे पीछे था" "का नंबर आख़िरी था"}}।'
         6-8: '{{.Setting}} नया ढोल आया। {{.Child}} की उँगलियाँ मचल उठीं। “अब मेरी बारी? अब मेरी बारी?” पर कतार में किसी को तो आख़िरी होना ही था।'
         word: 'ढोल का नाम था “{{.Item}}”।'
-        place: 'कतार का दूसरा सिरा? शायद {{.Item}}!'
+        place: '“इतने में तो {{.Item}} घूम आऊँ!”'
 
       - altText: 'हाथी ढोल बजा रहा है। {{.Child}} ने मुँह फुला रखा है।'
         2-3: 'हाथी ने बजाया ढम… ढम… “अब मेरी बारी?”'
@@ -113,10 +113,10 @@ languages:
         6-8: 'हाथी ने बजाया, ढम। फिर हाथी ने कुछ सोचा। फिर बजाया, ढम। {{.Child}} ने खीझकर पूछा, “अब मेरी बारी?” नहीं, अब बंदर की।'
         person: '{{.Item}} को तो जम्हाई आ गई।'
         word: 'बीच में दस बार “{{.Item}}” कह लो!'
-        place: 'इतने में तो कोई {{.Item}} घूम आए!'
+        place: 'कोई {{.Item}} घूम आए, तब अगला ढम!'
 
       - altText: '{{.Child}} ने ढोल की ओर दौड़ लगाई है। बंदर चौंककर रुक गया है।'
-        2-3: 'बंदर का तिरकिट! “अब मेरी बारी!” उफ़, फिर शुरू से!'
+        2-3: 'बंदर ने बजाया तिरकिट। “मेरी बारी!” उफ़, वह ताल भूल गया!'
         4-5: 'बंदर बजाए तिरकिट-तिरकिट। {{.Child}} {{selectForm .Child "बीच में कूदी" "बीच में कूदा" "ने बीच में टोका"}}, “मेरी बारी!” बंदर बोला, “लो, भूल गया। फिर शुरू से!”'
         6-8: 'तिरकिट-तिरकिट! बंदर की ताल पूरी होने ही वाली थी कि {{.Child}} ने टोक दिया, “मेरी बारी!” बंदर बोला, “लो, गिनती भूल गया। फिर शुरू से!”'
 
@@ -131,9 +131,9 @@ languages:
         6-8: '{{.Child}} ने आख़िरी टुम पूरा होने दिया। फिर, ढम, तिरकिट, टुम! सब बोले, “इसमें मेरी ताल है!” यह धुन तो सबको सुनकर ही बन सकती थी।'
 
       - altText: 'शाम को {{.Child}} और नन्हा {{.Companion}} स्कूल से निकल रहे हैं।'
-        2-3: 'और कल? {{.Child}} ने कहा, “मेरी बारी सबसे बाद!”'
-        4-5: '{{.Companion.Oblique}} ने पूछा, “कल पहली बारी चाहिए?” {{.Child}} {{selectForm .Child "हँसी" "हँसा" "ने हँसकर कहा"}}, “नहीं, मेरी बारी सबसे बाद!”'
-        6-8: 'फाटक तक कदम बजते गए, ढम, तिरकिट, टुम। {{.Companion}} बोला, “कल पहली बारी तुम्हारी।” {{.Child}} {{selectForm .Child "हँसी" "हँसा" "ने हँसकर कहा"}}, “नहीं, मेरी बारी सबसे बाद!”'
+        2-3: 'और कल? {{.Child}} ने कहा, “मेरी बारी सबसे बाद में!”'
+        4-5: '{{.Companion.Oblique}} ने पूछा, “कल पहली बारी चाहिए?” {{.Child}} {{selectForm .Child "हँसी" "हँसा" "ने हँसकर कहा"}}, “नहीं, मेरी बारी सबसे बाद में!”'
+        6-8: 'ढम, तिरकिट, टुम! छुट्टी हुई। {{.Companion}} बोला, “कल पहली बारी तुम्हारी।” {{.Child}} {{selectForm .Child "हँसी" "हँसा" "ने हँसकर कहा"}}, “नहीं, मेरी सबसे बाद में!”'
         person: '{{.Item}} ने भी कदम मिलाए।'
         word: 'धुन का एक ही बोल था: “{{.Item}}”।'
         place: 'इसी ताल पर {{.Item}} देखने चलें?'
@@ -160,7 +160,7 @@ languages:
         place: 'ആ നേരംകൊണ്ട് {{.Item}} കണ്ടുവരാം!'
 
       - altText: '{{.Child}} ചെണ്ടയ്ക്കു നേരെ ഓടുന്നു. കുരങ്ങൻ ഞെട്ടി നിർത്തുന്നു.'
-        2-3: 'കുരങ്ങൻ: തകതക! “ഇനി ഞാൻ!” അയ്യോ, പിന്നെയും ആദ്യം മുതൽ!'
+        2-3: 'കുരങ്ങൻ കൊട്ടി: തകതക! “ഇനി ഞാൻ!” അയ്യോ, താളം തെറ്റി!'
         4-5: 'കുരങ്ങൻ കൊട്ടി: തകതക. {{.Child}} ഇടയ്ക്കു ചാടി: “ഇനി ഞാൻ!” “അയ്യോ, താളം തെറ്റി. ആദ്യം മുതൽ!”'
         6-8: 'തകതക, തകതക! കുരങ്ങൻ തീർക്കാറായപ്പോൾ {{.Child}} ഇടയ്ക്കു ചാടി: “ഇനി ഞാൻ!” കുരങ്ങൻ തല ചൊറിഞ്ഞു: “എണ്ണം തെറ്റി. ഇനി ആദ്യം മുതൽ!”'
 
@@ -172,14 +172,14 @@ languages:
       - altText: '{{.Child}} ചെണ്ട കൊട്ടുന്നു. ആനയ്ക്കൊപ്പം {{.Companion}} തുള്ളുന്നു.'
         2-3: 'ഇനി {{.Child}}! ധിം, തകതക, തോം! എല്ലാവരും തുള്ളി!'
         4-5: 'അവസാനത്തെ തോം തീരുംവരെ {{.Child}} കാത്തു. പിന്നെ, ധിം, തകതക, തോം! എല്ലാവരുടെയും താളം ഒന്നിച്ച്!'
-        6-8: 'അവസാനത്തെ തോം തീരുംവരെ {{.Child}} കാത്തു. പിന്നെ, ധിം, തകതക, തോം! “എന്റെ താളം!” എല്ലാവരും കൂവി. എല്ലാം കേട്ടയാൾക്കേ ഈ മേളം പറ്റൂ!'
+        6-8: 'അവസാനത്തെ തോം തീരുംവരെ {{.Child}} കാത്തു. പിന്നെ, ധിം, തകതക, തോം! “എന്റെ താളം!” എല്ലാവരും തുള്ളി. എല്ലാം കേട്ടയാൾക്കേ ഈ മേളം പറ്റൂ!'
 
       - altText: 'വൈകുന്നേരം {{.Child}} സ്കൂളിൽ നിന്നു മടങ്ങുന്നു. {{.Companion}} കൂടെ നടക്കുന്നു.'
         2-3: 'നാളെയോ? {{.Child}} പറഞ്ഞു: “ഞാൻ അവസാനം മതി!”'
         4-5: '{{.Companion}} ചോദിച്ചു: “നാളെ ആദ്യം കൊട്ടണോ?” {{.Child}} ചിരിച്ചു: “വേണ്ട, ഞാൻ അവസാനം മതി!”'
         6-8: 'ഗേറ്റുവരെ കാലുകൾ താളമിട്ടു: ധിം, തകതക, തോം. {{.Companion}} പറഞ്ഞു: “നാളെ നീ ആദ്യം.” {{.Child}} ചിരിച്ചു: “വേണ്ട, ഞാൻ അവസാനം മതി!”'
         person: '{{.Item}} പോലും താളത്തിൽ നടന്നു.'
-        word: 'വായ്ത്താരിയും ഇട്ടു: “{{.Item}}!”'
+        word: 'കൂടെയൊരു പാട്ടും: “{{.Item}}!”'
         place: 'ഈ താളത്തിൽ {{.Item}} വരെ നടക്കാം!'
 
   fr:
@@ -189,11 +189,11 @@ languages:
       classroom: 'Dans la classe'
     pages:
       - altText: '{{.Setting}}, {{.Child}} fait la queue pour le tambour, derrière un singe et un éléphant.'
-        2-3: 'Un tambour ! « C’est à moi ? » Non, {{.Child}} passe après.'
+        2-3: 'Un tambour ! « C’est à moi ? » Non, {{.Child}} est tout au bout.'
         4-5: 'La classe a un tambour neuf ! « C’est à moi ? C’est à moi ? » Mais {{.Child}} est au bout de la file.'
         6-8: 'Un tambour neuf ! {{.Child}} a des fourmis dans les doigts. « C’est à moi ? » Hélas, il faut bien quelqu’un au bout de la file.'
         word: 'Le tambour s’appelle « {{.Item}} ».'
-        place: 'Bientôt, le concert : {{.Item}} !'
+        place: 'La file passe par {{.Item}} !'
 
       - altText: 'L’éléphant joue du tambour. {{.Child}} attend en boudant.'
         2-3: 'L’éléphant fait BOUM… BOUM… « C’est à moi ? »'
@@ -201,7 +201,7 @@ languages:
         6-8: 'L’éléphant fait BOUM. Puis il réfléchit. Longtemps. Puis il refait BOUM. « C’est à moi ? » gémit {{.Child}}. Non, au singe.'
         person: 'Entre deux boums, {{.Item}} bâille.'
         word: 'On a dit dix fois « {{.Item}} » !'
-        place: 'Le temps d’un aller-retour : {{.Item}} !'
+        place: 'On aurait le temps de voir {{.Item}} !'
 
       - altText: '{{.Child}} se précipite vers le tambour. Le singe s’arrête, surpris.'
         2-3: 'Le singe fait ratata. « À MOI ! » Zut, il recommence.'
@@ -224,4 +224,4 @@ languages:
         6-8: 'Boum, ratata, pom, on rentre. « Demain, tu commences ? » dit le petit {{.Companion}}. « Non, dit {{.Child}}. Moi, à la fin ! »'
         person: 'Même {{.Item}} marche en rythme.'
         word: 'Et on chante : « {{.Item}} ! »'
-        place: 'Prochain défilé : {{.Item}}.'
+        place: 'On défile devant {{.Item}}.'

@@ -70,7 +70,7 @@ languages:
         4-5: '“Hold on, star!” {{.Child}} and the little {{.Companion}} jumped into their rocket. Three, two, one… ZOOM!'
         6-8: '“We’ll fix it and be back by bedtime,” said {{.Child}}. The little {{.Companion}} counted down. “Three, two, um…” ZOOM!'
         word: 'The launch code was “{{.Item}}”.'
-        place: 'Far below, small as a crumb: {{.Item}}.'
+        place: 'Soon {{.Item}} looked as small as a crumb.'
         wordThread: 'The launch word: “{{.Item}}!”'
 
       - altText: 'On the moon, {{.Child}} holds out a scarf to polish a dim, sad star.'
@@ -82,11 +82,11 @@ languages:
         wordThread: 'A wake-up spell? “{{.Item}}!” No glow.'
 
       - altText: '{{.Child}} sits down on the moon beside the dim star.'
-        2-3: '“What do YOU wish, star?” “A cuddle.”'
+        2-3: '“What do you need, star?” “A cuddle, please.”'
         4-5: '{{.Child}} sat down. “What do YOU wish for?” Nobody had ever asked. “A cuddle. But I’m so pointy.”'
         6-8: '{{.Child}}’s nine wishes could wait. “What’s YOURS?” In a million years, nobody had asked. “A cuddle. But I’m so pointy.”'
-        place: 'Its second wish was a trip: {{.Item}}.'
-        wordThread: 'Poor little “{{.Item}}”!'
+        place: '“And just one peep at {{.Item}}.”'
+        wordThread: 'Poor, lonely little “{{.Item}}”.'
 
       - altText: '{{.Child}} hugs the star, which shines gold. The little {{.Companion}} cheers.'
         2-3: '{{.Child}} cuddled the star. Blink, blink… TWINKLE!'
@@ -97,16 +97,16 @@ languages:
         wordThread: 'One more “{{.Item}}!” to fly home.'
 
       - altText: 'Back home, {{.Child}} and the little {{.Companion}} are snug in bed under a starry window.'
-        2-3: 'Home to bed. Blink, blink. Goodnight, star.'
+        2-3: 'Star back in the sky, {{.Child}} in bed. Blink, blink.'
         4-5: 'They dropped the star off on the way home. “Same time tomorrow?” yawned {{.Child}}. Blink, blink!'
-        6-8: 'They flew the star home. In bed, {{.Child}} could remember only one wish. “Sleep well, star.” Blink, blink, went the sky.'
-        place: 'Its favourite view: {{.Item}}.'
-        wordThread: 'No spell needed. Not even “{{.Item}}”.'
+        6-8: 'They flew the star home. In bed, {{.Child}} could remember only one wish. “Sleep well up there.” Blink, blink, went the star.'
+        place: 'All night it shone over {{.Item}}.'
+        wordThread: 'One last, sleepy spell: “{{.Item}}…”'
 
   hi:
     title: '{{.Child}} और तारे की इच्छा'
     wordTitle: '{{.Child}} और “{{.Item}}” नाम का तारा'
-    closingQuestion: 'कल किससे पूछें कि उसका क्या मन है? तुम्हें क्या लगता है, जवाब क्या होगा?'
+    closingQuestion: 'कल किससे पूछें, “तुम्हें क्या चाहिए?” सोचो, जवाब क्या मिलेगा?'
     settingPhrases:
       meadow: 'मैदान के ऊपर'
       garden: 'बगीचे के ऊपर'
@@ -114,8 +114,8 @@ languages:
     pages:
       - altText: 'रात में {{.Child}} ने आसमान की ओर हाथ उठाया है। नन्हे {{.Companion.Oblique}} और {{.Helper}} की नज़र भी उधर है।'
         2-3: 'टिम, टिम… फुस्स! {{.Helper}} ने कहा, “तारा गिर गया!”'
-        4-5: '{{.Child}} का प्यारा तारा बोला टिम, टिम… फुस्स! {{.Helper}} ने कहा, “वह तो चाँद पर जा गिरा!”'
-        6-8: '{{.Child}} को तारे से नौ चीज़ें माँगनी थीं। पर तारा बोला टिम, टिम… फुस्स! और टपक गया। {{.Helper}} ने कहा, “वह तो चाँद पर जा गिरा!”'
+        4-5: '{{.Child}} के प्यारे तारे ने किया टिम, टिम… फुस्स! {{.Helper}} ने कहा, “वह तो चाँद पर जा गिरा!”'
+        6-8: '{{.Child}} को तारे से नौ चीज़ें माँगनी थीं। पर टिम, टिम… फुस्स! तारा ही टपक गया। {{.Helper}} ने कहा, “वह तो चाँद पर जा गिरा!”'
         wordThread: 'उस तारे का नाम था “{{.Item}}”।'
 
       - altText: '{{.Child}} और नन्हा {{.Companion}} रॉकेट में बैठे हैं।'
@@ -123,7 +123,7 @@ languages:
         4-5: '“हम आ रहे हैं, तारे!” {{.Child}} और नन्हा {{.Companion}} रॉकेट में बैठे। तीन, दो, एक… ज़ूम!'
         6-8: '{{.Child}} {{selectForm .Child "बोली" "बोला" "ने कहा"}}, “उसे ठीक करके सोने से पहले लौट आएँगे।” नन्हे {{.Companion.Oblique}} ने उलटी गिनती गिनी, “तीन, दो, फिर क्या…” ज़ूम!'
         word: 'रॉकेट का नाम था “{{.Item}}”।'
-        place: 'नीचे देखो, राई के बराबर: {{.Item}}!'
+        place: '“देखो, {{.Item}} तो बस राई भर है!”'
         wordThread: 'उड़ान का मंतर: “{{.Item}}!”'
 
       - altText: 'चाँद पर एक बुझा, उदास तारा है। {{.Child}} ने उसे चमकाने को मफ़लर बढ़ाया है।'
@@ -131,14 +131,14 @@ languages:
         4-5: 'तारा बुझा पड़ा था। {{.Child}} ने उसे मफ़लर से रगड़-रगड़कर पोंछा। टिम, टिम… फुस्स!'
         6-8: 'तारा राख जैसा फीका था। {{.Child}} ने उसके पाँचों कोने रगड़-रगड़कर पोंछे। टिम, टिम… फुस्स! तारा सुबका, “मैं मैला थोड़े ही हूँ।”'
         person: '{{.Item}} ने पूछा, “बैटरी बदलें?”'
-        word: '“{{.Item}}!” कहने से भी न जला।'
+        word: '“{{.Item}}!” कहने से भी न चमका।'
         wordThread: '“चमक जा, {{.Item}}!” जादू न चला।'
 
       - altText: 'चाँद पर बुझे तारे के पास बैठकर {{.Child}} ने कुछ पूछा है।'
         2-3: '“तारे, तुम्हें क्या चाहिए?” “एक झप्पी।”'
         4-5: '{{.Child}} ने पास बैठकर पूछा, “तुम्हें क्या चाहिए?” तारा बोला, “एक झप्पी। पर मैं चुभता हूँ।”'
-        6-8: 'अपनी नौ माँगें भूलकर {{.Child}} ने पूछा, “तुम्हें क्या चाहिए?” लाखों साल में किसी ने यह नहीं पूछा था। “एक झप्पी। पर मैं चुभता हूँ।”'
-        place: '{{.Item}} देखने का भी मन था।'
+        6-8: 'नौ माँगें भूलकर {{.Child}} ने पूछा, “तुम्हें क्या चाहिए?” आज तक किसी ने यह नहीं पूछा था। “एक झप्पी। पर मैं चुभता हूँ।”'
+        place: 'उसका मन {{.Item}} देखने का भी था।'
         wordThread: 'बेचारा नन्हा “{{.Item}}”!'
 
       - altText: '{{.Child}} की बाँहों में तारा चमक रहा है। नन्हा {{.Companion}} खुश है।'
@@ -150,11 +150,11 @@ languages:
         wordThread: 'अब घर की उड़ान: “{{.Item}}!”'
 
       - altText: 'घर लौटकर {{.Child}} और नन्हा {{.Companion}} बिस्तर में हैं। खिड़की में तारे हैं।'
-        2-3: 'अब घर, अब बिस्तर। टिम, टिम। सो जाओ, तारे!'
+        2-3: 'तारा आसमान में, {{.Child}} बिस्तर में। टिम, टिम। सो जाओ, तारे!'
         4-5: 'लौटते हुए तारे को उसके घर छोड़ा। बिस्तर से {{.Child}} ने पूछा, “कल फिर मिलें?” टिम, टिम!'
         6-8: 'लौटते हुए तारे को उसके घर छोड़ा। बिस्तर में {{.Child}} ने बस एक चीज़ माँगी, “तारे, तुम्हें मीठी नींद आए।” जवाब आया, टिम, टिम!'
         place: 'तारा रात भर {{.Item}} देखता रहा।'
-        wordThread: '“{{.Item}}” कहे बिना ही तारा चमका।'
+        wordThread: 'अब नींद का मंतर: “{{.Item}}…”'
 
   ml:
     title: '{{.Child}} കണ്ട മങ്ങിയ നക്ഷത്രം'
@@ -185,11 +185,11 @@ languages:
         6-8: 'നക്ഷത്രത്തിനു ചാരനിറം. {{.Child}} അഞ്ചു മുനയും തുടച്ചുമിനുക്കി. മിന്നി, മിന്നി… കെട്ടു! അതു വിതുമ്പി: “പൊടി പിടിച്ചിട്ടല്ല.”'
         person: '“ബാറ്ററി തീർന്നോ?” {{.Item}} ചോദിച്ചു.'
         word: '“{{.Item}}” എന്ന മന്ത്രവും ഏറ്റില്ല.'
-        wordThread: '“തെളിയൂ, {{.Item}}!” ഫലിച്ചില്ല.'
+        wordThread: '“തെളിയട്ടെ, {{.Item}}!” മന്ത്രം ഫലിച്ചില്ല.'
 
       - altText: 'ചന്ദ്രനിൽ മങ്ങിയ നക്ഷത്രത്തിനരികിൽ {{.Child}} ഇരിക്കുന്നു.'
-        2-3: '“നിനക്കെന്താ വേണ്ടത്?” “ഒന്നു കെട്ടിപ്പിടിക്കാമോ?”'
-        4-5: '{{.Child}} അടുത്തിരുന്നു: “നിനക്കെന്താ ആഗ്രഹം?” “ഒന്നു കെട്ടിപ്പിടിക്കണം. പക്ഷേ എനിക്കു നിറയെ മുനയല്ലേ?”'
+        2-3: '“നക്ഷത്രമേ, എന്താ വേണ്ടത്?” “ഒന്നു കെട്ടിപ്പിടിക്കാമോ?”'
+        4-5: '{{.Child}} അടുത്തിരുന്നു: “നിനക്കെന്താ ആഗ്രഹം?” “ആരെങ്കിലും കെട്ടിപ്പിടിക്കണം. പക്ഷേ എനിക്കു നിറയെ മുനയല്ലേ?”'
         6-8: '{{.Child}} ചോദിച്ചു: “ആട്ടെ, നിന്റെ ആഗ്രഹമെന്താ?” ഇന്നോളം ആരും അതു ചോദിച്ചിട്ടില്ല! “കെട്ടിപ്പിടിക്കാമോ? മുന കൊള്ളും, കേട്ടോ.”'
         place: '{{.Item}} കാണാനും മോഹമുണ്ട്.'
         wordThread: 'പാവം കുഞ്ഞു “{{.Item}}”!'
@@ -203,11 +203,11 @@ languages:
         wordThread: 'ഇനി വീട്ടിലേക്കു പറക്കാം: “{{.Item}}!”'
 
       - altText: 'വീട്ടിലെത്തി {{.Child}} കട്ടിലിൽ കിടക്കുന്നു. {{.Companion}} അടുത്ത് ഉറങ്ങുന്നു.'
-        2-3: 'വീട്ടിലെത്തി. മാനത്ത് മിന്നി, മിന്നി… ചാച്ചിക്കോ, നക്ഷത്രമേ!'
-        4-5: 'വരുന്ന വഴി നക്ഷത്രത്തെ മാനത്തിറക്കി. കിടക്കുമ്പോൾ {{.Child}} ചോദിച്ചു: “നാളെയും വരട്ടേ?” അതു മിന്നി, മിന്നി!'
-        6-8: 'വരുന്ന വഴി നക്ഷത്രത്തെ മാനത്തിറക്കി. കിടക്കുമ്പോൾ {{.Child}} ഒരാഗ്രഹമേ പറഞ്ഞുള്ളൂ: “നീ സുഖമായി ഉറങ്ങണം.” അതു മിന്നി, മിന്നി!'
+        2-3: 'നക്ഷത്രം മാനത്ത്, {{.Child}} കട്ടിലിൽ. ചാച്ചിക്കോ, നക്ഷത്രമേ!'
+        4-5: 'വരുന്ന വഴി നക്ഷത്രത്തെ മാനത്തു കൊണ്ടാക്കി. കിടക്കുമ്പോൾ {{.Child}} ചോദിച്ചു: “നാളെയും വരട്ടേ?” അതു മിന്നി, മിന്നി!'
+        6-8: 'വരുന്ന വഴി നക്ഷത്രത്തെ മാനത്താക്കി. കിടക്കുമ്പോൾ {{.Child}} ഒരാഗ്രഹമേ പറഞ്ഞുള്ളൂ: “നീ സുഖമായി ഉറങ്ങണം.” അതു മിന്നി, മിന്നി!'
         place: 'ആ വെട്ടത്തിൽ {{.Item}} തിളങ്ങി.'
-        wordThread: '“{{.Item}}” എന്നു പറയാതെതന്നെ!'
+        wordThread: 'ഇനി ഉറക്കമന്ത്രം: “{{.Item}}…”'
 
   fr:
     title: '{{.Child}} et le vœu de l’étoile'
@@ -229,22 +229,22 @@ languages:
         4-5: '« Tiens bon, l’étoile ! » {{.Child}} et le petit {{.Companion}} sautent dans leur fusée. Trois, deux, un… ZOUM !'
         6-8: '« On la répare et on rentre se coucher », décide {{.Child}}. Le petit {{.Companion}} compte à rebours : « Trois, deux, euh… » ZOUM !'
         word: 'Code de décollage : « {{.Item}} ».'
-        place: 'Tout en bas, une miette : {{.Item}}.'
+        place: 'Oh, {{.Item}} ! On dirait une miette.'
         wordThread: 'Le mot du décollage : « {{.Item}} ! »'
 
       - altText: 'Sur la Lune, {{.Child}} tend une écharpe pour frotter une étoile grise et triste.'
         2-3: 'Pauvre étoile grise. Frotte, frotte ! Cling, cling… pfuit.'
-        4-5: 'L’étoile est toute grise. {{.Child}} l’essuie avec son écharpe. Frotte, frotte ! Cling, cling… pfuit.'
+        4-5: 'L’étoile est toute grise. {{.Child}} l’astique avec son écharpe. Frotte, frotte ! Cling, cling… pfuit.'
         6-8: 'L’étoile est grise comme un caillou. {{.Child}} la frotte. Cling, cling… pfuit. « Je ne suis pas sale », renifle-t-elle.'
         person: '« C’est la pile ? » demande {{.Item}}.'
         word: 'On essaie « {{.Item}} ». Rien.'
         wordThread: 'Une formule ? « {{.Item}} ! » Rien.'
 
       - altText: 'Sur la Lune, {{.Child}} s’assoit près de l’étoile éteinte.'
-        2-3: '« Et TON vœu, l’étoile ? » « Un câlin. »'
+        2-3: '« Que veux-tu, petite étoile ? » « Un câlin. »'
         4-5: '{{.Child}} s’assoit. « Et toi, c’est quoi, ton vœu ? » « Un câlin, dit l’étoile. Mais je pique. »'
         6-8: '{{.Child}} oublie ses neuf vœux. « Et le tien ? » En un million d’années, personne n’a demandé. « Un câlin. Mais je pique. »'
-        place: 'Son autre rêve ? Une sortie : {{.Item}}.'
+        place: '« Et un petit tour par {{.Item}}. »'
         wordThread: 'Pauvre petite « {{.Item}} » !'
 
       - altText: '{{.Child}} serre l’étoile, qui brille de nouveau. Le petit {{.Companion}} saute de joie.'
@@ -256,8 +256,8 @@ languages:
         wordThread: 'Et pour redécoller : « {{.Item}} ! »'
 
       - altText: 'De retour, {{.Child}} et le petit {{.Companion}} sont au lit, sous la fenêtre étoilée.'
-        2-3: 'Vite, au lit. Cling, cling. Bonne nuit, l’étoile.'
+        2-3: 'L’étoile au ciel, {{.Child}} au lit. Cling, cling. Bonne nuit !'
         4-5: 'Au retour, on dépose l’étoile chez elle. « Demain, même heure ? » bâille {{.Child}}. Cling, cling !'
-        6-8: 'Au retour, on dépose l’étoile chez elle. Dans son lit, {{.Child}} n’a plus qu’un vœu : « Dors bien. » Cling, cling, répond le ciel.'
-        place: 'Sa vue préférée : {{.Item}}.'
-        wordThread: 'Même sans dire « {{.Item}} » !'
+        6-8: 'Au retour, on dépose l’étoile chez elle. Dans son lit, {{.Child}} n’a plus qu’un vœu : « Dors bien. » Cling, cling, répond-elle.'
+        place: 'On la voit même depuis {{.Item}}.'
+        wordThread: 'Une formule pour dormir : « {{.Item}}… »'

@@ -55,14 +55,14 @@ languages:
     pages:
       - altText: '{{.Setting}}, {{.Child}} kneels by a bowl of batter. A little {{.Companion}} watches.'
         2-3: 'Stir, stir! {{.Child}} made batter. “Dosa, dosa, now, now, now!”'
-        4-5: 'Stir, stir, slop! {{.Child}} was making a first-ever dosa. “Dosa, dosa, now, now, now!”'
-        6-8: '{{.Child}} was making a first-ever dosa: the crispy kind, with a hundred tiny holes. Stir, stir, slop! “Dosa, dosa, now, now, now!”'
+        4-5: 'Stir, stir, slop! {{.Child}} was making a dosa, thin and crispy. “Dosa, dosa, now, now, now!”'
+        6-8: '{{.Child}} was making a dosa: the crispy kind, with a hundred tiny holes. Stir, stir, slop! “Dosa, dosa, now, now, now!”'
         person: '“One for me!” said {{.Item}}.'
         word: 'In went a pinch of “{{.Item}}”.'
-        place: 'Then a picnic: {{.Item}}!'
+        place: '“We’ll take it to {{.Item}}!”'
 
       - altText: '{{.Child}} looks dismayed at the flat batter, while {{.Helper}} explains.'
-        2-3: '“Tomorrow,” said {{.Helper}}. “First it needs bubbles.”'
+        2-3: '“Tomorrow,” said {{.Helper}}. “First the batter must grow bubbles.”'
         4-5: '“Lovely,” said {{.Helper}}. “Now it has to grow bubbles. We’ll eat it tomorrow.” TOMORROW?'
         6-8: '“Perfect,” said {{.Helper}}. “Now it has to grow its bubbles. It’ll be ready in the morning.” The MORNING? {{.Child}} had already fetched a plate.'
 
@@ -72,7 +72,7 @@ languages:
         6-8: 'So {{.Child}} made it morning. “Cock-a-doodle-doo!” The {{.Companion}} came running for breakfast. The batter was not fooled.'
         person: '“Already?” yawned {{.Item}}.'
         word: 'Even “{{.Item}}” didn’t wake it.'
-        place: 'It even turned down a trip: {{.Item}}!'
+        place: '“Up! We’re off to {{.Item}}!” Nothing.'
 
       - altText: '{{.Child}} kneels and peers into the bowl, beside {{.Helper}}.'
         2-3: 'Blup. One bubble! “Lots more to come,” said {{.Helper}}.'
@@ -80,14 +80,14 @@ languages:
         6-8: '{{.Child}} glared at the bowl. Blup. “One bubble, one hole,” said {{.Helper}}. “We could cook it now.” A one-hole dosa? Or a hundred, tomorrow?'
 
       - altText: 'In the morning, {{.Child}} runs to a bowl brimming with risen batter.'
-        2-3: 'Lid on. Night-night. And then… blup, blup, BLUP!'
+        2-3: 'Lid on. Night-night. Morning! Blup, blup, BLUP! So many bubbles!'
         4-5: '“Dosa, dosa, slow, slow, slow.” {{.Child}} put the lid on and didn’t peek. By morning… blup, blup, BLUP!'
         6-8: '“Dosa, dosa, slow, slow, slow.” {{.Child}} put the lid on and never peeked. By morning, blup, BLUP, the batter was climbing out!'
         word: 'The biggest bubble said “{{.Item}}”.'
-        place: 'Its next stop: {{.Item}}!'
+        place: 'Was it off to {{.Item}}?'
 
       - altText: '{{.Child}} laughs and holds a golden dosa, beside {{.Helper}}.'
-        2-3: 'Sizzle, crunch! “Best bit?” asked {{.Helper}}. “The holes!”'
+        2-3: 'Crunch! A dosa! “Best bit?” asked {{.Helper}}. “The holes!”'
         4-5: 'Sizzle, flip, crunch. “Which bit is best?” asked {{.Helper}}. “The holes,” said {{.Child}}. “They took all night.”'
         6-8: 'Sizzle, flip, crunch. {{.Child}} ate it slow, slow, slow. “Which bit is best?” asked {{.Helper}}. “The holes. They took me all night.”'
 
@@ -98,15 +98,15 @@ languages:
       kitchen: 'रसोई में'
     pages:
       - altText: '{{.Setting}} {{.Child}} ने कटोरे में घोल बनाया है। नन्हा {{.Companion}} देख रहा है।'
-        2-3: '{{.Child}} ने घोल घुमाया। “दोसा, दोसा, झटपट आ!”'
+        2-3: '{{.Child}} ने घोल बनाया। “दोसा, दोसा, झटपट आ!”'
         4-5: 'गोल-गोल, घोल-घोल! {{.Child}} {{selectForm .Child "पहली बार दोसा बना रही थी" "पहली बार दोसा बना रहा था" "को पहली बार दोसा बनाना था"}}। “दोसा, दोसा, झटपट आ!”'
         6-8: '{{.Child}} को अपना पहला दोसा बनाना था। करारा, जालीदार, पूरे सौ छेद वाला! गोल-गोल घूमा घोल। “दोसा, दोसा, झटपट आ!”'
         person: '{{.Item}} ने कहा, “एक मेरा भी!”'
-        word: 'चुटकी भर “{{.Item}}” भी डाला।'
+        word: 'घोल में एक मंतर भी: “{{.Item}}!”'
         place: 'दोसा लेकर {{.Item}} देखने जाना था।'
 
       - altText: 'घोल देखकर {{.Child}} का चेहरा उतर गया है। {{.Helper}} ने कुछ समझाया है।'
-        2-3: '{{.Helper}} ने कहा, “कल! पहले बुलबुले आएँगे।”'
+        2-3: '{{.Helper}} ने कहा, “दोसा कल! पहले घोल फूलेगा।”'
         4-5: '{{.Helper}} ने कहा, “बढ़िया! अब इसमें बुलबुले उठेंगे। दोसा कल बनेगा।” क्या? कल?'
         6-8: '{{.Helper}} ने कहा, “बढ़िया! अब इसमें बुलबुले उठने दो। सुबह तक तैयार होगा।” सुबह तक? {{.Child}} ने तो थाली भी निकाल ली थी!'
 
@@ -115,7 +115,7 @@ languages:
         4-5: '{{.Child}} को तरकीब सूझी। “कुकड़ूँ-कूँ! उठो घोल, सुबह हो गई!” घोल झाँसे में नहीं आया।'
         6-8: 'तो {{.Child}} ने सुबह ही कर दी। “कुकड़ूँ-कूँ! वाह, क्या धूप है!” {{.Companion}} नाश्ते के लिए दौड़ा आया। पर घोल झाँसे में नहीं आया।'
         person: '{{.Item}} ने पूछा, “इतनी जल्दी?”'
-        word: '“{{.Item}}” सुनकर भी नहीं।'
+        word: '“{{.Item}}” सुनकर भी नहीं जागा।'
         place: '“उठो न, {{.Item}} देखने चलना है!”'
 
       - altText: '{{.Child}} ने कटोरे में झाँका है। {{.Helper}} की नज़र भी वहीं है।'
@@ -124,14 +124,14 @@ languages:
         6-8: '{{.Child}} ने कटोरे को घूरा। बुप! {{.Helper}} ने कहा, “एक बुलबुला, यानी एक छेद। अभी बना दें?” आज एक छेद वाला, या कल सौ वाला?'
 
       - altText: 'सुबह घोल फूलकर कटोरे से झाँक रहा है। {{.Child}} ने उसकी ओर दौड़ लगाई है।'
-        2-3: 'ढक्कन लगाया। रात बीती। और सुबह? बुप, बुप, बुप!'
+        2-3: 'ढक्कन लगाया। रात बीती। बुप, बुप! घोल फूल गया!'
         4-5: '“दोसा, दोसा, आराम से आ।” {{.Child}} ने ढक्कन लगाया और झाँका तक नहीं। सुबह… बुप, बुप, बुप!'
         6-8: '“दोसा, दोसा, आराम से आ।” {{.Child}} ने ढक्कन लगाया और रात भर नहीं झाँका। सुबह, बुप, बुप, बुप! घोल खुद बाहर झाँक रहा था!'
         word: 'सबसे बड़ा बुलबुला बोला, “{{.Item}}!”'
         place: 'वह तो {{.Item}} देखने निकल पड़ा था!'
 
       - altText: '{{.Child}} के हाथ में सुनहरा दोसा है। {{.Helper}} का चेहरा भी खिला है।'
-        2-3: 'कुरकुर! {{.Helper}} ने पूछा, “क्या अच्छा लगा?” “छेद!”'
+        2-3: 'कुरकुरा दोसा! {{.Helper}} ने पूछा, “क्या अच्छा लगा?” “छेद!”'
         4-5: 'छन्न! कुरकुर! {{.Helper}} ने पूछा, “सबसे अच्छा क्या लगा?” {{.Child}} ने कहा, “छेद! पूरी रात में बने हैं।”'
         6-8: 'छन्न! कुरकुर! {{.Child}} ने बड़े आराम से खाया। {{.Helper}} ने पूछा, “सबसे मज़ेदार क्या लगा?” “छेद! इन्हीं में तो मेरी पूरी रात लगी है।”'
 
@@ -168,16 +168,16 @@ languages:
         6-8: 'പ്ലുക്! {{.Helper}} പറഞ്ഞു: “ഒരു കുമിള, ഒരു തുള. ഇപ്പോൾ ചുടണോ?” {{.Child}} ആലോചിച്ചു. ഇന്ന് ഒറ്റത്തുളദോശയോ, നാളെ നൂറുതുളദോശയോ?'
 
       - altText: 'രാവിലെ പൊങ്ങിനിറഞ്ഞ മാവിനരികിലേക്ക് {{.Child}} ഓടിവരുന്നു.'
-        2-3: 'അടച്ചുവെച്ചു. ഉറങ്ങി. രാവിലെയോ? പ്ലുക്, പ്ലുക്, പ്ലുക്!'
+        2-3: 'അടച്ചുവെച്ചു. ഉറങ്ങി. രാവിലെയോ? പ്ലുക്! മാവു പൊങ്ങി!'
         4-5: '“ദോശേ, ദോശേ, മെല്ലെ വാ.” {{.Child}} പാത്രം അടച്ചു. തുറന്നുനോക്കിയതേയില്ല. രാവിലെ… പ്ലുക്, പ്ലുക്!'
         6-8: '“ദോശേ, ദോശേ, മെല്ലെ വാ.” {{.Child}} പാത്രം അടച്ചു. രാത്രി എത്തിനോക്കിയില്ല. രാവിലെ, പ്ലുക്! മാവതാ പുറത്തേക്ക് എത്തിനോക്കുന്നു!'
         word: 'വലിയ കുമിള പറഞ്ഞു: “{{.Item}}!”'
         place: 'അത് {{.Item}} കാണാൻ ഇറങ്ങിയതാണോ?'
 
       - altText: 'മൊരിഞ്ഞ ദോശയുമായി {{.Child}} ചിരിക്കുന്നു. {{.Helper}} കൂടെയുണ്ട്.'
-        2-3: 'കറുമുറു! {{.Helper}} ചോദിച്ചു: “ഏതിനാ രുചി?” “തുളയ്ക്ക്!”'
+        2-3: 'കറുമുറു ദോശ! {{.Helper}} ചോദിച്ചു: “ഏതിനാ രുചി?” “തുളയ്ക്ക്!”'
         4-5: 'ശ്ശീ! കറുമുറു! {{.Helper}} ചോദിച്ചു: “ഏതു ഭാഗത്തിനാ രുചി?” {{.Child}} പറഞ്ഞു: “തുളയ്ക്ക്! ഒരു രാത്രിയിലെ പണിയാ.”'
-        6-8: 'ശ്ശീ! കറുമുറു! {{.Child}} മെല്ലെ മെല്ലെ തിന്നു. {{.Helper}} ചോദിച്ചു: “ഏതു ഭാഗത്തിനാ രുചി?” “തുളയ്ക്ക്! ഒരു രാത്രി മുഴുവൻ എടുത്തതല്ലേ!”'
+        6-8: 'ശ്ശീ! കറുമുറു! {{.Child}} മെല്ലെ മെല്ലെ കഴിച്ചു. {{.Helper}} ചോദിച്ചു: “ഏതു ഭാഗത്തിനാ രുചി?” “തുളയ്ക്ക്! ഒരു രാത്രി മുഴുവൻ എടുത്തതല്ലേ!”'
 
   fr:
     title: '{{.Child}} et le dosa aux cent trous'
@@ -186,12 +186,12 @@ languages:
       kitchen: 'Dans la cuisine'
     pages:
       - altText: '{{.Setting}}, {{.Child}} prépare un bol de pâte. Un petit {{.Companion}} regarde.'
-        2-3: '{{.Child}} tourne la pâte. « Dosa, dosa, dépêche-toi ! »'
+        2-3: '{{.Child}} touille la pâte à crêpe. « Dosa, dosa, dépêche-toi ! »'
         4-5: 'Touille, touille ! {{.Child}} prépare un dosa, une grande crêpe de riz. « Dosa, dosa, dépêche-toi ! »'
         6-8: '{{.Child}} prépare son premier dosa : une crêpe de riz croustillante, avec cent petits trous. « Dosa, dosa, dépêche-toi ! »'
         person: '« Garde-m’en un ! » dit {{.Item}}.'
         word: 'On ajoute une pincée de « {{.Item}} ».'
-        place: 'Après, promenade : {{.Item}} !'
+        place: 'Ensuite, cap sur {{.Item}} !'
 
       - altText: '{{.Child}} regarde la pâte toute plate. À côté, {{.Helper}} explique.'
         2-3: '« Demain, dit {{.Helper}}. Il faut d’abord des bulles. »'
@@ -203,8 +203,8 @@ languages:
         4-5: '{{.Child}} a un plan. « Cocorico ! Debout, la pâte, c’est le matin ! » La pâte n’y croit pas.'
         6-8: 'Alors {{.Child}} fabrique un matin. « Cocorico ! Quel soleil ! » Le petit {{.Companion}} accourt déjeuner. La pâte n’y croit pas.'
         person: '« Déjà ? » s’étonne {{.Item}}.'
-        word: 'Même avec « {{.Item}} ».'
-        place: 'Elle refuse même une sortie : {{.Item}} !'
+        word: 'Même « {{.Item}} » ne la réveille pas.'
+        place: '« Debout, on part pour {{.Item}} ! »'
 
       - altText: 'À genoux, {{.Child}} observe le bol. Tout près, {{.Helper}} sourit.'
         2-3: 'Blop. Une bulle ! « Ça commence », dit {{.Helper}}.'
@@ -212,13 +212,13 @@ languages:
         6-8: '{{.Child}} fait les gros yeux au bol. Blop. « Une bulle, un trou, dit {{.Helper}}. On le cuit maintenant ? » Un trou ce soir… ou cent demain ?'
 
       - altText: 'Le matin, {{.Child}} court vers le bol qui déborde de pâte levée.'
-        2-3: 'Un couvercle, un dodo. Et le matin… blop, blop, BLOP !'
+        2-3: 'Un couvercle, un dodo. Le matin, blop, blop : plein de bulles !'
         4-5: '« Dosa, dosa, ne te presse pas. » {{.Child}} pose le couvercle et n’y touche plus. Le matin… blop, blop, BLOP !'
         6-8: '« Dosa, dosa, ne te presse pas. » {{.Child}} couvre le bol et n’y touche plus. Le matin, blop : la pâte s’est levée la première !'
         word: 'Une bulle fait « {{.Item}} ».'
-        place: 'Direction : {{.Item}} !'
+        place: 'Elle part pour {{.Item}} ?'
 
       - altText: '{{.Child}} tient un dosa doré en riant. À côté, {{.Helper}} sourit.'
-        2-3: 'Cric, croc ! « Le meilleur ? » demande {{.Helper}}. « Les trous ! »'
+        2-3: 'Cric, croc, le dosa ! « Le meilleur ? » demande {{.Helper}}. « Les trous ! »'
         4-5: 'Pschh, cric, croc. « C’est quoi, le meilleur ? » demande {{.Helper}}. « Les trous, dit {{.Child}}. Ils ont pris toute la nuit. »'
         6-8: 'Pschh, cric, croc. {{.Child}} déguste sans se presser. « C’est quoi, le meilleur ? » demande {{.Helper}}. « Les trous. Ils m’ont pris toute la nuit. »'

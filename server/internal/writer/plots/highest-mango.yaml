@@ -62,22 +62,22 @@ languages:
         6-8: 'The last mango of summer hung at the very top of the tree. {{.Child}} jumped, and missed by about a house. “Nearly!”'
         person: '“Er… very nearly,” said {{.Item}}.'
         word: 'The jumping word was “{{.Item}}”.'
-        place: 'The mango’s view: {{.Item}}.'
+        place: 'The mango could see {{.Item}}.'
 
       - altText: 'An elephant stretches its trunk by the tree, and a monkey sits at the bottom. {{.Child}} watches.'
         2-3: 'Elephant stretched. Nearly! Monkey slid. Wheee, bump. Nearly!'
         4-5: 'Elephant could reach the first branch. “Nearly!” Monkey slid down the slippery bark. Wheee, bump. “Nearly!”'
         6-8: 'Elephant could reach only the first branch. “Nearly!” Monkey could climb branches, but not slippery bark. Bump. “Nearly!”'
-        word: 'Even “{{.Item}}” didn’t shake it.'
+        word: 'The mango ignored “{{.Item}}”.'
 
       - altText: 'The elephant, {{.Child}} and the monkey sit in a muddle on the ground.'
         2-3: '“Mine!” “Mine!” “Mine!” BUMP! Not even nearly.'
         4-5: '“Mine!” “Mine!” “Mine!” They all jumped at once. BUMP! That wasn’t even nearly.'
         6-8: '“Me first!” All three jumped at once. BUMP! It took ages to sort out whose legs were whose. That wasn’t even nearly.'
-        place: 'They nearly rolled somewhere new: {{.Item}}!'
+        place: 'The bump shook {{.Item}}.'
 
       - altText: '{{.Child}} has an idea, while {{.Helper}} sits nearby.'
-        2-3: '“Three nearlys,” said {{.Helper}}. One, two, three… Aha!'
+        2-3: '“One, two, three of you,” said {{.Helper}}. All together? Aha!'
         4-5: '“What a lot of nearlys,” said {{.Helper}}. {{.Child}} counted them. What if you added them up?'
         6-8: '“Three good nearlys, all going to waste,” said {{.Helper}}. {{.Child}} stopped sulking and did a sum. A nearly, plus a nearly, plus a nearly…'
 
@@ -91,8 +91,8 @@ languages:
         4-5: 'One mango, three mouths. Slurp, slurp, SLURP. Did they keep the juice off their chins? Nearly.'
         6-8: 'They slurped until the sun hung low, like another mango. “Could we reach that one?” asked Monkey. {{.Child}} smiled. “Nearly.”'
         person: 'There was a lick for {{.Item}}, too.'
-        word: '“{{.Item}},” they sighed, stickily.'
-        place: 'A home for the stone: {{.Item}}.'
+        word: 'They sighed a sticky “{{.Item}}”.'
+        place: 'The juice ran as far as {{.Item}}!'
 
   hi:
     title: '{{.Child}} और सबसे ऊँचा आम'
@@ -105,8 +105,8 @@ languages:
     pages:
       - altText: '{{.Setting}} पेड़ की चोटी पर एक आम है। {{.Child}} ने उसकी ओर हाथ बढ़ाया है।'
         2-3: 'ऊपर एक आम! {{.Child}} {{selectForm .Child "उछली" "उछला" "ने छलाँग लगाई"}}। बस ज़रा-सा रह गया!'
-        4-5: '{{.Setting}} पेड़ की फुनगी पर एक आम था। {{.Child}} {{selectForm .Child "उछली" "उछला" "ने छलाँग लगाई"}}। “बस ज़रा-सा रह गया!”'
-        6-8: 'गर्मियों का आख़िरी आम सबसे ऊँची फुनगी पर लटका था। {{.Child}} ने छलाँग लगाई। आम कोई दो मंज़िल दूर रहा। “बस ज़रा-सा रह गया!”'
+        4-5: '{{.Setting}} पेड़ की चोटी पर एक आम था। {{.Child}} {{selectForm .Child "उछली" "उछला" "ने छलाँग लगाई"}}। “बस ज़रा-सा रह गया!”'
+        6-8: 'गर्मियों का आख़िरी आम सबसे ऊँची डाल पर लटका था। {{.Child}} ने छलाँग लगाई। आम कोई दो मंज़िल दूर रहा। “बस ज़रा-सा रह गया!”'
         person: '{{.Item}} ने कहा, “हाँ… ज़रा-सा ही।”'
         word: 'अगली छलाँग “{{.Item}}” कहकर लगाई।'
         place: 'आम ऊपर से {{.Item}} देखता रहा।'
@@ -123,13 +123,13 @@ languages:
         6-8: '“पहले मैं!” “नहीं, मैं!” तीनों एक साथ दौड़े। धड़ाम! देर तक पता न चला कि कौन-सी टाँग किसकी है। इस बार बहुत सारा रह गया।'
         place: 'आवाज़ {{.Item}} घूमकर लौटी।'
 
-      - altText: '{{.Child}} को तरकीब सूझी है। पास ही {{.Helper}} के चेहरे पर सोच है।'
-        2-3: '{{.Helper}} ने गिना, “तीन ज़रा-से!” अरे, जोड़ दें तो?'
+      - altText: '{{.Child}} को तरकीब सूझी है। पास ही {{.Helper}} ने भी ध्यान लगा रखा है।'
+        2-3: '{{.Helper}} ने गिना, “एक, दो, तीन!” अरे, तीनों मिल जाएँ तो?'
         4-5: '{{.Helper}} ने कहा, “सबका ज़रा-सा ही रहता है!” {{.Child}} ने सोचा, तीनों को जोड़ दें तो?'
         6-8: '{{.Helper}} ने कहा, “तीनों को ज़रा-ज़रा तो आता है।” {{.Child}} ने रूठना छोड़कर हिसाब लगाया। ज़रा-सा, और ज़रा-सा, और ज़रा-सा, बराबर…'
 
       - altText: '{{.Child}} के हाथ में आम है। पेड़ के पास हाथी और बंदर खुश हैं।'
-        2-3: 'हाथी ने उठाया, बंदर ने तोड़ा, {{.Child}} ने लपका!'
+        2-3: 'हाथी ने बंदर को उठाया। बंदर ने आम तोड़ा। {{.Child}} ने लपका!'
         4-5: '{{.Child}} ने कहा, “हाथी, तुम उठाओ! बंदर, तुम तोड़ो! लपकना मेरा काम!” टप्प! मिल गया आम!'
         6-8: '“हाथी, बंदर को डाल तक उठाओ। बंदर, आगे तुम चढ़ो। लपकना मेरा काम!” ऊपर, और ऊपर… टप्प! {{.Child}} के हाथ में पूरा का पूरा आम!'
 
@@ -139,7 +139,7 @@ languages:
         6-8: 'तीनों ने बारी-बारी आम खाया। सूरज भी पके आम-सा लटक आया। बंदर बोला, “उसे भी तोड़ें?” {{.Child}} ने हाथ बढ़ाया, “बस ज़रा-सा रह गया।”'
         person: 'एक फाँक {{.Item}} को भी मिली।'
         word: 'डकार में निकला, “{{.Item}}!”'
-        place: 'गुठली बोने की जगह: {{.Item}}।'
+        place: 'खुशबू चली {{.Item}} घूमने।'
 
   ml:
     title: '{{.Child}} പിടിച്ച തുഞ്ചത്തെ മാമ്പഴം'
@@ -160,8 +160,8 @@ languages:
 
       - altText: 'മാവിനരികിൽ ആന തുമ്പിക്കൈ നീട്ടുന്നു. കുരങ്ങൻ താഴെയിരിക്കുന്നു. {{.Child}} നോക്കുന്നു.'
         2-3: 'ആന എത്തിവലിഞ്ഞു. കുരങ്ങൻ വഴുതി. തൊട്ടു, തൊട്ടില്ല!'
-        4-5: 'ആന ആദ്യത്തെ കൊമ്പുവരെ എത്തി. കുരങ്ങൻ തടിയിൽ വഴുതി. പ്ധും! “തൊട്ടു, തൊട്ടില്ല!”'
-        6-8: 'ആനയ്ക്ക് ആദ്യത്തെ കൊമ്പുവരെയേ എത്തൂ. കൊമ്പു കിട്ടിയാൽ കുരങ്ങൻ കയറും, പക്ഷേ തടി വഴുക്കും. പ്ധും! “തൊട്ടു, തൊട്ടില്ല!”'
+        4-5: 'ആനയുടെ തുമ്പിക്കൈ താഴത്തെ ചില്ലവരെ എത്തി. കുരങ്ങൻ തടിയിൽ വഴുതി. പ്ധും! “തൊട്ടു, തൊട്ടില്ല!”'
+        6-8: 'ആനയ്ക്ക് താഴത്തെ ചില്ലവരെയേ എത്തൂ. ചില്ല കിട്ടിയാൽ കുരങ്ങൻ കയറും, പക്ഷേ തടി വഴുക്കും. പ്ധും! “തൊട്ടു, തൊട്ടില്ല!”'
         word: '“{{.Item}}” എന്നു വിളിച്ചിട്ടും വീണില്ല.'
 
       - altText: 'ആനയ്ക്കും കുരങ്ങനുമിടയിൽ {{.Child}} നിലത്തിരിക്കുന്നു.'
@@ -178,15 +178,15 @@ languages:
       - altText: '{{.Child}} മാമ്പഴം പിടിച്ചിരിക്കുന്നു. മാവിനരികിൽ ആനയും കുരങ്ങനും തുള്ളുന്നു.'
         2-3: 'ആന പൊക്കി. കുരങ്ങൻ പറിച്ചു. {{.Child}} പിടിച്ചു!'
         4-5: '{{.Child}} പറഞ്ഞു: “ആന പൊക്കണം, കുരങ്ങൻ പറിക്കണം, ഞാൻ പിടിക്കാം!” ടപ്പ്! “തൊട്ടു, കിട്ടി!”'
-        6-8: '“ആനേ, കുരങ്ങനെ കൊമ്പിലേക്കു പൊക്ക്. കുരങ്ങാ, കയറിപ്പറിക്ക്. ഞാൻ പിടിക്കാം!” {{.Child}} കൈ നീട്ടി. ടപ്പ്! “തൊട്ടു, തൊട്ടി… അല്ല, കിട്ടി!”'
+        6-8: '“ആനേ, കുരങ്ങനെ ചില്ലയിലേക്കു പൊക്ക്. കുരങ്ങാ, കയറിപ്പറിക്ക്. ഞാൻ പിടിക്കാം!” {{.Child}} കൈ നീട്ടി. ടപ്പ്! “തൊട്ടു, തൊട്ടി… അല്ല, കിട്ടി!”'
 
       - altText: 'വൈകുന്നേരം ആനയ്ക്കും കുരങ്ങനുമൊപ്പം {{.Child}} മാമ്പഴം പങ്കിടുന്നു.'
-        2-3: 'മൂന്നാളും തിന്നു. നാവ് മൂക്കിൽ തൊട്ടു, തൊട്ടില്ല!'
+        2-3: 'മൂന്നാളും മാമ്പഴം തിന്നു. ഹായ്, എന്തു മധുരം!'
         4-5: 'ഒരു മാമ്പഴം, മൂന്നു വായ. മൂക്കിലും ചാറ്! {{.Child}} നാവു നീട്ടി. തൊട്ടു, തൊട്ടില്ല!'
         6-8: 'മൂന്നാളും മാറിമാറി നുണഞ്ഞു. സൂര്യനും മാമ്പഴംപോലെ പഴുത്തു. കുരങ്ങൻ ചോദിച്ചു: “അതും പറിച്ചാലോ?” {{.Child}} കൈ നീട്ടി: “തൊട്ടു, തൊട്ടില്ല.”'
         person: '{{.Item}} ഒരു പൂളു രുചിച്ചു.'
         word: 'ഏമ്പക്കം വന്നു: “{{.Item}}!”'
-        place: 'വിത്തു നടാൻ {{.Item}} മതി.'
+        place: 'മണം {{.Item}} വരെ എത്തി.'
 
   fr:
     title: '{{.Child}} et la mangue tout là-haut'
@@ -203,7 +203,7 @@ languages:
         6-8: 'La dernière mangue de l’été pend tout en haut de l’arbre. {{.Child}} saute, et la rate d’à peine deux étages. « Presque ! »'
         person: '« Euh… oui, presque », dit {{.Item}}.'
         word: 'Pour l’élan, on crie « {{.Item}} ».'
-        place: 'La mangue a une belle vue : {{.Item}}.'
+        place: 'De là-haut, on voit {{.Item}}.'
 
       - altText: 'Près de l’arbre, un éléphant lève la trompe et un singe est assis par terre. {{.Child}} regarde.'
         2-3: 'L’éléphant s’étire. Presque ! Le singe glisse. Poum. Presque !'
@@ -215,10 +215,10 @@ languages:
         2-3: '« À moi ! » « À moi ! » BADABOUM ! Même pas presque.'
         4-5: '« À moi ! » « À moi ! » « À moi ! » Tous sautent en même temps. BADABOUM ! Même pas presque.'
         6-8: '« Moi d’abord ! » Tous s’élancent. BADABOUM ! Il faut un moment pour rendre à chacun ses jambes. Même pas presque.'
-        place: 'On l’entend jusque là-bas : {{.Item}}.'
+        place: 'On l’entend depuis {{.Item}}.'
 
       - altText: '{{.Child}} a une idée. Tout près, {{.Helper}} réfléchit.'
-        2-3: '« Trois presque », compte {{.Helper}}. Un, deux, trois… Ah !'
+        2-3: '« Vous êtes trois », dit {{.Helper}}. Un, deux, trois… Ensemble !'
         4-5: '« Ça fait beaucoup de presque », dit {{.Helper}}. {{.Child}} les compte. Et si on les additionnait ?'
         6-8: '« Trois beaux presque, quel gâchis », dit {{.Helper}}. {{.Child}} arrête de bouder et calcule. Un presque, plus un presque, plus un presque…'
 
@@ -230,7 +230,7 @@ languages:
       - altText: 'Au soleil couchant, {{.Child}} partage la mangue avec l’éléphant et le singe.'
         2-3: 'Slurp, slurp, slurp. Tout propres ? Presque !'
         4-5: 'Une mangue, trois bouches. Slurp, slurp, SLURP. Et les mentons sont restés propres ? Presque.'
-        6-8: 'On se régale. Le soleil descend, rond comme une mangue. « Et elle, on l’aurait ? » dit le singe. {{.Child}} sourit : « Presque. »'
+        6-8: 'On se régale. Le soleil descend, rond comme une mangue. « On le cueille ? » dit le singe. {{.Child}} sourit : « Presque. »'
         person: 'Même {{.Item}} y goûte.'
         word: 'On soupire : « {{.Item}}… »'
-        place: 'Le noyau ira là-bas : {{.Item}}.'
+        place: 'Ça se sent depuis {{.Item}} !'

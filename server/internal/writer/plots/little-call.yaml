@@ -62,7 +62,7 @@ languages:
         4-5: 'Lion had a ROAR. Calf had a MOO. And {{.Child}}? Just a little “yoo-hoo”.'
         6-8: 'Lion’s ROAR shook the leaves. Calf’s MOO shook the ground. {{.Child}} wished for a call like that, but had only “yoo-hoo”.'
         word: 'And, on a good day, “{{.Item}}”.'
-        place: 'Lion’s distance record: {{.Item}}!'
+        place: 'Lion could be heard from {{.Item}}!'
 
       - altText: '{{.Child}} kneels by an empty nest, and {{.Helper}} looks worried.'
         2-3: '“Oh no!” said {{.Helper}}. “Where is Duckling?”'
@@ -74,7 +74,7 @@ languages:
         4-5: 'ROAR! went Lion. MOO! went Calf. {{.Child}} tried both at once. “ROO-MOAR!” No Duckling.'
         6-8: 'ROAR! MOO! A yoo-hoo seemed no use, so {{.Child}} borrowed a bit of each. “ROO-MOAR!” No Duckling. Just a trembling bush.'
         word: 'They even bellowed “{{.Item}}!”'
-        place: 'Where to look next? Maybe… {{.Item}}?'
+        place: 'Had Duckling gone to {{.Item}}?'
 
       - altText: '{{.Child}} looks thoughtfully at the bush.'
         2-3: 'Too loud! “Shh,” said {{.Child}}. “My turn.”'
@@ -87,13 +87,13 @@ languages:
         4-5: '“Yoo-hoo,” called {{.Child}}. Peep! “Yoo-hoo.” Out waddled Duckling. “I was hiding from the Roo-Moar!”'
         6-8: '“Yoo-hoo,” called {{.Child}}, soft as a feather. Out waddled Duckling. “Oh, it’s you! There’s a big Roo-Moar about!”'
         person: '“Just the right size,” said {{.Item}}.'
-        word: '“{{.Item}},” peeped Duckling, happily.'
+        word: 'Duckling peeped, “{{.Item}}!”'
 
       - altText: 'Among the fireflies, {{.Child}} sits with the lion, the calf and the sleeping duckling.'
         2-3: 'A tiny roar. A tiny moo. Goodnight, Duckling. Yoo-hoo.'
         4-5: 'Lion whispered a roar. Calf whispered a moo. But Duckling would only sleep to {{.Child}}’s “yoo-hoo”.'
-        6-8: 'Lion still had a roar. Calf still had a moo. {{.Child}} had a sleeping duckling, and wouldn’t swap for anything. Yoo-hoo.'
-        place: 'Tomorrow’s waddle: {{.Item}}.'
+        6-8: 'Lion still had a roar. Calf still had a moo. {{.Child}} had a sleeping duckling, and wouldn’t swap that for anything. Yoo-hoo.'
+        place: 'Duckling dreamed of {{.Item}}.'
 
   hi:
     title: '{{.Child}} की नन्ही पुकार'
@@ -106,9 +106,9 @@ languages:
       - altText: '{{.Setting}} शेर दहाड़ रहा है, बछड़ा रँभा रहा है। बीच में {{.Child}} को झिझक हो रही है।'
         2-3: 'शेर बोला गुर्र! बछड़ा बोला म्बाँ! और {{.Child}}? “आ-जा, आ-जा।”'
         4-5: 'शेर दहाड़ता, “गुर्र!” बछड़ा रँभाता, “म्बाँ!” और {{.Child}} के पास? बस नन्हा-सा “आ-जा, आ-जा”।'
-        6-8: 'शेर की गुर्र से पत्ते हिलते, बछड़े की म्बाँ से धरती। {{.Child}} को भी ऐसी बोली चाहिए थी। पर मुँह से निकलता बस “आ-जा, आ-जा”।'
+        6-8: 'शेर की गुर्र से पत्ते हिलते, बछड़े की म्बाँ से धरती। {{.Child}} को भी ऐसी बोली चाहिए थी। पर निकलता बस “आ-जा, आ-जा”।'
         word: 'और कभी-कभी “{{.Item}}”।'
-        place: 'दहाड़ तो {{.Item}} घूमकर लौटती थी!'
+        place: 'शेर की दहाड़ तो {{.Item}} घूम आती!'
 
       - altText: '{{.Child}} ने खाली घोंसले में झाँका है। {{.Helper}} को चिंता है।'
         2-3: '{{.Helper}} ने पूछा, “अरे, {{.Companion}} कहाँ गया?”'
@@ -122,7 +122,7 @@ languages:
         word: 'सबने “{{.Item}}!” भी चिल्लाकर देखा।'
         place: 'कहीं वह {{.Item}} देखने तो नहीं गया?'
 
-      - altText: '{{.Child}} की नज़र झाड़ी पर है। चेहरे पर सोच है।'
+      - altText: '{{.Child}} ने झाड़ी को देखते हुए कुछ सोचा है।'
         2-3: 'कितना शोर! {{.Child}} {{selectForm .Child "बोली" "बोला" "ने कहा"}}, “श्श्श, अब मेरी बारी।”'
         4-5: '{{.Child}} ने सोचा, इतने शोर से तो कोई भी छिप जाए! “श्श्श, सब चुप। अब मेरी बारी।”'
         6-8: '{{.Child}} ने सोचा, डरा हुआ बच्चा दहाड़ की तरफ़ क्यों आएगा? शेर को चुप कराना आसान नहीं, फिर भी कह दिया, “श्श्श, अब मेरी बारी।”'
@@ -137,7 +137,7 @@ languages:
 
       - altText: 'जुगनुओं के बीच {{.Child}}, शेर और बछड़ा हैं। {{.Companion}} सो रहा है।'
         2-3: 'धीमी-सी गुर्र। धीमी-सी म्बाँ। निंदिया, आ-जा, आ-जा।'
-        4-5: 'शेर ने धीरे से गुर्र कहा, बछड़े ने म्बाँ। पर नींद आई {{.Child}} के बुलाने से। “आ-जा, आ-जा।”'
+        4-5: 'शेर ने धीरे से गुर्र कहा, बछड़े ने म्बाँ। पर {{.Companion.Oblique}} को नींद आई {{.Child}} के बुलाने से। “आ-जा, आ-जा।”'
         6-8: 'शेर की गुर्र शेर को मुबारक, बछड़े की म्बाँ बछड़े को। {{.Companion.Oblique}} की तो नींद भी {{.Child}} के बुलाने से आई। “निंदिया, आ-जा, आ-जा।”'
         place: 'सपने में वह {{.Item}} देखने गया।'
 
@@ -150,11 +150,11 @@ languages:
       forest: 'മരച്ചുവട്ടിൽ'
     pages:
       - altText: '{{.Setting}} സിംഹത്തിനും പശുക്കിടാവിനും നടുവിൽ {{.Child}} നാണിച്ചു നിൽക്കുന്നു.'
-        2-3: 'സിംഹം: ഗർർ! കിടാവ്: മ്പേ! {{.Child}} മാത്രം: “ബാ, ബാ.”'
+        2-3: 'സിംഹം അലറി: “ഗർർ!” കിടാവ് കരഞ്ഞു: “മ്പേ!” {{.Child}} വിളിച്ചു: “ബാ, ബാ.”'
         4-5: 'സിംഹം അലറും: “ഗർർ!” കിടാവ് അമറും: “മ്പേ!” {{.Child}} വിളിച്ചാലോ? ഒരു കുഞ്ഞു “ബാ, ബാ”.'
         6-8: 'സിംഹത്തിന്റെ ഗർർ കേട്ടാൽ ഇല വിറയ്ക്കും. കിടാവിന്റെ മ്പേ കേട്ടാൽ നിലവും. {{.Child}} എത്ര കൊതിച്ചിട്ടും വരുന്നത് “ബാ, ബാ” മാത്രം.'
         word: 'വല്ലപ്പോഴും ഒരു “{{.Item}}”.'
-        place: 'ആ അലർച്ച {{.Item}} വരെ കേൾക്കാം!'
+        place: 'അലർച്ച {{.Item}} വരെ കേൾക്കാം!'
 
       - altText: 'ഒഴിഞ്ഞ കൂടിനരികിൽ {{.Child}} മുട്ടുകുത്തുന്നു. {{.Helper}} വിഷമിച്ചു നിൽക്കുന്നു.'
         2-3: '{{.Helper}} ചോദിച്ചു: “അയ്യോ, {{.Companion}} എവിടെ?”'
@@ -163,26 +163,26 @@ languages:
 
       - altText: 'സിംഹവും കിടാവും ചെടിക്കു നേരെ ഒച്ചയിടുന്നു. {{.Child}} കൂടെ കൂവുന്നു.'
         2-3: 'ഗർർ! മ്പേ! {{.Child}} കൂവി: “ഗർമ്പേ!” ആരും വന്നില്ല.'
-        4-5: 'സിംഹം: ഗർർ! കിടാവ്: മ്പേ! {{.Child}} രണ്ടും ചേർത്തു കൂവി: “ഗർമ്പേ!” ആരും വന്നില്ല.'
+        4-5: 'സിംഹം അലറി: “ഗർർ!” കിടാവ് അമറി: “മ്പേ!” {{.Child}} രണ്ടും ചേർത്തു കൂവി: “ഗർമ്പേ!” ആരും വന്നില്ല.'
         6-8: 'ഗർർ! മ്പേ! സ്വന്തം വിളി പോരെന്നു കരുതി {{.Child}} രണ്ടും കടമെടുത്തു: “ഗർമ്പേ!” ആരും വന്നില്ല. ഒരു ചെടി മാത്രം വിറച്ചു.'
         word: '“{{.Item}}!” എന്നും അലറിനോക്കി.'
         place: 'ഇനി {{.Item}} കാണാൻ പോയതാണോ?'
 
       - altText: '{{.Child}} ചെടിയെ നോക്കി ആലോചിക്കുന്നു.'
-        2-3: 'എന്തൊരൊച്ച! {{.Child}} പറഞ്ഞു: “ശ്ശ്, ഇനി ഞാൻ.”'
+        2-3: 'എന്തൊരൊച്ച! {{.Child}} പറഞ്ഞു: “ശ്ശ്, ഞാൻ വിളിക്കാം.”'
         4-5: 'ഈ ബഹളം കേട്ടാൽ ആരായാലും ഒളിക്കില്ലേ? {{.Child}} പറഞ്ഞു: “ശ്ശ്, മിണ്ടല്ലേ. ഇനി ഞാൻ വിളിക്കാം.”'
         6-8: 'പേടിച്ച കുഞ്ഞ് അലർച്ച കേട്ടാൽ വരുമോ? സിംഹത്തോടു മിണ്ടല്ലേ എന്നു പറയാൻ ധൈര്യം വേണം. {{.Child}} പറഞ്ഞു: “ശ്ശ്, ഇനി ഞാൻ.”'
-        person: '“വിളിച്ചോളൂ,” {{.Item}} മന്ത്രിച്ചു.'
+        person: '“വിളിച്ചോളൂ,” {{.Item}} പതുക്കെ പറഞ്ഞു.'
 
       - altText: '{{.Child}} മുട്ടുകുത്തി പതുക്കെ വിളിക്കുന്നു. {{.Companion}} ചെടിക്കരികിൽ നിന്ന് ഓടിവരുന്നു.'
         2-3: '“ബാ, ബാ.” ക്വാ, ക്വാ! അതാ {{.Companion}}!'
         4-5: '{{.Child}} വിളിച്ചു: “ബാ, ബാ.” ക്വാ! {{.Companion}} കുണുങ്ങിവന്നു: “ഞാൻ ഗർമ്പേയെ പേടിച്ച് ഒളിച്ചതാ!”'
-        6-8: 'തൂവൽപോലെ പതുക്കെ {{.Child}} വിളിച്ചു: “ബാ, ബാ.” {{.Companion}} കുണുങ്ങിവന്നു: “ഹാവൂ, നീയാണോ! ഇവിടെ ഒരു ഗർമ്പേ ഇറങ്ങിയിട്ടുണ്ട്!”'
+        6-8: '{{.Child}} മെല്ലെ മെല്ലെ വിളിച്ചു: “ബാ, ബാ.” {{.Companion}} കുണുങ്ങിവന്നു: “ഹാവൂ, നീയാണോ! ഇവിടെ ഒരു ഗർമ്പേ ഇറങ്ങിയിട്ടുണ്ട്!”'
         person: '“ഇതാണു വിളി!” {{.Item}} പറഞ്ഞു.'
         word: 'പിന്നെ കൊഞ്ചി: “{{.Item}}!”'
 
       - altText: 'മിന്നാമിനുങ്ങുകൾക്കിടയിൽ സിംഹത്തിനും കിടാവിനുമൊപ്പം {{.Child}} ഇരിക്കുന്നു. {{.Companion}} ഉറങ്ങുന്നു.'
-        2-3: 'കുഞ്ഞു ഗർർ. കുഞ്ഞു മ്പേ. ഉറക്കമേ, ബാ, ബാ.'
+        2-3: 'കുഞ്ഞു ഗർർ. കുഞ്ഞു മ്പേ. “ബാ, ബാ.” {{.Companion}} ഉറങ്ങി.'
         4-5: 'സിംഹവും കിടാവും വിളിച്ചിട്ട് ഉറക്കം വന്നില്ല. {{.Child}} വിളിച്ചു: “ബാ, ബാ.” {{.Companion}} ഉറങ്ങി.'
         6-8: 'ഗർർ സിംഹത്തിനിരിക്കട്ടെ, മ്പേ കിടാവിനും. {{.Child}} വിളിച്ചാൽ ഉറക്കം പോലും ഓടിവരും. “ബാ, ബാ.” {{.Companion}} കണ്ണടച്ചു.'
         place: 'സ്വപ്നത്തിൽ അത് {{.Item}} കാണാൻ പോയി.'
@@ -198,9 +198,9 @@ languages:
       - altText: '{{.Setting}}, {{.Child}} se tient timidement entre un lion qui rugit et un veau qui meugle.'
         2-3: 'Le lion fait GRAOU. Le veau, MEUH. Et {{.Child}} ? « Coucou. »'
         4-5: 'Le lion a son GRAOU. Le veau a son MEUH. Et {{.Child}} ? Juste un petit « coucou ».'
-        6-8: 'Le GRAOU du lion secoue les feuilles. Le MEUH du veau secoue le sol. {{.Child}} rêve d’un cri pareil, mais n’a qu’un petit « coucou ».'
+        6-8: 'Le GRAOU du lion secoue les feuilles, le MEUH du veau secoue le sol. {{.Child}} en rêve, mais n’a qu’un petit « coucou ».'
         word: 'Et, parfois, « {{.Item}} ».'
-        place: 'Record du lion : {{.Item}} !'
+        place: 'Le lion, on l’entend depuis {{.Item}} !'
 
       - altText: '{{.Child}} s’agenouille près d’un nid vide. À côté, {{.Helper}} s’inquiète.'
         2-3: '« Oh non ! dit {{.Helper}}. Où est le caneton ? »'
@@ -208,11 +208,11 @@ languages:
         6-8: '« Venez vite ! crie {{.Helper}}. Le caneton s’est perdu et la nuit va tomber. Il nous faut quelqu’un qui sache vraiment appeler. »'
 
       - altText: 'Le lion, le veau et {{.Child}} crient vers un buisson.'
-        2-3: 'GRAOU ! MEUH ! {{.Child}} essaie : « GRAMEUH ! » Personne.'
+        2-3: 'GRAOU ! MEUH ! {{.Child}} essaie : « GRAMEUH ! » Pas de caneton.'
         4-5: 'GRAOU ! fait le lion. MEUH ! fait le veau. {{.Child}} mélange les deux : « GRAMEUH ! » Pas de caneton.'
-        6-8: 'GRAOU ! MEUH ! Un coucou ? Trop petit. {{.Child}} emprunte un peu des deux : « GRAMEUH ! » Rien. Juste un buisson qui tremble.'
+        6-8: 'GRAOU ! MEUH ! Un coucou ? Trop petit. {{.Child}} mélange les deux cris : « GRAMEUH ! » Pas de caneton. Un buisson tremble.'
         word: 'On hurle même : « {{.Item}} ! »'
-        place: 'Et s’il était là-bas : {{.Item}} ?'
+        place: 'Serait-il parti vers {{.Item}} ?'
 
       - altText: '{{.Child}} regarde le buisson et réfléchit.'
         2-3: 'Trop de bruit ! « Chut, dit {{.Child}}. À moi. »'
@@ -230,5 +230,5 @@ languages:
       - altText: 'Parmi les lucioles, {{.Child}} veille le caneton endormi, avec le lion et le veau.'
         2-3: 'Petit graou. Petit meuh. Dors, caneton. Coucou.'
         4-5: 'Le lion chuchote graou. Le veau chuchote meuh. Mais le caneton ne s’endort qu’avec le « coucou » {{elideWord "de" .Child}}.'
-        6-8: 'Le lion a son graou, le veau a son meuh. {{.Child}} a un caneton endormi, et n’échangerait pour rien au monde. Coucou.'
-        place: 'Il rêve d’un bel endroit : {{.Item}}.'
+        6-8: 'Le lion a son graou, le veau a son meuh. {{.Child}} a un caneton endormi, et ne l’échangerait pour rien au monde. Coucou.'
+        place: 'En rêve, il trotte vers {{.Item}}.'

@@ -67,7 +67,7 @@ languages:
         6-8: 'Tap, tap, tap. “Is it time yet?” {{.Child}} counted to a hundred. Twice. The egg said nothing at all.'
         person: 'Even {{.Item}} couldn’t hear a peep.'
         word: '“Abracadabra, {{.Item}}!” Not a peep.'
-        place: '“Come along, egg! First stop: {{.Item}}!”'
+        place: '“Come out and see {{.Item}}!”'
         wordThread: 'A hatching spell: “{{.Item}}!” Nothing.'
 
       - altText: '{{.Child}} sits frowning by the egg in the rain, while {{.Helper}} waits nearby with a scarf.'
@@ -81,7 +81,7 @@ languages:
         4-5: '“Perhaps you’re still sleepy.” {{.Child}} held the egg close and hummed it {{selectForm .Child "her slowest" "his slowest" "a slow, slow"}} song.'
         6-8: 'Waiting made {{.Child}} grumpy. But who likes being woken? “Sleep on,” {{selectForm .Child "she" "he" .Child}} sang, hugging the egg. “I’m here.”'
         word: 'La, la, “{{.Item}}”, la, la, loo…'
-        place: 'The egg dreamed of one place: {{.Item}}.'
+        place: 'The egg dreamed of {{.Item}}.'
         wordThread: '“I’ll call you {{.Item}}.”'
 
       - altText: '{{.Child}} cheers among the fireflies. A tiny {{.Companion}} stands beside the empty shell.'
@@ -90,7 +90,7 @@ languages:
         6-8: 'At dusk… crick, crack, POP! “I heard a song,” squeaked a tiny {{.Companion}}. “Is it time yet?” “Yes!” laughed {{.Child}}.'
         person: '“Happy hatch-day!” cheered {{.Item}}.'
         word: 'Then the baby tried to say “{{.Item}}”.'
-        place: 'Tomorrow’s big adventure: {{.Item}}!'
+        place: 'Tomorrow they’d explore {{.Item}}!'
         wordThread: 'The “{{.Item}}” spell had worked!'
 
       - altText: '{{.Child}} and the little {{.Companion}} are asleep in bed.'
@@ -108,7 +108,7 @@ languages:
       pond: 'तालाब के किनारे'
       forest: 'ऊँचे पेड़ों की छाँव में'
     pages:
-      - altText: '{{.Setting}} एक बड़ा चित्तीदार अंडा है। {{.Child}} का इशारा उसी की ओर है।'
+      - altText: '{{.Setting}} {{.Child}} ने एक बड़े चित्तीदार अंडे की ओर इशारा किया है।'
         2-3: 'अरे वाह! {{.Child}} को मिला एक अंडा। गोल-मटोल अंडा!'
         4-5: '{{.Setting}} {{.Child}} को एक अंडा मिला। गोल-मटोल, चित्तीदार और एकदम चुप।'
         6-8: '{{.Setting}} {{.Child}} को एक चित्तीदार अंडा मिला। “अंदर कौन है? मुझसे दोस्ती करोगे? मुझे कब से एक दोस्त चाहिए था!”'
@@ -126,7 +126,7 @@ languages:
       - altText: 'बारिश में अंडे के पास {{.Child}} ने मुँह फुला रखा है। {{.Helper}} के पास एक मफ़लर है।'
         2-3: 'टप-टप बारिश आई! “अब निकलोगे?” {{.Helper}} ने कहा, “अभी नहीं!”'
         4-5: 'टप-टप बूँदें गिरने लगीं। “अब तो निकलोगे?” {{.Helper}} ने प्यार से कहा, “अभी नहीं, अभी नहीं।”'
-        6-8: 'टप-टप बूँदें गिरीं। {{.Child}} {{selectForm .Child "झुँझलाई" "झुँझलाया" "ने झुँझलाकर कहा"}}, “कितनी देर! तोड़कर देखूँ?” {{.Helper}} ने कहा, “चाहो तो तोड़ दो, चाहो तो इसे ठंड से बचा लो।”'
+        6-8: 'टप-टप बूँदें गिरीं। {{.Child}} {{selectForm .Child "झुँझलाई" "झुँझलाया" "ने झुँझलाकर कहा"}}, “कितनी देर! तोड़कर देखूँ?” {{.Helper}} ने कहा, “तोड़ना अच्छा, या इसे ठंड से बचाना?”'
         wordThread: 'बूँदों ने ताल दी: “{{.Item}}!”'
 
       - altText: 'सूरज ढल रहा है। {{.Child}} ने अंडे को गले लगा रखा है।'
@@ -226,7 +226,7 @@ languages:
         6-8: 'Toc, toc, toc ! « C’est l’heure ? » {{.Child}} compte jusqu’à cent. Deux fois ! L’œuf ne dit rien de rien.'
         person: 'À son tour, {{.Item}} écoute. Pas un bruit !'
         word: 'Un mot magique ? « {{.Item}} ! » Raté !'
-        place: '« Allez, l’œuf ! Direction : {{.Item}} ! »'
+        place: '« Sors, je te montrerai {{.Item}} ! »'
         wordThread: 'Un mot magique : « {{.Item}} ! » Rien.'
 
       - altText: 'Sous la pluie, {{.Child}} boude près de l’œuf. À côté, {{.Helper}} attend avec une écharpe.'
@@ -240,7 +240,7 @@ languages:
         4-5: '« Tu as peut-être encore sommeil… » {{.Child}} serre l’œuf {{selectForm .Child "contre elle" "contre lui" "sur son cœur"}} et fredonne une berceuse.'
         6-8: 'C’est agaçant d’attendre… Mais qui aime se faire réveiller ? {{.Child}} serre l’œuf {{selectForm .Child "contre elle" "contre lui" "sur son cœur"}} et chante.'
         word: 'Le refrain ? « La, la, {{.Item}}… »'
-        place: 'L’œuf rêve d’un bel endroit : {{.Item}}.'
+        place: 'En rêve, l’œuf visite {{.Item}}.'
         wordThread: '« Je t’appellerai {{.Item}}. »'
 
       - altText: '{{.Child}} saute de joie parmi les lucioles. Un petit {{.Companion}} se tient près de la coquille vide.'
@@ -249,8 +249,8 @@ languages:
         6-8: 'Le soir, cric, crac ! Un petit {{.Companion}} surgit : « Jolie chanson ! C’est l’heure ? » « Oui ! » s’écrie {{.Child}}.'
         person: '« Bienvenue ! » lance {{.Item}}.'
         word: 'Le bébé gazouille : « {{.Item}} ! »'
-        place: 'Demain, grande sortie : {{.Item}} !'
-        wordThread: '« {{.Item}} » a fini par marcher !'
+        place: 'Demain, en route pour {{.Item}} !'
+        wordThread: 'Le mot « {{.Item}} » a marché !'
 
       - altText: '{{.Child}} et le petit {{.Companion}} dorment dans le lit.'
         2-3: '« C’est le matin ? » Pas encore, petit {{.Companion}}. Chut, on dort !'

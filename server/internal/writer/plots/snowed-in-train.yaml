@@ -35,6 +35,7 @@ scenes:
     helper: {pose: stand, expression: wonder, mood: surprised}
     figures:
       - {role: child, pose: kneel, expression: wonder}
+      - {prop: snow-pile}
       - {role: companion, mood: calm, facing: left}
   - sky: afternoon
     shot: wide
@@ -64,38 +65,38 @@ languages:
         4-5: '“All aboard!” called {{.Child}}. But it was too cold for passengers. The little engine set off empty.'
         6-8: '“All aboard!” called {{.Child}}. Nobody came; it was far too cold. “I wish we had just ONE passenger,” sighed the little engine.'
         person: '“Brrr, not today,” said {{.Item}}.'
-        word: '“{{.Item}}!” tooted the whistle.'
-        place: 'Today’s last stop: {{.Item}}.'
+        word: 'The whistle tooted, “{{.Item}}!”'
+        place: '“Anyone for {{.Item}}?”'
 
       - altText: '{{.Setting}}, a huge heap of snow blocks the engine. {{.Child}} points at it.'
         2-3: 'Chuff, chuff… FLUMP! A big heap of snow.'
         4-5: 'Chuff, chuff, chuff… FLUMP! A great heap of snow was sitting right in the way.'
         6-8: 'Chuff, chuff… FLUMP! Where the line used to be sat a great heap of snow, frozen hard. It was not planning to move.'
-        word: '“{{.Item}}!” they shouted. It stayed put.'
-        place: 'And somewhere behind it: {{.Item}}.'
+        word: 'They shouted “{{.Item}}”. It stayed put.'
+        place: 'How would they reach {{.Item}} now?'
 
       - altText: '{{.Child}} holds a spade on one side of the heap. The sad engine is on the other.'
         2-3: 'Engine puffed here. {{.Child}} scooped there. Still stuck!'
         4-5: 'The engine puffed here: just slush. {{.Child}} scooped there: CLINK, too hard. Still stuck.'
         6-8: 'The engine puffed at one end, but the slush froze again. {{.Child}} dug at the other. CLINK. Hard as a dinner plate.'
 
-      - altText: '{{.Child}} warms cold hands by the engine, while {{.Helper}} looks on.'
-        2-3: 'Puff. Drip! “Soft snow!” said {{.Helper}}. Ooh!'
-        4-5: '{{.Child}} came to warm up by the engine. Puff. Drip! “Your snowy sleeves went soft,” said {{.Helper}}.'
-        6-8: 'Cold and cross, {{.Child}} warmed up in the steam. “Look,” said {{.Helper}}. “The ice on your sleeves went soft.” Soft enough to scoop?'
+      - altText: '{{.Child}} kneels to feel the soft snow near the engine, while {{.Helper}} looks on.'
+        2-3: 'Puff! “Look,” said {{.Helper}}. “Puffs make the snow go soft!”'
+        4-5: 'The tired engine sighed. Puff! “Look,” said {{.Helper}}. “The snow went soft.” Soft enough to scoop?'
+        6-8: 'Cold and cross, {{.Child}} flopped down. The engine sighed. Puff! “The snow softens for a moment,” said {{.Helper}}. Just long enough to scoop!'
 
       - altText: '{{.Child}} holds out the spade beside the happy engine. The scooped snow has become a snowman.'
         2-3: 'Puff, scoop! Puff, scoop! Through! And look… a snowman!'
         4-5: '“You puff, I scoop!” Puff, scoop! Puff, scoop! They were through! And the scoops had made… a snowman!'
         6-8: '“You puff, I scoop!” Puff, scoop! Puff, scoop! Soon the way was clear, and {{.Child}}’s pile had a tummy and a head. A snowman!'
         person: '“Nice nose!” said {{.Item}}.'
-        word: 'The name? Mr “{{.Item}}”.'
+        word: 'They named it “{{.Item}}”.'
 
       - altText: 'Back at the station at dusk, {{.Child}} offers the snowman a ticket.'
         2-3: '“All aboard, snowman!” A passenger at last.'
         4-5: '“All aboard!” said {{.Child}}. A passenger at last! And this one never said it was too cold.'
         6-8: 'So they had one passenger after all. {{.Child}} found the snowman a ticket, and a seat well away from the heater.'
-        place: 'The ticket said: {{.Item}}.'
+        place: '“One for {{.Item}}, please.”'
 
   hi:
     title: '{{.Child}} और बर्फ़ वाली रेल'
@@ -111,7 +112,7 @@ languages:
         word: 'सीटी बोली, “{{.Item}}!”'
         place: '“चलो, {{.Item}} देखने चलो!”'
 
-      - altText: '{{.Setting}} इंजन के आगे बर्फ़ का ढेर है। {{.Child}} का इशारा उसी की ओर है।'
+      - altText: '{{.Setting}} इंजन के आगे बर्फ़ का ढेर है। {{.Child}} ने उसकी ओर इशारा किया है।'
         2-3: 'छुक-छुक… धप्प! बर्फ़ का बड़ा ढेर!'
         4-5: 'छुक-छुक, छुक-छुक… धप्प! बीच रास्ते में बर्फ़ का पहाड़ बैठा था।'
         6-8: 'छुक-छुक, छुक-छुक… धप्प! जहाँ रास्ता होता था, वहाँ बर्फ़ का ढेर पालथी लगाए बैठा था। उठने का उसका कोई इरादा न था।'
@@ -123,15 +124,15 @@ languages:
         4-5: 'इंजन ने इधर भाप छोड़ी, बर्फ़ फिर जम गई। {{.Child}} ने उधर बेलचा चलाया, टन्न! ढेर वहीं का वहीं।'
         6-8: 'इंजन ने एक सिरे पर भाप छोड़ी। बर्फ़ नरम हुई और फिर जम गई। {{.Child}} ने दूसरे सिरे पर बेलचा चलाया। टन्न! बर्फ़ थी या स्टील की थाली?'
 
-      - altText: '{{.Child}} ने इंजन के पास हाथ सेंकने को बढ़ाए हैं। {{.Helper}} की नज़र उन पर है।'
-        2-3: 'भक! टप! {{.Helper}} ने कहा, “बर्फ़ नरम हो गई!”'
-        4-5: '{{.Child}} {{selectForm .Child "भाप में हाथ सेंकने आई" "भाप में हाथ सेंकने आया" "ने भाप में हाथ सेंके"}}। भक! {{.Helper}} ने कहा, “देखो, आस्तीन की बर्फ़ नरम हो गई!”'
-        6-8: 'ठिठुरकर {{.Child}} ने भाप में हाथ सेंके। भक! {{.Helper}} ने कहा, “देखो, आस्तीन की बर्फ़ नरम हो गई।” नरम? यानी बेलचे से उठ जाएगी!'
+      - altText: 'इंजन के पास {{.Child}} ने नरम बर्फ़ छूकर देखी है। {{.Helper}} की नज़र भी वहीं है।'
+        2-3: 'भक! {{.Helper}} ने कहा, “देखो, भाप से बर्फ़ नरम हो गई!”'
+        4-5: 'थके इंजन ने आह भरी। भक! {{.Helper}} ने कहा, “देखो, बर्फ़ नरम हो गई!” {{.Child}} को तरकीब सूझी।'
+        6-8: '{{.Child}} ने खीझकर बेलचा रख दिया। इंजन ने आह भरी। भक! {{.Helper}} ने कहा, “देखो, बर्फ़ पल भर को नरम हुई!” और उसी पल बेलचा चले तो?'
 
       - altText: 'खुश इंजन के पास {{.Child}} के हाथ में बेलचा है। हटाई हुई बर्फ़ से पुतला बन गया है।'
         2-3: 'भक, खच! भक, खच! रास्ता खुला। और बना बर्फ़ का पुतला!'
         4-5: '“भाप तुम्हारी, बेलचा मेरा!” भक, खच! भक, खच! रास्ता खुल गया। और हटाई बर्फ़ से बना… पुतला!'
-        6-8: '{{.Child}} ने कहा, “भाप तुम्हारी, बेलचा मेरा!” भक, खच! भक, खच! रास्ता खुल गया। और हटाई हुई बर्फ़ की निकल आई तोंद, फिर सिर। पुतला!'
+        6-8: '{{.Child}} ने कहा, “भाप तुम्हारी, बेलचा मेरा!” भक, खच! भक, खच! रास्ता खुल गया। हटाई हुई बर्फ़ से बना पेट, फिर सिर। अरे, पुतला!'
         person: '{{.Item}} ने कहा, “क्या नाक है!”'
         word: 'नाम रखा श्रीमान “{{.Item}}”।'
 
@@ -153,7 +154,7 @@ languages:
         6-8: '{{.Child}} വിളിച്ചു: “കയറാൻ ആളുണ്ടോ?” ഈ തണുപ്പത്ത് ആരു വരാൻ! “ഒരാളെങ്കിലും ഉണ്ടായിരുന്നെങ്കിൽ!” കുഞ്ഞുതീവണ്ടി കാലിയായി പുറപ്പെട്ടു.'
         person: '“ഞാനില്ലേ!” {{.Item}} വിറച്ചു.'
         word: 'ചൂളം മുഴങ്ങി: “{{.Item}}!”'
-        place: '“{{.Item}} വരെ പോകും!”'
+        place: '“{{.Item}} വരെ ആളുണ്ടോ?”'
 
       - altText: '{{.Setting}} തീവണ്ടിക്കു മുന്നിലെ മഞ്ഞുകൂന {{.Child}} ചൂണ്ടിക്കാണിക്കുന്നു.'
         2-3: 'ഛുക് ഛുക്… പ്ധും! വലിയൊരു മഞ്ഞുകൂന!'
@@ -162,17 +163,17 @@ languages:
         word: '“{{.Item}}!” എന്നു കൂവിയിട്ടും മാറിയില്ല.'
         place: 'അതിനപ്പുറത്താണ് {{.Item}}!'
 
-      - altText: 'കൂനയുടെ ഒരു വശത്ത് കോരിയുമായി {{.Child}} നിൽക്കുന്നു. മറുവശത്ത് തീവണ്ടി സങ്കടത്തിലാണ്.'
+      - altText: 'കൂനയുടെ ഒരു വശത്ത് മൺകോരിയുമായി {{.Child}} നിൽക്കുന്നു. മറുവശത്ത് തീവണ്ടി സങ്കടത്തിലാണ്.'
         2-3: 'വണ്ടി ഇവിടെ ഊതി. {{.Child}} അവിടെ കോരി. രക്ഷയില്ല!'
         4-5: 'വണ്ടി ഇവിടെ ആവി ഊതി. മഞ്ഞ് പിന്നെയും ഉറച്ചു. {{.Child}} അവിടെ കോരി. ടിങ്! എന്തൊരു കടുപ്പം!'
-        6-8: 'വണ്ടി ഒരറ്റത്ത് ആവി ഊതി. മഞ്ഞ് അയഞ്ഞു, പിന്നെയും ഉറച്ചു. {{.Child}} മറ്റേ അറ്റത്തു കോരി. ടിങ്! ഇതു മഞ്ഞോ അമ്മിക്കല്ലോ?'
+        6-8: 'വണ്ടി ഒരറ്റത്ത് ആവി ഊതി. മഞ്ഞ് അലിഞ്ഞു, പിന്നെയും ഉറച്ചു. {{.Child}} മറ്റേ അറ്റത്തു കോരി. ടിങ്! ഇതു മഞ്ഞോ അമ്മിക്കല്ലോ?'
 
-      - altText: 'തീവണ്ടിക്കരികിൽ {{.Child}} കൈ ചൂടാക്കുന്നു. {{.Helper}} നോക്കിനിൽക്കുന്നു.'
-        2-3: 'ഫൂ! ആവി! {{.Helper}} പറഞ്ഞു: “മഞ്ഞ് അയഞ്ഞല്ലോ!”'
-        4-5: '{{.Child}} ആവിയിൽ കൈ ചൂടാക്കി. ഫൂ! {{.Helper}} പറഞ്ഞു: “ദേ, ഉടുപ്പിലെ മഞ്ഞ് അയഞ്ഞു!”'
-        6-8: 'തണുത്തു വിറച്ച് {{.Child}} ആവിയിൽ കൈ ചൂടാക്കി. ഫൂ! {{.Helper}} പറഞ്ഞു: “ദേ, ഉടുപ്പിലെ മഞ്ഞ് പുട്ടുപോലെയായി.” എങ്കിൽ കോരാമല്ലോ!'
+      - altText: 'തീവണ്ടിക്കരികിൽ {{.Child}} മഞ്ഞിൽ തൊട്ടുനോക്കുന്നു. {{.Helper}} നോക്കിനിൽക്കുന്നു.'
+        2-3: 'ഫൂ! {{.Helper}} പറഞ്ഞു: “ആവി തട്ടി മഞ്ഞ് അലിഞ്ഞല്ലോ!”'
+        4-5: 'വണ്ടി തളർന്ന് ആവി വിട്ടു. ഫൂ! {{.Helper}} പറഞ്ഞു: “ദേ, മഞ്ഞ് അലിയുന്നു!” {{.Child}} ഓർത്തു: ഇപ്പോൾ കോരിയാലോ?'
+        6-8: '{{.Child}} മടുത്ത് നിലത്തിരുന്നു. വണ്ടി ആവി വിട്ടു. ഫൂ! {{.Helper}} പറഞ്ഞു: “ദേ, ആവി തട്ടിയ മഞ്ഞ് പുട്ടുപോലെയായി.” എങ്കിൽ ഉടനെ കോരാമല്ലോ!'
 
-      - altText: 'തീവണ്ടിക്കരികിൽ കോരിയുമായി {{.Child}} ചിരിക്കുന്നു. കോരിയിട്ട മഞ്ഞ് മഞ്ഞുമനുഷ്യനായി.'
+      - altText: 'തീവണ്ടിക്കരികിൽ മൺകോരിയുമായി {{.Child}} ചിരിക്കുന്നു. കോരിയിട്ട മഞ്ഞ് മഞ്ഞുമനുഷ്യനായി.'
         2-3: 'ഊതി, കോരി! ഊതി, കോരി! വഴിയായി. ദേ, മഞ്ഞുമനുഷ്യൻ!'
         4-5: '“നീ ഊത്, ഞാൻ കോരാം!” ഊതി, കോരി! ഊതി, കോരി! വഴി തെളിഞ്ഞു. കോരിയിട്ട മഞ്ഞോ? ഒരു മഞ്ഞുമനുഷ്യൻ!'
         6-8: '{{.Child}} പറഞ്ഞു: “നീ ഊത്, ഉടനെ ഞാൻ കോരാം!” ഊതി, കോരി! ഊതി, കോരി! വഴി തെളിഞ്ഞു. കോരിയിട്ട മഞ്ഞിന് കുടവയറും തലയും! മഞ്ഞുമനുഷ്യൻ!'
@@ -197,24 +198,24 @@ languages:
         6-8: '« En voiture ! » crie {{.Child}}. Personne : il fait trop froid. « Si seulement on avait UN voyageur », soupire le petit train.'
         person: '« Brrr, sans moi », dit {{.Item}}.'
         word: 'Le sifflet lance : « {{.Item}} ! »'
-        place: 'Terminus du jour : {{.Item}}.'
+        place: '« Personne pour {{.Item}} ? »'
 
       - altText: '{{.Setting}}, un gros tas bloque le petit train. {{.Child}} le montre du doigt.'
         2-3: 'Tchou, tchou… POUF ! Un gros tas de neige.'
         4-5: 'Tchou, tchou, tchou… POUF ! Un énorme tas de neige est assis en plein milieu.'
         6-8: 'Tchou, tchou… POUF ! À la place de la voie, il y a un énorme tas de neige gelée. Et il n’a pas l’air pressé de partir.'
         word: 'On crie « {{.Item}} ». Il ne bouge pas.'
-        place: 'Et derrière, quelque part : {{.Item}}.'
+        place: 'Et c’est encore loin, {{.Item}} !'
 
       - altText: '{{.Child}} tient une pelle d’un côté du tas. De l’autre, le petit train est triste.'
         2-3: 'Le train souffle ici. {{.Child}} creuse là. Coincés !'
         4-5: 'Le train souffle ici : ça regèle. {{.Child}} creuse là : CLING, trop dur. Toujours coincés.'
         6-8: '« Je m’en charge ! » Le train souffle à un bout, mais tout regèle. « Non, moi ! » {{.Child}} creuse à l’autre. CLING ! Dur comme une assiette.'
 
-      - altText: '{{.Child}} se réchauffe les mains près du petit train. À côté, {{.Helper}} observe.'
-        2-3: 'Pfff. Plic ! « La neige ramollit ! » dit {{.Helper}}.'
-        4-5: '{{.Child}} se réchauffe dans la vapeur. Pfff. Plic ! « La neige de tes manches ramollit », dit {{.Helper}}.'
-        6-8: 'Les doigts gelés, {{.Child}} vient bouder dans la vapeur. Pfff. « Tiens, dit {{.Helper}}, la glace de tes manches ramollit. » Assez pour une pelle ?'
+      - altText: 'À genoux près du petit train, {{.Child}} touche la neige ramollie. À côté, {{.Helper}} observe.'
+        2-3: 'Pfff ! « Quand il souffle, la neige fond ! » dit {{.Helper}}.'
+        4-5: 'Le train soupire. Pfff ! « Regarde, dit {{.Helper}}, la neige ramollit. » Tiens, tiens… {{.Child}} a une idée.'
+        6-8: 'Les doigts gelés, {{.Child}} boude. Le train soupire. Pfff ! « Tiens, dit {{.Helper}}, la neige ramollit un instant. » Juste le temps d’un coup de pelle !'
 
       - altText: '{{.Child}} tend sa pelle près du train ravi. La neige déblayée est devenue un bonhomme.'
         2-3: 'Souffle, creuse ! Souffle, creuse ! Ça passe ! Oh, un bonhomme !'
@@ -227,4 +228,4 @@ languages:
         2-3: '« En voiture, bonhomme ! » Enfin un voyageur.'
         4-5: '« En voiture ! » dit {{.Child}}. Enfin un voyageur ! Et celui-là ne se plaint pas du froid.'
         6-8: 'Ils rentrent donc avec un voyageur. {{.Child}} lui offre un billet, et une place loin du chauffage. Il sourit tout le trajet.'
-        place: 'Sur son billet : {{.Item}}.'
+        place: 'Il veut voir {{.Item}} !'

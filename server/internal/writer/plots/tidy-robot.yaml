@@ -60,7 +60,7 @@ languages:
         6-8: 'There were so many toys out that {{.Child}} had nowhere to sit. “You do it, Robot. I’ll watch.” “Beep-boop. TIDY!”'
         person: '“Was there a floor?” asked {{.Item}}.'
         word: 'Its start-up word was “{{.Item}}”.'
-        place: 'After tidying, a treat: {{.Item}}!'
+        place: 'One toy had rolled to {{.Item}}!'
         wordThread: 'Robot’s start word was “{{.Item}}”.'
 
       - altText: 'The proud robot has put a pair of shoes by the goldfish. {{.Child}} stares.'
@@ -68,7 +68,7 @@ languages:
         4-5: 'Whizz! Robot put the crayons in the flowerpot and gave the shoes to the fish. “Beep-boop. TIDY!”'
         6-8: 'Whizz! In seconds, Robot had planted the crayons, posted the socks and given the fish some shoes. “Beep-boop. TIDY!”'
         word: 'It labelled everything “{{.Item}}”.'
-        place: 'The socks’ new address: {{.Item}}.'
+        place: 'Teddy got sent to {{.Item}}.'
         wordThread: 'It named each mess “{{.Item}}”.'
 
       - altText: '{{.Child}} sits crossly inside a cardboard box.'
@@ -78,7 +78,7 @@ languages:
         wordThread: 'The stop word! “{{.Item}}!” Too late.'
 
       - altText: '{{.Child}} looks thoughtfully at the sad robot, with {{.Helper}} nearby.'
-        2-3: '“Sad beep.” “Robot doesn’t know where,” said {{.Helper}}.'
+        2-3: '“Sad beep.” “Show Robot where things go,” said {{.Helper}}.'
         4-5: '“Sad beep. I do not know where things live.” “Who does?” asked {{.Helper}}. {{.Child}} went a bit quiet.'
         6-8: '“Sad beep. I am fast, but I do not know where things live.” “If only somebody did,” said {{.Helper}}. Slowly, {{.Child}}’s hand went up.'
         wordThread: 'Not even “{{.Item}}” could start it now.'
@@ -88,14 +88,14 @@ languages:
         4-5: '“I’ll show, you zoom!” said {{.Child}}. “Teddy lives here. Blocks live there.” Whizz, whizz! “Beep-boop. TIDY!”'
         6-8: '“I’ll sort, you zoom,” said {{.Child}}. “Teddy lives here. Books live there. Fish don’t need shoes.” Whizz! And there was the floor.'
         person: '“Don’t tidy me!” said {{.Item}}.'
-        word: '“{{.Item}}!” they beeped.'
+        word: 'They both beeped, “{{.Item}}!”'
         wordThread: 'They named the neat shelf “{{.Item}}”.'
 
       - altText: '{{.Child}} sits on the clear floor with the happy robot alongside.'
         2-3: '“Where does Robot go?” “Next to me.” Beep-boop. Tidy.'
         4-5: '“One thing left. Where does Robot go?” {{.Child}} patted the floor. “Next to me.” “Beep-boop. Tidy.”'
         6-8: 'At last {{.Child}} sat down. “One thing left over. Where does Robot live?” “Here, next to me.” “Beep-boop,” sighed Robot. “Tidy.”'
-        place: 'Tomorrow’s job for two: {{.Item}}.'
+        place: 'Tomorrow they’d tidy {{.Item}}!'
         wordThread: 'Then, softly, the stop word: “{{.Item}}”.'
 
   hi:
@@ -106,14 +106,14 @@ languages:
       living-room: 'बैठक में'
       classroom: 'कक्षा में'
     pages:
-      - altText: '{{.Setting}} खिलौने बिखरे हैं। {{.Child}} ने रोबोट को उनकी ओर इशारा किया है।'
+      - altText: '{{.Setting}} खिलौने बिखरे हैं। {{.Child}} ने रोबोट को उनका ढेर दिखाया है।'
         2-3: 'सब बिखरा है! {{.Child}} ने कहा, “रोबोट, तुम समेटो।”'
         4-5: '{{.Setting}} खिलौने ही खिलौने! {{.Child}} {{selectForm .Child "बोली" "बोला" "ने कहा"}}, “रोबोट, तुम समेटो।” “बीप-बूप, चकाचक!”'
         6-8: '{{.Setting}} इतने खिलौने बिखरे थे कि {{.Child}} को बैठने की जगह न मिली। “रोबोट, समेटना तुम्हारा काम, देखना मेरा।” “बीप-बूप, चकाचक!”'
         person: '{{.Item}} ने पूछा, “फ़र्श कहाँ गया?”'
         word: 'रोबोट “{{.Item}}” कहने से चलता था।'
         place: 'गेंद तो {{.Item}} देखने निकल गई!'
-        wordThread: 'वह “{{.Item}}” सुनकर ही चलता था।'
+        wordThread: 'रोबोट “{{.Item}}” सुनकर चलता था।'
 
       - altText: 'रोबोट ने जूते मछली के पास रख दिए हैं। {{.Child}} को हैरानी है।'
         2-3: 'जूते मछली को? “बीप-बूप, चकाचक!” अरे, रोबोट!'
@@ -129,10 +129,10 @@ languages:
         6-8: '“नहीं, नहीं! दरी पर जो कुछ है, सब डिब्बे में डालो!” सर्र, धप्प! दरी पर तो {{.Child}} {{selectForm .Child "खुद भी खड़ी थी" "खुद भी खड़ा था" "के पैर भी थे"}}।'
         wordThread: 'रोकने का मंतर: “{{.Item}}!” देर हो गई।'
 
-      - altText: 'उदास रोबोट को देखकर {{.Child}} के चेहरे पर सोच है। {{.Helper}} ने कुछ कहा है।'
-        2-3: 'रोबोट उदास। {{.Helper}} ने कहा, “इसे जगह नहीं पता।”'
+      - altText: 'उदास रोबोट को देखकर {{.Child}} को कुछ सूझा है। {{.Helper}} ने कुछ कहा है।'
+        2-3: 'रोबोट उदास। {{.Helper}} ने कहा, “इसे बताओ, क्या कहाँ रखना है।”'
         4-5: 'रोबोट सुबका, “मुझे चीज़ों के घर नहीं पता।” {{.Helper}} ने पूछा, “किसे पता हैं?” {{.Child}} ने धीरे से हाथ उठाया।'
-        6-8: '“उदास बीप। मैं तेज़ हूँ, पर चीज़ों के घर नहीं जानता।” {{.Helper}} ने कहा, “काश, किसी को पता होते!” {{.Child}} का गुस्सा उतर गया। पता तो सब था।'
+        6-8: '“उदास बीप। मैं तेज़ हूँ, पर चीज़ों के घर नहीं जानता।” {{.Helper}} ने कहा, “काश, किसी को पता होते!” {{.Child}} का गुस्सा उतर गया। “मुझे पता हैं!”'
         wordThread: 'अब वह “{{.Item}}” से भी न चला।'
 
       - altText: '{{.Child}} ने खिलौनों के संदूक की ओर इशारा किया है। रोबोट उधर दौड़ रहा है।'
@@ -164,15 +164,15 @@ languages:
         6-8: '{{.Setting}} കളിപ്പാട്ടങ്ങൾ കാരണം ഇരിക്കാൻ ഇടമില്ല. {{.Child}} പറഞ്ഞു: “റോബോട്ടേ, നീ അടുക്ക്. ഞാൻ നോക്കിനിൽക്കാം.” “ബീപ് ബൂപ്!”'
         person: '“തറ എവിടെ?” {{.Item}} ചോദിച്ചു.'
         word: 'ഓണാക്കാനുള്ള വാക്ക്: “{{.Item}}”.'
-        place: 'ചിലത് {{.Item}} വരെ ഉരുണ്ടുപോയി!'
-        wordThread: '“{{.Item}}” എന്നു കേട്ടാൽ അത് ഓടും.'
+        place: 'പന്ത് {{.Item}} വരെ ഉരുണ്ടുപോയി!'
+        wordThread: '“{{.Item}}” കേട്ടാൽ റോബോട്ട് ഓടും.'
 
       - altText: 'റോബോട്ട് ഷൂസ് മീനിനരികിൽ വെച്ചിരിക്കുന്നു. {{.Child}} അമ്പരക്കുന്നു.'
         2-3: 'ഷൂസ് മീനിനോ? “ബീപ് ബൂപ്, വൃത്തിയായി!” അയ്യോ!'
         4-5: 'ശൂം! റോബോട്ട് ക്രയോൺ ചട്ടിയിൽ നട്ടു. ഷൂസ് മീനിനു കൊടുത്തു. “ബീപ് ബൂപ്, വൃത്തിയായി!”'
         6-8: 'ശൂം! ആറു സെക്കൻഡിൽ റോബോട്ട് ക്രയോൺ നട്ടു, സോക്സ് ഫാനിൽ തൂക്കി, ഷൂസ് മീനിനു കൊടുത്തു. “ബീപ് ബൂപ്, വൃത്തിയായി!”'
         word: 'എല്ലാറ്റിലും “{{.Item}}” എന്നെഴുതി.'
-        place: 'പന്തിനെ {{.Item}} കാണാൻ അയച്ചു.'
+        place: 'പാവയെ {{.Item}} കാണാൻ അയച്ചു.'
         wordThread: 'ഒപ്പമൊരു പാട്ടും: “{{.Item}}!”'
 
       - altText: '{{.Child}} കടലാസുപെട്ടിയിൽ മുഖം വീർപ്പിച്ചിരിക്കുന്നു.'
@@ -182,7 +182,7 @@ languages:
         wordThread: 'നിർത്താനുള്ള വാക്ക്: “{{.Item}}!” വൈകിപ്പോയി.'
 
       - altText: 'സങ്കടപ്പെട്ട റോബോട്ടിനെ നോക്കി {{.Child}} ആലോചിക്കുന്നു. {{.Helper}} അടുത്തുണ്ട്.'
-        2-3: 'പാവം റോബോട്ട്! {{.Helper}} പറഞ്ഞു: “അതിനു സ്ഥലമറിയില്ല.”'
+        2-3: 'പാവം റോബോട്ട്! {{.Helper}} പറഞ്ഞു: “വെക്കേണ്ട സ്ഥലം കാണിച്ചുകൊടുക്ക്.”'
         4-5: '“സങ്കട ബീപ്. ഒന്നിന്റെയും വീട് എനിക്കറിയില്ല.” {{.Helper}} ചോദിച്ചു: “ആർക്കറിയാം?” {{.Child}} പതുക്കെ കൈ പൊക്കി.'
         6-8: '“സങ്കട ബീപ്. എനിക്കു വേഗമുണ്ട്, പക്ഷേ ഒന്നിന്റെയും വീടറിയില്ല.” {{.Helper}} ചോദിച്ചു: “ആർക്കാ അറിയുക?” ദേഷ്യം മറന്ന് {{.Child}} കൈ പൊക്കി.'
         wordThread: '“{{.Item}}” കേട്ടിട്ടും അത് ഓടിയില്ല.'
@@ -216,15 +216,15 @@ languages:
         6-8: 'Il y a tant de jouets par terre {{elideWord "que" .Child}} ne peut plus s’asseoir. « Range, Robot. Moi, je regarde. » « Bip-boup ! »'
         person: '« Où est le sol ? » demande {{.Item}}.'
         word: 'Pour l’allumer, on dit « {{.Item}} ».'
-        place: 'Après, on sort. Direction : {{.Item}} !'
-        wordThread: 'Il démarre au mot « {{.Item}} ».'
+        place: 'Après, on part pour {{.Item}} !'
+        wordThread: 'Robot démarre au mot « {{.Item}} ».'
 
       - altText: 'Tout fier, le robot a posé des chaussures près du poisson rouge. {{.Child}} n’en revient pas.'
         2-3: 'Des chaussures pour le poisson ? « Bip-boup. RANGÉ ! »'
         4-5: 'Zou ! Robot plante les crayons dans un pot et donne les chaussures au poisson. « Bip-boup. RANGÉ ! »'
         6-8: 'Zou ! Robot plante les crayons, poste les chaussettes et donne les chaussures au poisson rouge. « Bip-boup. RANGÉ ! »'
         word: 'Il écrit « {{.Item}} » sur tout.'
-        place: 'Le ballon ? Expédié : {{.Item}}.'
+        place: 'Le nounours, lui, part pour {{.Item}}.'
         wordThread: 'Et il chante : « {{.Item}} ! »'
 
       - altText: '{{.Child}} boude dans un carton.'
@@ -234,10 +234,10 @@ languages:
         wordThread: 'Le mot d’arrêt ! « {{.Item}} ! » Trop tard.'
 
       - altText: '{{.Child}} regarde le robot tout triste. À côté, {{.Helper}} réfléchit.'
-        2-3: '« Bip triste. » « Il ne sait pas où », dit {{.Helper}}.'
+        2-3: '« Bip triste. » « Montre-lui où ça va », dit {{.Helper}}.'
         4-5: '« Bip triste. Je ne sais pas où habitent les choses. » « Qui le sait ? » demande {{.Helper}}. {{.Child}} lève le doigt.'
         6-8: '« Bip triste. Je suis rapide, mais je ne sais pas où habitent les choses. » « Si seulement quelqu’un savait… » dit {{.Helper}}. {{.Child}} lève le doigt.'
-        wordThread: '« {{.Item}} » ne marche plus.'
+        wordThread: 'Même « {{.Item}} » ne le rallume pas.'
 
       - altText: '{{.Child}} montre le coffre à jouets. Le robot s’y précipite.'
         2-3: '{{.Child}} montre. Robot fonce. Nounours ici, cubes là. RANGÉ !'
@@ -251,5 +251,5 @@ languages:
         2-3: '« Et Robot, il va où ? » « Près de moi. » Rangé.'
         4-5: '« Il reste une chose. Où va Robot ? » {{.Child}} tapote le sol. « À côté de moi. » « Bip-boup. Rangé. »'
         6-8: '{{.Child}} s’assoit enfin. « Il reste une chose. Où habite Robot ? » « Ici, à côté de moi. » « Bip-boup, soupire Robot. Rangé. »'
-        place: 'Prochain chantier : {{.Item}}.'
+        place: 'Demain, on range {{.Item}} !'
         wordThread: 'Tout bas, le mot d’arrêt : « {{.Item}} ».'
