@@ -76,6 +76,8 @@ test('Talk Together with no free activities left', async ({ page, api, profile }
   await captureScreen(page, 'talk-list-locked');
 
   await page.goto('/talk/hello');
+  await expect(page.getByRole('button', { name: /^Choose/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).last().tap();
   await expect(page.getByRole('button', { name: 'See plans' })).toBeVisible();
   await captureScreen(page, 'talk-activity-locked');
 });

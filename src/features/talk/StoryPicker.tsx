@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '@/design-system';
@@ -27,7 +27,7 @@ export function StoryPicker({
 }: StoryPickerProps): ReactNode {
   const width = COVER_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_COVER_SCALE);
 
-  function renderOption({ item: record }: { item: StoryRecord | null }): ReactNode {
+  function renderOption({ item: record }: { item: StoryRecord | null }): ReactElement {
     const optionId = record?.story.id ?? null;
     const label = record?.story.title ?? NO_STORY_LABEL;
     const isSelected = optionId === storyId;

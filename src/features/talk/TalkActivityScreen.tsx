@@ -11,7 +11,6 @@ import { IconButton, Skeleton } from '@/ui';
 
 import { ChangeStorySheet } from './ChangeStorySheet';
 import { StartFailure } from './Failures';
-import { SKILL_LABELS } from './skills';
 import { StepButtons } from './StepButtons';
 import { StepLayout, useIsCompactScreen } from './StepLayout';
 import { StepPicture } from './StepPicture';

@@ -42,7 +42,8 @@ function Disclaimer(): ReactNode {
 
 function TalkList({ profile }: { profile: Profile }): ReactNode {
   const activities = useTalkActivitiesQuery(profile.id);
-  const remainingCount = useAccountQuery().data?.talkStartsRemaining;
+  const account = useAccountQuery();
+  const remainingCount = account.data?.talkStartsRemaining;
   const isOffline = useIsOffline();
   const [skill, setSkill] = useState<TalkSkill>('first_words');
   const [unconfirmedActivity, setUnconfirmedActivity] = useState<TalkActivity | null>(null);
@@ -86,7 +87,7 @@ function TalkList({ profile }: { profile: Profile }): ReactNode {
           <AllowanceBadge remainingCount={remainingCount} />
         )}
       </SectionHeader>
-      {activities.data ? (
+      {activities.data && !account.isPending ? (
         <ActivityCards
           activities={activities.data.filter((activity) => activity.skill === skill)}
           isLocked={isLocked}
