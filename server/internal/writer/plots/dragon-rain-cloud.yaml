@@ -41,7 +41,8 @@ scenes:
       - {role: child, pose: sit, expression: content}
       - {role: companion, mood: sad, facing: left}
       - {prop: rain-cloud}
-  - sky: sunset
+  - setting: meadow
+    sky: sunset
     weather: rainbow
     shot: wide
     figures:
@@ -64,14 +65,14 @@ languages:
         4-5: 'What a sunny day! {{.Child}} brought the bounciest ball. “Dragon, Dragon, come and play!”'
         6-8: 'Playing ball with a dragon is just like football, only warmer. “Dragon, Dragon, come and play!” called {{.Child}}.'
         person: '“Yoo-hoo!” called {{.Item}}.'
-        word: 'Then their special call: “{{.Item}}!”'
-        place: '“I’ll race you! Finish line: {{.Item}}!”'
+        word: 'Then came their secret call: “{{.Item}}!”'
+        place: 'That ball could bounce over {{.Item}}!'
 
       - altText: '{{.Child}} finds the dragon sitting under a dragon-sized rain cloud.'
         2-3: 'Dragon was sad, under a cloud. Drizzle, drizzle, sniff.'
         4-5: 'But one little grey cloud was raining, only on Dragon. “I’m sad.” Drizzle, drizzle, sniff.'
         6-8: 'But Dragon sat under a dragon-sized cloud. Drizzle, drizzle, sniff. “I woke up sad, and I don’t even know why.”'
-        place: '“A trip? Say, {{.Item}}?” Sniff. No.'
+        place: 'Not even {{.Item}} sounded fun.'
 
       - altText: '{{.Child}} dances by a drum. The cloud keeps raining on the dragon.'
         2-3: 'Boom-ba-boom! {{.Child}} danced. Drizzle, drizzle, SNIFF.'
@@ -80,8 +81,8 @@ languages:
         person: 'Even {{.Item}} did a wiggle.'
         word: 'Not even “{{.Item}}” got a smile.'
 
-      - altText: '{{.Child}} thinks. Close by, {{.Helper}} has an umbrella.'
-        2-3: '“Umbrella?” asked {{.Helper}}. “No, thanks.” {{.Child}} had an idea.'
+      - altText: '{{.Child}} looks at the sad dragon and thinks. Close by, {{.Helper}} has an umbrella.'
+        2-3: '“Umbrella?” asked {{.Helper}}. But Dragon looked so lonely.'
         4-5: '“The cloud won’t go!” “Maybe it hasn’t finished,” said {{.Helper}}. Hmm. {{.Child}} had a quieter idea.'
         6-8: '“I can’t make it stop!” “Maybe it needs to rain,” said {{.Helper}}. {{.Child}} could wait somewhere dry. But Dragon looked so alone.'
 
@@ -94,8 +95,8 @@ languages:
         2-3: 'A rainbow! “{{.Child}}, come and play!” said Dragon.'
         4-5: 'The cloud was all rained out. Dragon dried {{.Child}}’s socks with one warm puff. “Now come and play?”'
         6-8: 'At last the cloud ran out of rain. Dragon dried {{.Child}}’s socks, and only toasted one. “Come and play? Just gently.”'
-        word: 'Then, with half a smile: “{{.Item}}.”'
-        place: 'At the rainbow’s far end: {{.Item}}.'
+        word: 'Then out came a small, warm “{{.Item}}”.'
+        place: 'The rainbow reached as far as {{.Item}}.'
 
   hi:
     title: '{{.Child}} और रिमझिम ड्रैगन'
@@ -111,38 +112,38 @@ languages:
         4-5: 'क्या बढ़िया धूप थी! {{.Child}} ने गेंद उछाली और पुकारा, “ड्रैगन, ड्रैगन, आओ खेलें!”'
         6-8: 'ड्रैगन के साथ गेंद खेलने में बड़ा मज़ा है, बस गेंद ज़रा गरम हो जाती है। {{.Child}} ने पुकारा, “ड्रैगन, आओ खेलें!”'
         person: '{{.Item}} ने भी आवाज़ लगाई।'
-        word: 'दोनों की ख़ास पुकार थी, “{{.Item}}!”'
-        place: '“फिर {{.Item}} देखने चलेंगे!”'
+        word: 'फिर दोनों की ख़ास पुकार: “{{.Item}}!”'
+        place: 'गेंद {{.Item}} पार करने को तैयार थी!'
 
       - altText: 'ड्रैगन के सिर पर छोटा-सा बादल बरस रहा है। {{.Child}} के चेहरे पर चिंता है।'
-        2-3: 'ड्रैगन उदास। सिर पर बादल। रिमझिम, रिमझिम, सुड़!'
-        4-5: 'पर ड्रैगन के सिर पर उसका अपना छोटा-सा बादल था। “मैं उदास हूँ।” रिमझिम, रिमझिम, सुड़!'
-        6-8: 'पर ड्रैगन अपने छोटे-से बादल के नीचे बैठा था। रिमझिम, रिमझिम, सुड़! “सुबह से मन उदास है। पता नहीं क्यों।”'
-        place: 'उसे {{.Item}} देखने भी नहीं जाना था।'
+        2-3: 'ड्रैगन उदास था। सिर पर बादल! रिमझिम, रिमझिम, सुड़-सुड़!'
+        4-5: 'पर ड्रैगन के सिर पर उसका अपना छोटा-सा बादल था। “मैं उदास हूँ।” रिमझिम, रिमझिम, सुड़-सुड़!'
+        6-8: 'पर ड्रैगन अपने छोटे-से बादल के नीचे बैठा था। रिमझिम, रिमझिम, सुड़-सुड़! “सुबह से मन उदास है। पता नहीं क्यों।”'
+        place: '{{.Item}} देखने का भी मन न था।'
 
-      - altText: 'ढोल के पास {{.Child}} का नाच चल रहा है। ड्रैगन पर बादल अब भी बरस रहा है।'
-        2-3: 'ढम-ढमा-ढम! {{.Child}} ने नाच दिखाया। रिमझिम, रिमझिम, सुड़!'
-        4-5: '“हँसो न!” {{.Child}} ने ढोल बजाया, मुँह बनाए, मुर्गे वाला नाच दिखाया। रिमझिम, रिमझिम, सुड़ऽऽ!'
+      - altText: 'ढोल के पास {{.Child}} ने ठुमका लगाया है। ड्रैगन पर बादल अब भी बरस रहा है।'
+        2-3: 'ढम-ढमा-ढम! {{.Child}} ने नाच दिखाया। रिमझिम, रिमझिम, सुड़-सुड़!'
+        4-5: '“हँसो न!” {{.Child}} ने ढोल बजाया, मुँह बनाए, मुर्गे वाला नाच दिखाया। रिमझिम, रिमझिम, सुड़-सुड़!'
         6-8: '{{.Child}} ने ढोल बजाया, छह चुटकुले सुनाए, ठुमके लगाए। ड्रैगन सुबका, “बहुत बढ़िया। अब दुख यह है कि हँसी नहीं आ रही।”'
         person: '{{.Item}} ने भी ठुमका लगाया।'
         word: '“{{.Item}}” सुनकर भी वह न हँसा।'
 
-      - altText: '{{.Child}} के मन में कुछ चल रहा है। {{.Helper}} के पास छाता है।'
-        2-3: '{{.Helper}} ने पूछा, “छाता दूँ?” नहीं! {{.Child}} को कुछ सूझा।'
-        4-5: '“यह बादल जाता ही नहीं!” {{.Helper}} ने कहा, “शायद इसे अभी और बरसना है।” {{.Child}} को कुछ सूझा।'
+      - altText: '{{.Child}} की नज़र उदास ड्रैगन पर है। {{.Helper}} के पास छाता है।'
+        2-3: '{{.Helper}} ने कहा, “छाते में आ जाओ।” पर ड्रैगन तो अकेला था!'
+        4-5: '{{.Child}} ने कहा, “यह बादल जाता ही नहीं!” {{.Helper}} ने समझाया, “शायद इसे अभी और बरसना है।” हम्म…'
         6-8: '“यह रुकता ही नहीं!” {{.Helper}} ने कहा, “शायद इसे बरस लेना है।” तो क्या सूखे में बैठकर इंतज़ार करें? पर ड्रैगन कितना अकेला था!'
 
       - altText: 'बादल के नीचे ड्रैगन को {{.Child}} का साथ मिला है।'
-        2-3: '{{.Child}} {{selectForm .Child "पास बैठ गई" "पास बैठ गया" "ने पास बैठकर साथ दिया"}}। रिमझिम… रिमझिम… टिप।'
+        2-3: '{{.Child}} {{selectForm .Child "ड्रैगन के पास बैठ गई" "ड्रैगन के पास बैठ गया" "ने बैठकर ड्रैगन का साथ दिया"}}। रिमझिम… रिमझिम… टिप।'
         4-5: 'छप! {{.Child}} ने पास बैठकर कहा, “रोना है तो रो लो। मैं यहीं हूँ।” रिमझिम… रिमझिम… टिप।'
-        6-8: 'ड्रैगन बोला, “आज मेरे साथ मज़ा नहीं आएगा।” {{.Child}} ने पास बैठकर कहा, “न सही।” दोनों बैठे रहे। रिमझिम… रिमझिम… टिप।'
+        6-8: 'ड्रैगन बोला, “आज मेरे साथ मज़ा नहीं आएगा।” {{.Child}} ने पास बैठकर कहा, “कोई बात नहीं।” दोनों बैठे रहे। रिमझिम… रिमझिम… टिप।'
 
       - altText: 'इंद्रधनुष के नीचे {{.Child}} ने मुस्कुराते ड्रैगन की ओर गेंद लुढ़काई है।'
-        2-3: 'इंद्रधनुष! ड्रैगन बोला, “{{.Child}}, आओ खेलें!”'
+        2-3: 'बादल गया! ड्रैगन बोला, “{{.Child}}, आओ खेलें!”'
         4-5: 'बादल बरसकर खाली हो गया। ड्रैगन ने गरम फूँक से {{.Child}} के मोज़े सुखाए। “अब आओ, खेलें?”'
-        6-8: 'आख़िर बादल खाली हो गया। ड्रैगन ने {{.Child}} के मोज़े सुखाए। बस एक ज़रा सिक गया! फिर बोला, “आओ खेलें? धीरे-धीरे।”'
+        6-8: 'आख़िर बादल खाली हो गया। ड्रैगन ने {{.Child}} के मोज़े सुखाए। बस एक ज़रा सिंक गया! फिर बोला, “आओ खेलें? धीरे-धीरे।”'
         word: 'और हौले से कहा, “{{.Item}}।”'
-        place: 'इंद्रधनुष के उस पार: {{.Item}}!'
+        place: 'इंद्रधनुष ऐसा कि {{.Item}} भी रँग जाए!'
 
   ml:
     title: '{{.Child}} കൂട്ടിരുന്ന മഴഡ്രാഗൺ'
@@ -159,37 +160,37 @@ languages:
         6-8: 'ഡ്രാഗണിന്റെ കൂടെ പന്തുകളിക്കാൻ നല്ല രസമാണ്. പന്തിത്തിരി ചൂടാകുമെന്നേയുള്ളൂ! {{.Child}} വിളിച്ചു: “കളിക്കാൻ വാ!”'
         person: '{{.Item}} നീട്ടി വിളിച്ചു: “കൂയ്!”'
         word: '“{{.Item}}!” അതാണവരുടെ രഹസ്യവിളി.'
-        place: '“എന്നിട്ട് {{.Item}} കാണാൻ പോകാം!”'
+        place: 'ആ വിളി {{.Item}} വരെ കേട്ടു.'
 
       - altText: 'ഡ്രാഗണിന്റെ തലയ്ക്കു മീതെ ഒരു കുഞ്ഞുമേഘം പെയ്യുന്നു. {{.Child}} വിഷമത്തോടെ നോക്കുന്നു.'
         2-3: 'ഡ്രാഗണിനു സങ്കടം. മീതെയൊരു മേഘം. ചന്നം പിന്നം, ങീ!'
         4-5: 'ഡ്രാഗണിന്റെ തലയ്ക്കു മീതെ മാത്രം ഒരു കുഞ്ഞുമേഘം! “എനിക്കു സങ്കടമാ.” ചന്നം പിന്നം, ങീ!'
         6-8: 'സ്വന്തം കുഞ്ഞുമേഘത്തിനു കീഴിലായിരുന്നു ഡ്രാഗൺ. ചന്നം പിന്നം, ങീ! “രാവിലെ മുതൽ സങ്കടമാ. എന്തിനാണെന്നറിയില്ല.”'
-        place: '{{.Item}} കാണാൻ പോലും മനസ്സില്ല.'
+        place: '{{.Item}} കാണാൻപോലും ഉത്സാഹമില്ല.'
 
       - altText: 'ചെണ്ടയ്ക്കരികിൽ {{.Child}} നൃത്തം ചെയ്യുന്നു. ഡ്രാഗണിന്റെ മേൽ മഴ തുടരുന്നു.'
         2-3: 'ഡും ഡും! {{.Child}} തുള്ളിക്കളിച്ചു. ചന്നം പിന്നം, ങീ!'
         4-5: '“ഒന്നു ചിരിക്ക്!” {{.Child}} ചെണ്ട കൊട്ടി, കോക്രി കാട്ടി, കോഴിനൃത്തമാടി. ചന്നം പിന്നം, ങീ, ങീ!'
         6-8: '{{.Child}} ചെണ്ട കൊട്ടി, തമാശ പറഞ്ഞു, കോഴിനൃത്തമാടി. ഡ്രാഗൺ തേങ്ങി: “കൊള്ളാം. ചിരി വരാത്തതാ ഇപ്പോൾ സങ്കടം.”'
         person: '{{.Item}} കൂടെ ചുവടുവെച്ചു.'
-        word: '“{{.Item}}” കേട്ടിട്ടും ചിരിച്ചില്ല.'
+        word: '“{{.Item}}” എന്നു കേട്ടിട്ടും ചിരിയില്ല.'
 
-      - altText: '{{.Child}} ആലോചിക്കുന്നു. കുടയുമായി {{.Helper}} അടുത്തുണ്ട്.'
-        2-3: '{{.Helper}} ചോദിച്ചു: “കുട വേണോ?” വേണ്ട! {{.Child}} ആലോചിച്ചു.'
-        4-5: '“ഈ മേഘം പോകുന്നില്ലല്ലോ!” {{.Helper}} പറഞ്ഞു: “പെയ്തു തീർന്നുകാണില്ല.” {{.Child}} ഒന്നാലോചിച്ചു.'
+      - altText: 'ഡ്രാഗണിനെ നോക്കി {{.Child}} ആലോചിക്കുന്നു. കുടയുമായി {{.Helper}} അടുത്തുണ്ട്.'
+        2-3: '{{.Helper}} വിളിച്ചു: “കുടയിലേക്കു വാ.” പക്ഷേ ഡ്രാഗൺ തനിച്ചല്ലേ?'
+        4-5: '{{.Child}} ചോദിച്ചു: “ഈ മേഘമെന്താ പോകാത്തത്?” {{.Helper}} പറഞ്ഞു: “പെയ്തു തീർന്നുകാണില്ല.” ഉം…'
         6-8: '“ഇതു നിൽക്കുന്നില്ലല്ലോ!” {{.Helper}} പറഞ്ഞു: “അതു പെയ്തുതീരട്ടെ.” നനയാതെ മാറിനിന്നാലോ? പക്ഷേ ഡ്രാഗൺ തനിച്ചല്ലേ?'
 
       - altText: 'മേഘത്തിനു കീഴിൽ ഡ്രാഗണിന്റെ അടുത്ത് {{.Child}} മിണ്ടാതെ ഇരിക്കുന്നു.'
-        2-3: '{{.Child}} കൂട്ടിരുന്നു. ചന്നം… പിന്നം… ടിപ്.'
+        2-3: '{{.Child}} ഡ്രാഗണിനു കൂട്ടിരുന്നു. ചന്നം… പിന്നം… ടിപ്.'
         4-5: '{{.Child}} ഡ്രാഗണിന്റെ അടുത്തിരുന്നു. “കരഞ്ഞോളൂ. ഞാനിവിടെയുണ്ട്.” ചന്നം… പിന്നം… ടിപ്.'
         6-8: '“ഇന്നെന്റെ കൂടെ ഒരു രസവും കാണില്ല.” “സാരമില്ല.” {{.Child}} അടുത്തിരുന്നു. അവർ അങ്ങനെ ഏറെനേരം ഇരുന്നു. ചന്നം… പിന്നം… ടിപ്.'
 
       - altText: 'മഴവില്ലിനു താഴെ {{.Child}} ഡ്രാഗണിന്റെ നേരെ പന്തുരുട്ടുന്നു.'
-        2-3: 'മഴവില്ല്! ഡ്രാഗൺ വിളിച്ചു: “{{.Child}}, കളിക്കാൻ വാ!”'
-        4-5: 'മേഘം പെയ്തുതീർന്നു. നനഞ്ഞ ഉടുപ്പ് ഡ്രാഗൺ ഊതിയുണക്കി. “{{.Child}}, ഇനി കളിക്കാൻ വാ!”'
-        6-8: 'മേഘം പെയ്തുതീർന്നു. നനഞ്ഞ സോക്സ് ഡ്രാഗൺ ഊതിയുണക്കി. ഒരെണ്ണം പപ്പടമായി! “{{.Child}}, കളിക്കാൻ വാ. പതുക്കെ മതി.”'
-        word: 'പിന്നെ മന്ത്രിച്ചു: “{{.Item}}.”'
-        place: 'മഴവില്ലിന്റെ അറ്റത്ത് {{.Item}} കാണാം.'
+        2-3: 'മഴവില്ല്! ഡ്രാഗൺ വിളിച്ചു: “കളിക്കാൻ വാ!” {{.Child}} ചിരിച്ചു.'
+        4-5: 'മേഘം പെയ്തുതീർന്നു. {{.Child}} ഇട്ടിരുന്ന ഉടുപ്പ് ഡ്രാഗൺ ഊതിയുണക്കി. “ഇനി കളിക്കാൻ വാ!”'
+        6-8: 'മേഘം പെയ്തുതീർന്നു. {{.Child}} ഇട്ടിരുന്ന സോക്സ് ഡ്രാഗൺ ഊതിയുണക്കി. ഒരെണ്ണം പപ്പടമായി! “കളിക്കാൻ വാ. പതുക്കെ മതി.”'
+        word: 'പിന്നെ പതുക്കെ പറഞ്ഞു: “{{.Item}}.”'
+        place: 'മഴവില്ല് {{.Item}} വരെ നീണ്ടു.'
 
   fr:
     title: '{{.Child}} et le dragon tout mouillé'
@@ -205,14 +206,14 @@ languages:
         4-5: 'Quel beau soleil ! {{.Child}} arrive avec son meilleur ballon. « Dragon, Dragon, tu viens jouer ? »'
         6-8: 'Jouer au ballon avec un dragon, c’est comme le foot, en plus chaud. « Dragon, Dragon, tu viens jouer ? » crie {{.Child}}.'
         person: '« Ohé ! » ajoute {{.Item}}.'
-        word: 'Puis leur cri à eux : « {{.Item}} ! »'
-        place: '« Notre terrain : {{.Item}} ! »'
+        word: 'Puis leur cri secret : « {{.Item}} ! »'
+        place: 'Tout brille, même {{.Item}}.'
 
       - altText: '{{.Child}} trouve le dragon assis sous un petit nuage de pluie.'
-        2-3: 'Dragon est triste. Il a un nuage. Flic, floc, snif.'
+        2-3: 'Dragon est triste sous son nuage. Flic, floc, snif.'
         4-5: 'Mais Dragon a un petit nuage gris, rien qu’à lui. « Je suis triste », dit-il. Flic, floc, snif.'
         6-8: 'Mais Dragon est assis sous un nuage rien qu’à lui. Flic, floc, snif. « Je suis triste, et je ne sais même pas pourquoi. »'
-        place: 'Une idée de sortie : {{.Item}} ? Bof.'
+        place: 'Même {{.Item}} ne le tente pas.'
 
       - altText: '{{.Child}} danse près d’un tambour. Il pleut toujours sur le dragon.'
         2-3: 'Badaboum ! {{.Child}} danse. Flic, floc, SNIF.'
@@ -221,8 +222,8 @@ languages:
         person: 'Même {{.Item}} se trémousse.'
         word: 'Même « {{.Item}} » ne le déride pas.'
 
-      - altText: '{{.Child}} réfléchit. À côté, {{.Helper}} propose un parapluie.'
-        2-3: '« Un parapluie ? » dit {{.Helper}}. Non, {{.Child}} a une idée.'
+      - altText: '{{.Child}} regarde le dragon triste et réfléchit. À côté, {{.Helper}} propose un parapluie.'
+        2-3: '« Viens à l’abri », dit {{.Helper}}. Mais Dragon est tout seul…'
         4-5: '« Ce nuage ne part pas ! » « Il n’a peut-être pas fini », dit {{.Helper}}. {{.Child}} a une idée plus douce.'
         6-8: '« Rien ne l’arrête ! » « Il a peut-être besoin de pleuvoir », dit {{.Helper}}. Attendre au sec ? Mais Dragon a l’air si seul…'
 
@@ -236,4 +237,4 @@ languages:
         4-5: 'Le nuage est vide. D’un souffle tiède, Dragon sèche les chaussettes {{elideWord "de" .Child}}. « Tu viens jouer ? »'
         6-8: 'Le nuage est vide. Dragon sèche les chaussettes {{elideWord "de" .Child}}, et n’en grille qu’une. « Tu viens jouer ? Tout doucement. »'
         word: 'Puis il murmure : « {{.Item}}. »'
-        place: 'Au bout de l’arc-en-ciel : {{.Item}}.'
+        place: 'L’arc-en-ciel enjambe {{.Item}}.'
