@@ -9,9 +9,9 @@ settings: [living-room, bedroom, garden]
 scenes:
   - sky: morning
     shot: medium
-    helper: {pose: embrace, expression: smile, mood: calm}
+    helper: {pose: sit, expression: smile, mood: calm}
     figures:
-      - {role: child, pose: embrace, expression: content}
+      - {role: child, pose: sit, expression: content}
       - {prop: book}
   - sky: afternoon
     shot: wide
@@ -32,7 +32,8 @@ scenes:
       - {role: baby, mood: sad, facing: left}
   - sky: sunset
     shot: medium
-    person: {pose: sit, expression: smile, mood: calm}
+    helper: {pose: sit, expression: smile, mood: calm}
+    person: {pose: stand, expression: smile, mood: calm}
     figures:
       - {role: child, pose: embrace, expression: happy}
       - {role: baby, mood: happy, facing: left}
@@ -54,53 +55,53 @@ languages:
       bedroom: 'In the bedroom'
       garden: 'In the garden'
     pages:
-      - altText: '{{.Setting}}, {{.Child}} snuggles close to {{.Helper}} beside an open book.'
-        2-3: 'Story time with {{.Helper}}. Snuggle, snuggle, just right!'
+      - altText: '{{.Setting}}, {{.Child}} sits close to {{.Helper}} beside an open book.'
+        2-3: 'Story time on {{.Helper}}’s lap. Snuggle, snuggle, just right!'
         4-5: '{{.Child}} had the world’s best story seat: a lap. It belonged to {{.Helper}}. Snuggle, snuggle, just right.'
         6-8: 'A lap is an odd thing. Stand up, and it’s gone! {{.Child}}’s favourite belonged to {{.Helper}}. Snuggle, snuggle, just right.'
 
       - altText: '{{.Child}} arrives with the book and finds a baby sitting with {{.Helper}}.'
         2-3: 'Oh! A baby. In {{.Child}}’s spot!'
         4-5: 'But today, somebody was in it. Somebody new, with no teeth. “That’s MY spot,” said {{.Child}}.'
-        6-8: 'But now there was a baby in it. The baby had no teeth, no manners, and couldn’t even read. “That’s MY spot,” said {{.Child}}.'
+        6-8: 'But now there was a baby in it. No teeth, no manners, and it couldn’t even read. “That’s MY spot,” said {{.Child}}.'
         word: 'Baby couldn’t even say “{{.Item}}”.'
-        place: '“Post Baby somewhere! Say, {{.Item}}.”'
+        place: '“Can’t Baby go and visit {{.Item}}?”'
 
       - altText: '{{.Child}} wails with both arms in the air. The baby is crying too.'
-        2-3: '“Waah!” went {{.Child}}. “WAAAH!” went Baby.'
+        2-3: '“Me too! Waah!” went {{.Child}}. “WAAAH!” went Baby.'
         4-5: 'So {{.Child}} tried being a baby too. “Waah!” But Baby was much better at it. “WAAAAAH!”'
         6-8: 'If babies got the lap, {{.Child}} would be a baby. “Goo. Waah!” But Baby had practised all night. “WAAAAAH!”'
         person: '“Two babies?” gasped {{.Item}}.'
-        place: 'It woke every place, even {{.Item}}!'
+        place: 'You could hear them from {{.Item}}!'
 
       - altText: '{{.Child}} sits on the floor and looks at the tearful baby.'
-        2-3: 'Plop. {{.Child}} sat down. Look! A lap!'
+        2-3: 'Plop. {{.Child}} sat down. “I have a lap too!”'
         4-5: 'Plop. {{.Child}} sat down. Baby looked so small and sad. But look! {{.Child}} had a lap too!'
         6-8: 'Plop. {{.Child}} sat down, feeling left out. Baby hiccuped. Being new looked hard, too. Then {{.Child}} looked down. Well! A lap!'
-        word: '“Shh, Baby. Say ‘{{.Item}}’.”'
+        word: '“Shh, Baby. Listen: {{.Item}}!”'
 
-      - altText: '{{.Child}} cuddles the laughing baby beside the open book.'
-        2-3: '“Come here, Baby.” Snuggle, snuggle. “Goo!”'
+      - altText: '{{.Child}} cuddles the laughing baby beside the open book, with {{.Helper}} close by.'
+        2-3: '“Try my lap, Baby.” Gently, gently. Snuggle, snuggle. “Goo!”'
         4-5: '“Try MY lap, Baby.” Gently, gently. {{.Child}} told the story, with all the noises. “Goo!” said Baby.'
         6-8: '“Try mine, Baby. It’s brand new.” {{.Child}} read with all the voices. Baby loved the book, and tasted page two.'
         person: 'Even {{.Item}} came to listen.'
         word: 'Baby’s favourite bit was “{{.Item}}”.'
-        place: 'They planned a first outing: {{.Item}}!'
+        place: '“One day I’ll show you {{.Item}}.”'
 
       - altText: 'At night, {{.Child}} and the sleeping baby snuggle with {{.Helper}}.'
         2-3: 'Baby, {{.Child}} and {{.Helper}}. Snuggle, snuggle, just right.'
-        4-5: '“My lap misses you,” said {{.Helper}}. So in went {{.Child}}, baby and all. Snuggle, snuggle, just right.'
-        6-8: '“My lap misses you,” whispered {{.Helper}}. In climbed {{.Child}}, baby and all. That’s another odd thing about laps. They stretch.'
+        4-5: '“My lap misses you,” said {{.Helper}}. So {{.Child}} squeezed in beside Baby. Snuggle, snuggle, just right.'
+        6-8: '“My lap misses you,” whispered {{.Helper}}. In climbed {{.Child}}, next to Baby. That’s another odd thing about laps. They stretch.'
 
   hi:
     title: '{{.Child}} और गोद में गोद'
-    closingQuestion: 'तुम्हें कहाँ दुबककर बैठना सबसे अच्छा लगता है? छोटे बच्चे को क्या-क्या सिखाया जा सकता है?'
+    closingQuestion: 'तुम्हें कहाँ दुबककर बैठना सबसे अच्छा लगता है? छोटे बच्चे को क्या-क्या सिखाएँ?'
     settingPhrases:
       living-room: 'बैठक में'
       bedroom: 'कमरे में'
       garden: 'बगीचे में'
     pages:
-      - altText: '{{.Setting}} खुली किताब के पास {{.Helper}} ने {{.Child}} को दुलारा है।'
+      - altText: '{{.Setting}} खुली किताब के पास {{.Helper}} ने {{.Child}} को साथ बिठाया है।'
         2-3: '{{.Helper}} की गोद और कहानी। नरम-नरम, गरम-गरम!'
         4-5: '{{.Child}} को कहानी सुनने की एक ही जगह पसंद थी: {{.Helper}} की गोद। नरम-नरम, गरम-गरम!'
         6-8: 'गोद भी अजीब चीज़ है। खड़े हो जाओ तो गायब! {{.Child}} को सबसे प्यारी थी {{.Helper}} की गोद। नरम-नरम, गरम-गरम!'
@@ -113,22 +114,22 @@ languages:
         place: '“इसे {{.Item}} देखने भेज दें?”'
 
       - altText: '{{.Child}} ने हाथ उठाकर रोने का नाटक किया है। बच्चा भी रो रहा है।'
-        2-3: '{{.Child}} ने किया, “उआँ!” बच्चा रोया, “उआँऽऽ!”'
+        2-3: '{{.Child}} ने सुर लगाया, “उआँ!” बच्चा भी रोया, “उआँऽऽ!”'
         4-5: 'तो {{.Child}} ने भी बच्चा बनकर देखा, “उआँ!” पर नन्हा मेहमान तो उस्ताद निकला, “उआँऽऽऽ!”'
         6-8: 'गोद रोने से मिलती है? तो लो! {{.Child}} ने सुर लगाया, “उआँ!” पर मेहमान ने रात भर रियाज़ किया था, “उआँऽऽऽ!”'
         person: '{{.Item}} ने पूछा, “दो-दो बच्चे?”'
-        place: 'इस शोर से तो अच्छा, {{.Item}} देख आते!'
+        place: 'ऐसा शोर कि {{.Item}} भी हिल जाए!'
 
       - altText: '{{.Child}} की नज़र रोते हुए बच्चे पर है।'
-        2-3: 'धप! {{.Child}} ने बैठकर देखा। अरे, मेरी भी गोद!'
+        2-3: 'धप! {{.Child}} ने बैठकर देखा। “अरे, गोद तो मेरी भी है!”'
         4-5: 'धप! {{.Child}} ने बैठकर देखा। बच्चा कितना छोटा था, कितना उदास। और यह क्या? गोद तो अपने पास भी है!'
         6-8: '{{.Child}} का मन भारी था। बच्चे ने हिचकी ली। नया होना भी आसान नहीं! तभी नज़र अपने घुटनों पर गई। अरे, गोद!'
-        word: '“चुप, चुप। सुनो: {{.Item}}!”'
+        word: '“रोओ मत। सुनो: {{.Item}}!”'
 
-      - altText: '{{.Child}} के पास हँसता हुआ बच्चा और खुली किताब है।'
-        2-3: '“मेरी गोद में आओ।” नरम-नरम, गरम-गरम! बच्चा हँसा।'
+      - altText: 'खुली किताब के पास {{.Child}} ने हँसते बच्चे को दुलारा है। {{.Helper}} का साथ है।'
+        2-3: '“मेरी गोद में आओ।” धीरे से! नरम-नरम, गरम-गरम! बच्चा हँसा।'
         4-5: '“मेरी गोद में आओ।” धीरे, सँभालकर। {{.Child}} ने आवाज़ें बना-बनाकर कहानी सुनाई। बच्चा खिलखिला उठा।'
-        6-8: '“मेरी गोद में आओ। एकदम नई है!” {{.Child}} ने सँभालकर कहानी सुनाई। बच्चे को किताब इतनी भाई कि एक पन्ना चख लिया।'
+        6-8: '“मेरी गोद में आओ। एकदम नई है!” {{.Child}} ने कहानी पढ़कर सुनाई। बच्चे को किताब इतनी भाई कि एक पन्ना चख लिया।'
         person: '{{.Item}} ने भी कहानी सुनी।'
         word: '“{{.Item}}” सुनते ही किलकारी गूँजी।'
         place: '“तुम्हें {{.Item}} दिखाने ले चलेंगे।”'
@@ -146,7 +147,7 @@ languages:
       bedroom: 'കിടപ്പുമുറിയിൽ'
       garden: 'വീട്ടുമുറ്റത്ത്'
     pages:
-      - altText: '{{.Setting}} തുറന്ന പുസ്തകത്തിനരികിൽ {{.Helper}} നിൽക്കുന്നു. {{.Child}} ചേർന്നുനിൽക്കുന്നു.'
+      - altText: '{{.Setting}} തുറന്ന പുസ്തകത്തിനരികിൽ {{.Helper}} ഇരിക്കുന്നു. {{.Child}} ചേർന്നിരിക്കുന്നു.'
         2-3: '{{.Helper}} കഥ പറയും. {{.Child}} മടിയിലിരിക്കും. പതുപതാ, എന്തു സുഖം!'
         4-5: '{{.Helper}} കഥ പറയുമ്പോൾ {{.Child}} എന്നും ആ മടിയിലിരിക്കും. പതുപതാ, പതുപതാ, എന്തു സുഖം!'
         6-8: 'മടിത്തട്ട് ഒരത്ഭുതമാണ്. എണീറ്റാൽ കാണില്ല! {{.Helper}} ഇരുന്നാലുടൻ {{.Child}} കഥ കേൾക്കാൻ കയറും. പതുപതാ, എന്തു സുഖം!'
@@ -155,7 +156,7 @@ languages:
         2-3: 'അയ്യോ! മടിയിലൊരു വാവ! “അതെന്റെ സ്ഥലമാ!”'
         4-5: 'ഇന്നതാ മടിയിൽ വേറൊരാൾ. പല്ലില്ലാത്ത പുതിയൊരു വാവ! {{.Child}} പറഞ്ഞു: “അതെന്റെ സ്ഥലമാ!”'
         6-8: 'ഇപ്പോൾ അവിടെയൊരു വാവയാണ്. പല്ലുമില്ല, വായിക്കാനുമറിയില്ല! {{.Child}} ചിണുങ്ങി: “അതെന്റെ സ്ഥലമാ!”'
-        word: '“{{.Item}}” പറയാൻ പോലും അറിയില്ല!'
+        word: '“{{.Item}}” എന്നു പറയാൻപോലും അറിയില്ല!'
         place: '“വാവയെ {{.Item}} കാണാൻ വിട്ടാലോ?”'
 
       - altText: '{{.Child}} കൈകളുയർത്തി കരച്ചിൽ അഭിനയിക്കുന്നു. വാവയും കരയുന്നു.'
@@ -169,20 +170,20 @@ languages:
         2-3: '{{.Child}} നിലത്തിരുന്നു. “ഹായ്, എനിക്കുമുണ്ട് മടിത്തട്ട്!”'
         4-5: '{{.Child}} നിലത്തിരുന്നു. പാവം വാവ, എത്ര കുഞ്ഞാണ്! അല്ലാ, ഇതെന്താ? “എനിക്കുമുണ്ടല്ലോ മടിത്തട്ട്!”'
         6-8: '{{.Child}} സങ്കടത്തോടെ ഇരുന്നു. വാവ ഏങ്ങി. പുതിയ ആളാകുന്നതും പാടാണ്! താഴേക്കു നോക്കിയപ്പോഴതാ, സ്വന്തം മടിത്തട്ട്!'
-        word: '“കരയല്ലേ വാവേ. കേട്ടോ: {{.Item}}!”'
+        word: '“കരയല്ലേ വാവേ. ഇതു കേൾക്ക്: {{.Item}}!”'
 
-      - altText: 'ചിരിക്കുന്ന വാവയ്ക്കും തുറന്ന പുസ്തകത്തിനുമൊപ്പം {{.Child}} ഇരിക്കുന്നു.'
-        2-3: '“വാവേ, മടിയിൽ വാ.” പതുപതാ! വാവ ചിരിച്ചു.'
-        4-5: '“വാവേ, എന്റെ മടിയിൽ വാ.” മെല്ലെ, മെല്ലെ. {{.Child}} ശബ്ദമുണ്ടാക്കി കഥ പറഞ്ഞു. വാവ കുടുകുടെ ചിരിച്ചു.'
+      - altText: 'തുറന്ന പുസ്തകത്തിനരികിൽ {{.Child}} വാവയെ ചേർത്തുപിടിക്കുന്നു. {{.Helper}} അടുത്തുണ്ട്.'
+        2-3: '“വാവേ, എന്റെ മടിയിൽ വാ.” മെല്ലെ, മെല്ലെ. പതുപതാ! വാവ ചിരിച്ചു.'
+        4-5: '“വാവേ, എന്റെ മടിയിൽ വാ.” മെല്ലെ, മെല്ലെ. {{.Child}} പല ശബ്ദത്തിൽ കഥ പറഞ്ഞു. വാവ കുടുകുടെ ചിരിച്ചു.'
         6-8: '“എന്റെ മടിയിൽ വാ. പുതുപുത്തനാ!” {{.Child}} കഥ വായിച്ചു. വാവയ്ക്കു പുസ്തകം പിടിച്ചു. ഒരു താൾ രുചിച്ചും നോക്കി!'
         person: '{{.Item}} കഥ കേൾക്കാൻ കൂടി.'
-        word: '“{{.Item}}” കേട്ട് വാവ കൈകൊട്ടി.'
+        word: '“{{.Item}}” എന്നു കേട്ട് വാവ കൈകൊട്ടി.'
         place: '“ഒരു ദിവസം {{.Item}} കാണിച്ചുതരാം.”'
 
       - altText: 'രാത്രി ഉറങ്ങുന്ന വാവയ്ക്കൊപ്പം {{.Child}} ഇരിക്കുന്നു. {{.Helper}} ചേർന്നിരിക്കുന്നു.'
         2-3: 'വാവ, {{.Child}}, {{.Helper}}. പതുപതാ, എന്തു സുഖം!'
-        4-5: '{{.Helper}} വിളിച്ചു: “നീയും വാ.” വാവയെയും കൊണ്ട് {{.Child}} മടിയിലിരുന്നു. പതുപതാ, പതുപതാ, എന്തു സുഖം!'
-        6-8: '{{.Helper}} വിളിച്ചു: “നീയില്ലാതെ പറ്റില്ല.” വാവയെയും കൊണ്ട് {{.Child}} മടിയിലിരുന്നു. മടിത്തട്ട് ശരിക്കും അത്ഭുതമാണ്. അതു വലുതാകും!'
+        4-5: '{{.Helper}} വിളിച്ചു: “നീയും വാ.” വാവയ്ക്കൊപ്പം {{.Child}} മടിയിലിരുന്നു. പതുപതാ, പതുപതാ, എന്തു സുഖം!'
+        6-8: '{{.Helper}} വിളിച്ചു: “നീയില്ലാതെ പറ്റില്ല.” വാവയ്ക്കൊപ്പം {{.Child}} മടിയിലിരുന്നു. മടിത്തട്ട് ശരിക്കും അത്ഭുതമാണ്. അതു വലുതാകും!'
 
   fr:
     title: '{{.Child}} et les genoux pour deux'
@@ -193,7 +194,7 @@ languages:
       garden: 'Dans le jardin'
     pages:
       - altText: '{{.Setting}}, {{.Child}} se blottit contre {{.Helper}}, près d’un livre ouvert.'
-        2-3: 'Une histoire avec {{.Helper}}. Tout doux, tout chaud, juste comme il faut !'
+        2-3: 'Pour l’histoire, {{.Helper}} prête ses genoux. Tout doux, tout chaud, juste comme il faut !'
         4-5: 'Pour l’histoire, {{.Helper}} prend toujours {{.Child}} sur ses genoux. Tout doux, tout chaud, juste comme il faut.'
         6-8: 'Le meilleur fauteuil du monde, c’est {{.Helper}}. {{.Child}} grimpe sur ses genoux pour chaque histoire. Tout doux, tout chaud, juste comme il faut.'
 
@@ -202,14 +203,14 @@ languages:
         4-5: 'Mais aujourd’hui, il y a quelqu’un. Quelqu’un de tout neuf, sans dents. « C’est MA place ! » dit {{.Child}}.'
         6-8: 'Mais voilà qu’un bébé s’y est installé. Il n’a pas de dents et ne sait même pas lire. « C’est MA place ! » dit {{.Child}}.'
         word: 'Il ne sait pas dire « {{.Item}} ».'
-        place: '« On l’expédie ? Adresse : {{.Item}} ! »'
+        place: '« Et s’il allait visiter {{.Item}} ? »'
 
       - altText: '{{.Child}} fait semblant de pleurer, les bras en l’air. Le bébé pleure aussi.'
         2-3: '« Ouin ! » fait {{.Child}}. « OUIIIN ! » fait Bébé.'
         4-5: 'Alors {{.Child}} fait le bébé aussi : « Ouin ! » Mais Bébé est bien plus doué : « OUIIIIN ! »'
         6-8: 'Les genoux sont pour les bébés ? Très bien. « Ouin ! » fait {{.Child}}. Mais Bébé s’est entraîné toute la nuit : « OUIIIN ! »'
         person: '« Deux bébés ? » s’étonne {{.Item}}.'
-        place: 'Vite, un coin calme : {{.Item}} !'
+        place: 'De quoi faire trembler {{.Item}} !'
 
       - altText: 'Par terre, {{.Child}} regarde le bébé en larmes.'
         2-3: 'Pof, {{.Child}} s’assoit. « Oh ! Moi aussi, j’ai des genoux ! »'
@@ -217,15 +218,15 @@ languages:
         6-8: '{{.Child}} s’assoit dans son coin. Bébé hoquette. Pas facile non plus, d’être nouveau. Tiens, et ça ? Deux genoux libres !'
         word: '« Chut, Bébé. Écoute : {{.Item}}. »'
 
-      - altText: '{{.Child}} montre le livre ouvert au bébé qui rit.'
-        2-3: '« Viens, Bébé. » Tout doux, tout chaud. « Areu ! »'
+      - altText: '{{.Child}} câline le bébé qui rit, près du livre ouvert. Tout près, {{.Helper}} veille.'
+        2-3: '« Viens sur mes genoux, Bébé. » Doucement… Tout doux, tout chaud. « Areu ! »'
         4-5: '« Essaie MES genoux, Bébé. » Doucement… {{.Child}} raconte l’histoire, avec tous les bruits. « Areu ! »'
         6-8: '« Essaie les miens, ils sont tout neufs. » {{.Child}} lit en faisant les voix. Bébé adore le livre, et goûte la page deux.'
         person: 'Même {{.Item}} vient écouter.'
         word: 'Son passage préféré : « {{.Item}} ».'
-        place: 'Bientôt, sortie à deux : {{.Item}} !'
+        place: '« Un jour, tu verras {{.Item}}. »'
 
       - altText: 'Le soir, {{.Child}} et le bébé endormi se blottissent contre {{.Helper}}.'
         2-3: 'Bébé, {{.Child}} et {{.Helper}}. Juste comme il faut.'
-        4-5: '« Tu manques à mes genoux », dit {{.Helper}}. {{.Child}} y grimpe avec Bébé. Tout doux, tout chaud, juste comme il faut.'
-        6-8: '« Tu manques à mes genoux », souffle {{.Helper}}. {{.Child}} s’y installe avec Bébé. Ça alors ! Le meilleur fauteuil du monde est un canapé.'
+        4-5: '« Tu manques à mes genoux », dit {{.Helper}}. {{.Child}} s’y blottit près de Bébé. Tout doux, tout chaud, juste comme il faut.'
+        6-8: '« Tu manques à mes genoux », souffle {{.Helper}}. {{.Child}} s’y glisse près de Bébé. Ça alors ! Le meilleur fauteuil du monde est un canapé.'
