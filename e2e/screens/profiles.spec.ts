@@ -140,7 +140,7 @@ test('leaving a profile with unsaved changes', async ({ page, profile }) => {
 
   await tapButton(page, 'Back');
 
-  await expect(page.getByText('Leave without saving?')).toBeVisible();
+  await expect(page.getByText('Discard changes?')).toBeVisible();
   await captureScreen(page, 'profile-discard');
 });
 

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { AgeGroup, Avatar } from '@/core/api/generated';
+import { useIsOffline } from '@/core/network/connectivityStore';
 import { radii, spacing } from '@/design-system';
 import { Card, ErrorBanner, type Option, SegmentedControl, Skeleton } from '@/ui';
 
@@ -96,6 +97,7 @@ export function AvatarComposer({
   error,
   retryPreview,
 }: AvatarComposerProps): ReactNode {
+  const isOffline = useIsOffline();
   const errorBanner = <ErrorBanner error={error} onRetry={retryPreview} />;
   if (!preview) {
     return error ? errorBanner : <Skeleton height={SKIN_CARD_HEIGHT} borderRadius={radii.card} />;
@@ -111,7 +113,7 @@ export function AvatarComposer({
   };
   return (
     <>
-      {errorBanner}
+      {!isOffline && errorBanner}
       {hasFigureKinds && <FigureKindControl {...panelProps} />}
       <Card style={styles.card}>
         {avatar.animal ? <AnimalPanel {...panelProps} /> : <TabbedPanels {...panelProps} />}

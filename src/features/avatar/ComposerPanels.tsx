@@ -10,7 +10,8 @@ import { PictureTile } from './PictureTile';
 import { SwatchGrid } from './SwatchGrid';
 import { TileGrid } from './TileGrid';
 
-const MAX_STYLE_COLUMN_COUNT = 5;
+const MAX_HAIR_COLUMN_COUNT = 5;
+const MAX_OUTFIT_COLUMN_COUNT = 4;
 const MIN_ROW_COUNT = 2;
 
 export interface PanelProps {
@@ -59,6 +60,7 @@ function PictureChoice({
 interface StyleChoiceProps {
   'aria-label': string;
   options: PictureOption[];
+  maxColumnCount: number;
   value: string;
   onChange: (id: string) => void;
 }
@@ -67,15 +69,17 @@ interface StyleChoiceProps {
 function StyleChoice({
   'aria-label': accessibleLabel,
   options,
+  maxColumnCount,
   value,
   onChange,
 }: StyleChoiceProps): ReactNode {
   if (options.length < 2) return null;
+  const rowCount = Math.ceil(options.length / maxColumnCount);
   return (
     <Grid
       role="radiogroup"
       aria-label={accessibleLabel}
-      columnCount={Math.min(options.length, MAX_STYLE_COLUMN_COUNT)}
+      columnCount={Math.ceil(options.length / rowCount)}
       gap={spacing.xs}
     >
       {options.map(({ id, label, pictureUrl }) => (
@@ -117,6 +121,7 @@ export function HairPanel({ avatar, preview, onChange }: PanelProps): ReactNode 
       <StyleChoice
         aria-label="Hair style"
         options={preview.hairStyles}
+        maxColumnCount={MAX_HAIR_COLUMN_COUNT}
         value={avatar.hairStyle}
         onChange={(hairStyle) => onChange({ hairStyle })}
       />
@@ -149,6 +154,7 @@ export function OutfitPanel({ avatar, preview, onChange }: PanelProps): ReactNod
       <StyleChoice
         aria-label="Outfit"
         options={preview.outfits}
+        maxColumnCount={MAX_OUTFIT_COLUMN_COUNT}
         value={avatar.outfit}
         onChange={(outfit) => onChange({ outfit })}
       />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '@/design-system';
-import { Fade, Portrait, Screen, TitleRow } from '@/ui';
+import { Fade, Icon, Portrait, Screen, TitleRow } from '@/ui';
 
 const WINDOW_HEIGHT_RATIO_BY_SIZE = { large: 0.21, small: 0.13 };
 const MAX_DIAMETER = 200;
@@ -62,7 +62,11 @@ export function PortraitScreen({
           style={[styles.frame, { width: frameSize, height: frameSize }]}
         >
           {/* The image keeps its previous picture until the next one has loaded. */}
-          {portraitUrl !== undefined && <Portrait url={portraitUrl} size={diameter} />}
+          {portraitUrl === undefined ? (
+            <Icon name="happy-outline" size={diameter / 2} color="fieldBorder" />
+          ) : (
+            <Portrait url={portraitUrl} size={diameter} />
+          )}
         </View>
       </View>
       {children}
@@ -73,6 +77,8 @@ export function PortraitScreen({
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', justifyContent: 'space-between' },
   frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.pill,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.surfaceBorder,

@@ -7,6 +7,9 @@ import { apiState, buildErrorResponse, mockEndpoint } from '@/testing/mockApi';
 import { buildPerson, listStoredLabels, mockFamilyApi } from '@/testing/mockFamilyApi';
 import { renderApp } from '@/testing/renderApp';
 
+// The debounce timer would update state outside act().
+jest.mock('@/core/useDebouncedValue', () => ({ useDebouncedValue: (value: unknown) => value }));
+
 const WORD_LABEL = 'A word your child knows';
 const PERSON_LABEL = 'What does your child call them?';
 
@@ -93,7 +96,7 @@ describe('words and places', () => {
 
     await pressButton('Close');
 
-    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
 
   test('removes a word after a confirm step', async () => {

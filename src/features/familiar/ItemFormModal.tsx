@@ -20,7 +20,7 @@ function Confirmation({ form, editor: { item, onRemove, onClose } }: Confirmatio
   return (
     <ConfirmSheet
       isInline
-      title="Remove from the list?"
+      title="Remove this one?"
       message={`“${item.label}” won’t be in new stories. Finished books stay as they are.`}
       confirmLabel="Remove"
       cancelLabel="Keep"

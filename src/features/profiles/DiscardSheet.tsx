@@ -11,9 +11,9 @@ interface DiscardSheetProps {
 export function DiscardSheet({ onDiscard, onClose, isInline }: DiscardSheetProps): ReactNode {
   return (
     <ConfirmSheet
-      title="Leave without saving?"
-      message="What you’ve entered here will be lost."
-      confirmLabel="Discard changes"
+      title="Discard changes?"
+      message="What you’ve entered here hasn’t been saved, and will be lost."
+      confirmLabel="Discard"
       cancelLabel="Keep editing"
       isInline={isInline}
       onConfirm={onDiscard}

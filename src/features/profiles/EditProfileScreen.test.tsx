@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import type { Profile, Story } from '@/core/api/generated';
 import { readRecordFile, readStoryIds } from '@/features/stories/storyFiles';
@@ -7,6 +7,9 @@ import { fillField, pressButton, selectOption } from '@/testing/interactions';
 import { apiState, buildErrorResponse, mockEndpoint } from '@/testing/mockApi';
 import { buildPerson, listStoredLabels, mockFamilyApi } from '@/testing/mockFamilyApi';
 import { renderApp } from '@/testing/renderApp';
+
+// The debounce timer would update state outside act().
+jest.mock('@/core/useDebouncedValue', () => ({ useDebouncedValue: (value: unknown) => value }));
 
 const NOTE_LABEL = 'Or say it in words';
 
@@ -127,7 +130,7 @@ describe('the appearance note', () => {
     expect(await screen.findByRole('radio', { name: 'Black', checked: true })).toBeOnTheScreen();
   });
 
-  test('applies when it is saved before its preview has arrived', async () => {
+  test('is applied to the saved avatar', async () => {
     await openLook('Hair');
     await fillField(NOTE_LABEL, 'red hair');
 
@@ -169,7 +172,7 @@ describe('the people', () => {
     await pressButton(/^Familiar people/);
     await pressButton('Edit Amma');
     await fillField('What does your child call them?', 'Mummy');
-    await pressButton('Save');
+    await userEvent.press(within(screen.getByLabelText('Edit person')).getByText('Save'));
     await screen.findByRole('button', { name: 'Edit Mummy' });
     for (const name of ['Edit Bruno', 'Remove from the list', 'Remove']) await pressButton(name);
     await waitFor(() => expect(screen.queryByText('Edit person')).not.toBeOnTheScreen());

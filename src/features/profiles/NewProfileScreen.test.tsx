@@ -15,6 +15,9 @@ import {
 } from '@/testing/mockFamilyApi';
 import { renderApp } from '@/testing/renderApp';
 
+// The debounce timer would update state outside act().
+jest.mock('@/core/useDebouncedValue', () => ({ useDebouncedValue: (value: unknown) => value }));
+
 const NAME_LABEL = 'Child’s name';
 
 async function openPeopleStep(childName = 'Noor') {
@@ -37,7 +40,6 @@ async function saveAndOpenHome(buttonName = 'Save and start') {
 }
 
 beforeEach(mockFamilyApi);
-afterEach(() => jest.replaceProperty(Platform, 'OS', Platform.OS).restore());
 
 describe('the details step', () => {
   test('saves the name, spellings, age band, language and pronoun', async () => {
@@ -115,9 +117,10 @@ describe('going back', () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderApp({ profiles: [] });
     await screen.findByLabelText(NAME_LABEL);
-    jest.replaceProperty(Platform, 'OS', 'android');
+    const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
     await openPeopleStep();
     await screen.findByLabelText('Step 3 of 3');
+    platformOverride.restore();
     const [, handleBackPress] = addListener.mock.lastCall!;
 
     act(() => void handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }));
@@ -142,7 +145,7 @@ describe('going back', () => {
     await fillField(NAME_LABEL, 'Leo');
 
     await pressButton('Back');
-    await pressButton('Discard changes');
+    await pressButton('Discard');
 
     expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });

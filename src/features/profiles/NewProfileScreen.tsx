@@ -1,7 +1,8 @@
+import { useNavigationState } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { goHome } from '@/core/navigation';
-import { Button, MessageScreen } from '@/ui';
+import { Button, MessageScreen, OfflineBanner } from '@/ui';
 
 import { LeaveGuard } from './LeaveGuard';
 import { PortraitStep } from './PortraitStep';
@@ -15,14 +16,19 @@ import { WelcomeStep } from './WelcomeStep';
 function NewProfileForm({ isFirstChild }: { isFirstChild: boolean }): ReactNode {
   const form = useProfileForm();
   const { step, isSaved } = form;
+  // The navigator's guard admits Home only after it has rendered with the first profile.
+  const isHomeAvailable = useNavigationState(({ routeNames }) => routeNames.includes('index'));
 
   useEffect(() => {
-    if (isSaved) goHome();
-  }, [isSaved]);
+    if (isSaved && isHomeAvailable) goHome();
+  }, [isSaved, isHomeAvailable]);
 
   const footer =
     step === 'look' ? (
-      <Button label="Next" onPress={() => form.advanceToStep('people')} />
+      <>
+        <OfflineBanner detail="The portrait will catch up." />
+        <Button label="Next" onPress={() => form.advanceToStep('people')} />
+      </>
     ) : (
       <SaveButton
         label="Save and start"

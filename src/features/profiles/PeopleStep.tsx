@@ -34,7 +34,7 @@ export function PeopleStep({ control, childAvatar }: PeopleStepProps): ReactNode
         </Section>
       ) : (
         <Text variant="body" color="textSecondary" isCentered>
-          Family, friends and pets can be in the pictures too. Add them now or later.
+          Family, friends and pets can join the story, now or later.
         </Text>
       )}
       {remainingCount > 0 ? (

@@ -11,7 +11,7 @@ import { ConfirmSheet } from '@/ui';
 const LOSS_MESSAGE =
   'Your account, every child’s profile and all their stories will be erased from our server and this device. This can’t be undone.';
 const SUBSCRIPTION_MESSAGE =
-  'This doesn’t cancel your subscription. Cancel it in your app store, or it will keep renewing.';
+  'This doesn’t cancel your subscription. Cancel it in your app store first: a plan can’t move to a new account.';
 
 async function eraseAccount(): Promise<void> {
   await deleteAccount().catch((error: unknown) => {
@@ -26,7 +26,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
   const deletion = useMutation({ mutationFn: eraseAccount });
   return (
     <ConfirmSheet
-      title="Delete your account?"
+      title="Delete account?"
       message={tier === 'none' ? LOSS_MESSAGE : `${LOSS_MESSAGE}\n\n${SUBSCRIPTION_MESSAGE}`}
       confirmLabel="Delete everything"
       cancelLabel="Keep my account"

@@ -73,6 +73,14 @@ test('shows the plan of a subscriber', async () => {
   expect(await screen.findByRole('button', { name: 'Plan, 30 stories a month' })).toBeOnTheScreen();
 });
 
+test('the plan row opens Plans', async () => {
+  await renderApp({ route });
+
+  await pressButton('Plan, Free');
+
+  expect(await screen.findByRole('radio', { name: /30 stories/ })).toBeOnTheScreen();
+});
+
 test('signing out clears the device', async () => {
   await openWithStoredStory();
   await pressButton('Sign out');

@@ -8,6 +8,7 @@ import { useAccountQuery } from '@/features/account/accountQueries';
 import { getLanguageLabel, getMoralLabel, useCatalog } from '@/features/catalog/catalogQueries';
 import { MAX_ITEM_COUNT } from '@/features/familiar/itemRules';
 import { openPlans } from '@/features/plans/openPlans';
+import { PLAN_BY_TIER } from '@/features/plans/tiers';
 import { useActiveProfile } from '@/features/profiles/activeProfile';
 import { useProfiles } from '@/features/profiles/profileQueries';
 import { formatProfileSummary, MAX_PROFILE_COUNT } from '@/features/profiles/profileRules';
@@ -17,12 +18,9 @@ import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SignOutSheet } from './SignOutSheet';
 import { DefaultLanguageSheet, DefaultMoralSheet, NO_MORAL_LABEL } from './StoryDefaultSheets';
 
-const PLAN_LABEL_BY_TIER: Record<Tier, string> = {
-  none: 'Free',
-  t15: '15 stories a month',
-  t30: '30 stories a month',
-  t60: '60 stories a month',
-};
+function formatPlan(tier: Tier): string {
+  return tier === 'none' ? 'Free' : `${PLAN_BY_TIER[tier].storyCount} stories a month`;
+}
 
 function ProfileList(): ReactNode {
   const profiles = useProfiles();
@@ -99,7 +97,7 @@ function AccountSection(): ReactNode {
       <ListCard>
         <ListRow
           label="Plan"
-          value={account && PLAN_LABEL_BY_TIER[account.tier]}
+          value={account && formatPlan(account.tier)}
           icon="sparkles"
           tone="warning"
           onPress={() => openPlans('browse')}
