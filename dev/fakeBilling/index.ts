@@ -1,4 +1,3 @@
-import { HttpStatusCode } from 'axios';
 
 import { sendRequest } from '@/core/api/client';
 import { DisplayableError, getErrorStatus } from '@/core/api/errors';
@@ -6,6 +5,7 @@ import type { ReceiptInput } from '@/core/api/generated';
 import { unavailableBilling } from '@/core/services/phone/billing';
 import type { BillingService, PaidTier } from '@/core/services/types';
 import { useSessionStore } from '@/core/session/sessionStore';
+import { HttpStatusCode } from 'axios';
 
 import type { ShowDialog } from './dialogs';
 

@@ -19,7 +19,7 @@ function formatMessage({ status, account, tier }: PlanActivation): string {
   if (status === 'restored') return 'Your plan is restored.';
   return isHigherTier(account.tier, tier) && account.periodEnd !== null
     ? `Your new plan starts on ${formatPeriodEnd(account.periodEnd)}. Until then, nothing changes.`
-    : 'Your plan has started. Happy reading!';
+    : 'Your plan has started.';
 }
 
 export function PlanConfirmation({ activation, onContinue }: PlanConfirmationProps): ReactNode {

@@ -67,7 +67,7 @@ test('a purchase sends the store’s receipt to the server', async () => {
 
   await pressButton('Choose 30 stories');
 
-  expect(await screen.findByText('Your plan has started. Happy reading!')).toBeOnTheScreen();
+  expect(await screen.findByText('Your plan has started.')).toBeOnTheScreen();
   expect(requests.map(({ body }) => body)).toEqual([RECEIPT]);
 });
 

@@ -27,6 +27,7 @@ import { PAID_TIERS } from './tiers';
 
 /** In a shorter window the store links scroll with the cards, to leave those more room. */
 const MIN_HEIGHT_FOR_FIXED_LINKS = 720;
+const MIN_WIDTH_FOR_NAME_IN_TITLE = 360;
 /** A link can set `nextPath`, and the router would open any other address outside the app. */
 const APP_PATH_PATTERN = /^\/\w/;
 
@@ -47,7 +48,7 @@ function AccountSummary({ reason }: { reason: PlansReason }): ReactNode {
 
 export function PlansScreen(): ReactNode {
   const parameters = useLocalSearchParams<{ reason?: string; nextPath?: string }>();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const profile = useActiveProfile();
   const currentTier = useAccountQuery().data?.tier;
   const storefront = useStorefrontQuery();
@@ -56,6 +57,8 @@ export function PlansScreen(): ReactNode {
   const reason = parseReason(parameters.reason);
   const selectedTier = chosenTier ?? suggestTier(reason, currentTier ?? 'none');
   const areLinksFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_LINKS;
+  const titleName =
+    width / fontScale >= MIN_WIDTH_FOR_NAME_IN_TITLE ? profile?.displayName : undefined;
 
   function selectTier(tier: PaidTier): void {
     setChosenTier(tier);
@@ -95,11 +98,7 @@ export function PlansScreen(): ReactNode {
     </>
   );
   return (
-    <SheetPanel
-      title={formatPlansTitle(reason, profile?.displayName)}
-      onClose={goBack}
-      footer={footer}
-    >
+    <SheetPanel title={formatPlansTitle(reason, titleName)} onClose={goBack} footer={footer}>
       <AccountSummary reason={reason} />
       <View role="radiogroup" aria-label="Plans" style={styles.cards}>
         {PAID_TIERS.map((tier) => (

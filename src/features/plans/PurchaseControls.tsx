@@ -44,7 +44,7 @@ function PurchaseNotice(props: PurchaseControlsProps): ReactNode {
   return message && <Banner tone="warning" icon="information-circle-outline" message={message} />;
 }
 
-/** The main button, below the outcome of the last attempt and above the price that it charges. */
+/** The main button, below the outcome of the last attempt and above the renewal terms. */
 export function PurchaseControls(props: PurchaseControlsProps): ReactNode {
   const { selectedTier, currentTier, storefront, billing } = props;
   const isOffline = useIsOffline();
@@ -73,7 +73,7 @@ export function PurchaseControls(props: PurchaseControlsProps): ReactNode {
           maxFontSizeMultiplier={1.3}
           isCentered
         >
-          {`Renews monthly${price ? ` at ${price}` : ''}. Unused stories don’t roll over.`}
+          Renews monthly. Unused stories don’t roll over.
         </Text>
       )}
     </>

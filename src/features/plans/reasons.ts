@@ -6,7 +6,7 @@ import { countStoryCredits } from '@/features/account/allowance';
 import { PLANS_REASONS, type PlansReason } from './openPlans';
 import { PLAN_BY_TIER, type PlanFeature } from './tiers';
 
-const MAX_TITLE_NAME_LENGTH = 12;
+const MAX_TITLE_NAME_LENGTH = 8;
 
 /** Reads the route parameter, which a link may set to anything. */
 export function parseReason(parameter: string | undefined): PlansReason {

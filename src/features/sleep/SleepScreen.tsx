@@ -26,7 +26,7 @@ import { SoundScenery } from './SoundScenery';
 
 /** The height of everything below the scenery, at the default text size. */
 const CONTROLS_HEIGHT = 420;
-const MIN_SCENERY_HEIGHT = 150;
+const MIN_SCENERY_HEIGHT = 164;
 const MAX_SCENERY_HEIGHT = 320;
 
 function SoundNotice({ sounds }: { sounds: UseQueryResult<SleepSound[]> }): ReactNode {

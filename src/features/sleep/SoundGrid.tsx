@@ -12,7 +12,8 @@ import { SoundIcon } from './SoundIcon';
 import { useIsSoundUnavailable, useSelectedSound } from './soundQueries';
 
 const SKELETON_TILE_COUNT = 6;
-const MIN_WIDTH_FOR_THREE_COLUMNS = 300;
+const MIN_WIDTH_FOR_THREE_COLUMNS = 320;
+const MIN_WIDTH_FOR_LARGE_LABEL = 360;
 
 function useTileWidthStyle(): ViewStyle {
   const { width, fontScale } = useWindowDimensions();
@@ -27,6 +28,7 @@ interface SoundTileProps {
 
 function SoundTile({ sound, isSelected, isLocked }: SoundTileProps): ReactNode {
   const widthStyle = useTileWidthStyle();
+  const { width, fontScale } = useWindowDimensions();
   const isDownloading = usePlaybackStore((state) => state.downloadingSoundId === sound.id);
   const isUnavailable = useIsSoundUnavailable(sound) && !isLocked;
   const isDimmed = isLocked || isUnavailable;
@@ -46,8 +48,8 @@ function SoundTile({ sound, isSelected, isLocked }: SoundTileProps): ReactNode {
       </View>
       <Text
         variant="captionBold"
+        fontSize={width / fontScale >= MIN_WIDTH_FOR_LARGE_LABEL ? 14 : 12.5}
         color={isDimmed ? 'nightTextMuted' : 'nightText'}
-        maxFontSizeMultiplier={1.8}
         isCentered
       >
         {sound.title}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Path, Svg } from 'react-native-svg';
+import { G, Path, Svg } from 'react-native-svg';
 
 import { colors } from '@/design-system';
 import { NightSky, useHeaderHeight } from '@/ui';
@@ -10,8 +10,6 @@ import { SCENE_BY_SOUND_ID } from './soundScenes';
 const SCENE_WIDTH = 390;
 const SCENE_HEIGHT = 230;
 const MOON_ELEVATION_RATIO = 0.6;
-/** The hills are equally high on every screen, so only what is above them is spread vertically. */
-const HILL_HEIGHT = 56;
 
 interface SoundSceneryProps {
   soundId: string | undefined;
@@ -22,41 +20,33 @@ interface SoundSceneryProps {
 export function SoundScenery({ soundId = '', height }: SoundSceneryProps): ReactNode {
   const { width } = useWindowDimensions();
   const horizonY = useHeaderHeight() + height;
-  const skyRatio = (height - HILL_HEIGHT) / (SCENE_HEIGHT - HILL_HEIGHT);
-
-  // Each shape keeps its distance from the nearer edge, so that groups stay together.
-  function convertX(x: number): number {
-    return x < SCENE_WIDTH / 2 ? x : x + width - SCENE_WIDTH;
-  }
-
-  function convertY(y: number): number {
-    const skyY = Math.min(y + HILL_HEIGHT, 0);
-    return horizonY + y + skyY * (skyRatio - 1);
-  }
-
+  const sceneScale = Math.min(height / SCENE_HEIGHT, width / SCENE_WIDTH);
+  const sceneX = (width - SCENE_WIDTH * sceneScale) / 2;
   return (
     <>
       <NightSky
         horizonY={horizonY}
         moonY={horizonY - height * MOON_ELEVATION_RATIO}
-        moonScale={Math.min(height / SCENE_HEIGHT, width / SCENE_WIDTH)}
+        moonScale={sceneScale}
       />
       <Svg aria-hidden width={width} height={horizonY} style={styles.scene}>
-        {SCENE_BY_SOUND_ID[soundId]?.map(({ path, fill, stroke, opacity, placements }) =>
-          placements.map(([x, y, scale]) => (
-            <Path
-              key={`${x},${y}`}
-              d={path}
-              fill={fill ? colors[fill] : 'none'}
-              stroke={stroke ? colors[stroke] : 'none'}
-              strokeWidth={2.5}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-              opacity={opacity}
-              transform={`translate(${convertX(x)} ${convertY(y)}) scale(${scale})`}
-            />
-          )),
-        )}
+        <G transform={`translate(${sceneX} ${horizonY}) scale(${sceneScale})`}>
+          {SCENE_BY_SOUND_ID[soundId]?.map(({ path, fill, stroke, opacity, placements }) =>
+            placements.map(([x, y, scale]) => (
+              <Path
+                key={`${x},${y}`}
+                d={path}
+                fill={fill ? colors[fill] : 'none'}
+                stroke={stroke ? colors[stroke] : 'none'}
+                strokeWidth={2.5}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+                opacity={opacity}
+                transform={`translate(${x} ${y}) scale(${scale})`}
+              />
+            )),
+          )}
+        </G>
       </Svg>
     </>
   );
