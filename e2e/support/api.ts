@@ -21,6 +21,9 @@ interface GenerationFaults {
   unsafePageCount?: number;
   pageDelayMs?: number;
   failingPageIndex?: number;
+  /** A pause holds until the faults are set again. */
+  pauseAtStatus?: Story['status'];
+  pauseAtProgress?: number;
 }
 
 async function sendRequest<Body>(

@@ -31,9 +31,9 @@ export const GridRow = memo(function GridRow({ row, query, onDelete }: GridRowPr
   }
   return (
     <View style={[layoutStyles.column, styles.covers]}>
-      {row.records.map((record) => (
+      {row.records.map((record, columnIndex) => (
         <StoryTile
-          key={record.story.id}
+          key={columnIndex}
           record={record}
           width={coverWidth}
           excerpt={findExcerpt(record.story, query)}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Story } from '@/core/api/generated';
-import { colors, sizes, spacing } from '@/design-system';
+import { colors, radii, sizes, spacing } from '@/design-system';
 import { StoryProgressBar } from '@/features/stories/StoryProgressBar';
 import { SpotPicture } from '@/ui';
 
@@ -18,7 +18,13 @@ export function PlaceholderCover({ story, width }: { story: Story; width: number
         size={width * PICTURE_WIDTH_RATIO}
         style={hasFailed && styles.faded}
       />
-      <View style={styles.footer}>{!hasFailed && <StoryProgressBar story={story} />}</View>
+      <View style={styles.footer}>
+        {!hasFailed && (
+          <View style={styles.progress}>
+            <StoryProgressBar story={story} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -31,6 +37,7 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignSelf: 'stretch',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
   },
+  progress: { padding: 6, borderRadius: radii.pill, backgroundColor: colors.surface },
 });

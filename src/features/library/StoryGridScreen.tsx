@@ -1,6 +1,7 @@
-import { type ReactNode, useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, RefreshControl, StyleSheet, type TextInput, View } from 'react-native';
 
+import { useDebouncedValue } from '@/core/useDebouncedValue';
 import { colors, spacing } from '@/design-system';
 import { StorageErrorBanner } from '@/features/stories/StorageErrorBanner';
 import { invalidateStories } from '@/features/stories/storyQueries';
@@ -35,6 +36,7 @@ import { usePullToRefresh } from './usePullToRefresh';
 import { useSearchIndexing } from './useSearchIndexing';
 
 const LANDSCAPE_HEIGHT = 36;
+const FIRST_SCREEN_ROW_COUNT = 4;
 
 interface StoryGridScreenProps {
   /** True while more stories are expected, which makes an empty grid a skeleton. */
@@ -54,13 +56,13 @@ export function StoryGridScreen({ isLoading, syncError }: StoryGridScreenProps):
   const listRef = useRef<FlatList>(null);
   const searchFieldRef = useRef<TextInput>(null);
 
-  // The grid follows the filters at a lower priority, so that it never delays a keystroke.
-  const gridFilters = useDeferredValue(filters);
   const sections = useMemo(() => groupByMonth(records), [records]);
   const rows = useMemo(
-    () => buildRows(filterSections(sections, gridFilters), columnCount),
-    [sections, gridFilters, columnCount],
+    () => buildRows(filterSections(sections, filters), columnCount),
+    [sections, filters, columnCount],
   );
+  // While the parent is typing, the rows below the first screen are not rendered.
+  const isTyping = useDebouncedValue(filters.query) !== filters.query;
   useSearchIndexing(records);
 
   const confirmDeletion = useCallback((storyId: string) => {
@@ -88,9 +90,11 @@ export function StoryGridScreen({ isLoading, syncError }: StoryGridScreenProps):
       </HeaderBar>
       <FlatList
         ref={listRef}
-        data={rows}
+        data={isTyping ? rows.slice(0, FIRST_SCREEN_ROW_COUNT) : rows}
+        // Index keys let a search update the mounted tiles instead of replacing them.
+        keyExtractor={(_row, index) => String(index)}
         renderItem={({ item }) => (
-          <GridRow row={item} query={gridFilters.query} onDelete={confirmDeletion} />
+          <GridRow row={item} query={filters.query} onDelete={confirmDeletion} />
         )}
         ListHeaderComponent={
           <View style={{ paddingTop: headerHeight }}>
@@ -112,7 +116,7 @@ export function StoryGridScreen({ isLoading, syncError }: StoryGridScreenProps):
           isLoading ? (
             <GridSkeleton />
           ) : (
-            <NoMatches filters={gridFilters} onClear={() => setFilters(NO_FILTERS)} />
+            <NoMatches filters={filters} onClear={() => setFilters(NO_FILTERS)} />
           )
         }
         refreshControl={
@@ -125,12 +129,12 @@ export function StoryGridScreen({ isLoading, syncError }: StoryGridScreenProps):
             style={styles.refreshControl}
           />
         }
-        initialNumToRender={4}
+        initialNumToRender={FIRST_SCREEN_ROW_COUNT}
         maxToRenderPerBatch={3}
         windowSize={5}
         // Android would detach the search field when it is scrolled away, and it could not focus.
         removeClippedSubviews={false}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
         scrollEventThrottle={16}

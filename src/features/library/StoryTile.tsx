@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
@@ -11,7 +11,7 @@ import { StoryCover } from '@/features/stories/StoryCover';
 import { openStory, retryStory } from '@/features/stories/storyNavigation';
 import { getStoryTitle, isStoryUnfinished, type StoryRecord } from '@/features/stories/storyRecord';
 import { getStageLabel } from '@/features/stories/storyStages';
-import { Chip, Icon, Text, Touchable } from '@/ui';
+import { Chip, Icon, Text } from '@/ui';
 
 import { formatDay } from './dates';
 import { COVER_ASPECT_RATIO } from './gridLayout';
@@ -51,13 +51,15 @@ export const StoryTile = memo(function StoryTile({
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={{ width }}>
-        <Touchable
+        <Pressable
+          role="button"
           testID="story-tile"
           aria-label={`${title}. ${story.favourite ? 'Favourite. ' : ''}${caption}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => onDelete(story.id)}
           onLongPress={() => onDelete(story.id)}
           onPress={() => openStory(story)}
+          style={({ pressed }) => pressed && styles.pressed}
         >
           <View>
             <View aria-hidden style={styles.deletePanel}>
@@ -75,23 +77,18 @@ export const StoryTile = memo(function StoryTile({
             </Animated.View>
           </View>
           <View style={styles.texts}>
-            <Text variant="labelBold" fontSize={15} numberOfLines={2}>
+            <Text variant="labelBold" fontSize={15} numberOfLines={3}>
               {title}
             </Text>
             <Text variant="caption" color="textMuted" numberOfLines={excerpt ? 2 : undefined}>
               {caption}
             </Text>
           </View>
-        </Touchable>
+        </Pressable>
         {/* A screen reader cannot reach a control inside another, so this one is a sibling. */}
         {story.status === 'failed' && (
           <Animated.View pointerEvents="box-none" style={[styles.retryOverlay, slideStyle]}>
-            <Chip
-              label="Try again"
-              icon="refresh"
-              isDisabled={isOffline}
-              onPress={() => retryStory(story)}
-            />
+            <Chip label="Try again" isDisabled={isOffline} onPress={() => retryStory(story)} />
           </Animated.View>
         )}
       </View>
@@ -100,6 +97,8 @@ export const StoryTile = memo(function StoryTile({
 });
 
 const styles = StyleSheet.create({
+  // Touchable fades when pressed, which would show the delete panel through the cover.
+  pressed: { transform: [{ scale: 0.98 }] },
   deletePanel: {
     position: 'absolute',
     inset: sizes.cardBorder,

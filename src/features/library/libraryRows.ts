@@ -23,8 +23,8 @@ export interface MonthSection {
 }
 
 export type LibraryRow =
-  | { kind: 'heading'; key: string; monthIndex: number; storyCount: number }
-  | { kind: 'covers'; key: string; records: StoryRecord[] };
+  | { kind: 'heading'; monthIndex: number; storyCount: number }
+  | { kind: 'covers'; records: StoryRecord[] };
 
 /** Groups `records`, which must be sorted newest first. */
 export function groupByMonth(records: StoryRecord[]): MonthSection[] {
@@ -58,13 +58,9 @@ export function filterSections(sections: MonthSection[], filters: LibraryFilters
 export function buildRows(sections: MonthSection[], columnCount: number): LibraryRow[] {
   const rows: LibraryRow[] = [];
   for (const { monthIndex, records } of sections) {
-    rows.push({ kind: 'heading', key: `${monthIndex}`, monthIndex, storyCount: records.length });
+    rows.push({ kind: 'heading', monthIndex, storyCount: records.length });
     for (let startIndex = 0; startIndex < records.length; startIndex += columnCount) {
-      rows.push({
-        kind: 'covers',
-        key: `${monthIndex}-${startIndex}`,
-        records: records.slice(startIndex, startIndex + columnCount),
-      });
+      rows.push({ kind: 'covers', records: records.slice(startIndex, startIndex + columnCount) });
     }
   }
   return rows;
