@@ -15,6 +15,8 @@ import type { StoryRecord } from './storyRecord';
 /** Enough stories to fill Home and the first screens of the Library. */
 const FIRST_BATCH_SIZE = 24;
 const BATCH_SIZE = 250;
+/** Starting a read is synchronous work, so many at once would delay Home's first frame. */
+const CONCURRENT_READ_COUNT = 24;
 
 export type RecordsById = ReadonlyMap<string, StoryRecord>;
 
@@ -66,14 +68,19 @@ function changeRecords(savedRecords: StoryRecord[], removedIds: string[]): void 
   useStoryStore.setState({ recordsById, records });
 }
 
+async function readRecords(storyIds: string[]): Promise<StoryRecord[]> {
+  const records: (StoryRecord | null)[] = [];
+  for (let startIndex = 0; startIndex < storyIds.length; startIndex += CONCURRENT_READ_COUNT) {
+    const concurrentIds = storyIds.slice(startIndex, startIndex + CONCURRENT_READ_COUNT);
+    records.push(...(await Promise.all(concurrentIds.map(readRecordFile))));
+  }
+  return records.filter((record) => record !== null);
+}
+
 async function readAllRecords(): Promise<void> {
   const remainingIds = await readStoryIds();
   for (let batchSize = FIRST_BATCH_SIZE; remainingIds.length > 0; batchSize = BATCH_SIZE) {
-    const batch = await Promise.all(remainingIds.splice(0, batchSize).map(readRecordFile));
-    changeRecords(
-      batch.filter((record) => record !== null),
-      [],
-    );
+    changeRecords(await readRecords(remainingIds.splice(0, batchSize)), []);
   }
   useStoryStore.setState({ isRestored: true });
 }
