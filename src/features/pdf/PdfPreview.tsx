@@ -2,9 +2,8 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getServices } from '@/core/services/registry';
 import { colors, shadows, spacing } from '@/design-system';
-import { getPagePath } from '@/features/stories/storyFiles';
+import { getImageSource, getPagePath } from '@/features/stories/storyFiles';
 import type { StoryRecord } from '@/features/stories/storyRecord';
 
 const A4_ASPECT_RATIO = 210 / 297;
@@ -26,10 +25,17 @@ interface PdfPreviewProps {
 export function PdfPreview({ record, isNight }: PdfPreviewProps): ReactNode {
   const height = Math.min(useWindowDimensions().height * PAGE_HEIGHT_RATIO, MAX_PAGE_HEIGHT);
   const width = height * A4_ASPECT_RATIO;
-  const { mediaCache } = getServices();
+  const { story, isDownloaded } = record;
   return (
     <View aria-hidden style={[styles.preview, { height }]}>
       {PREVIEW_PAGES.map(({ pageIndex, side }) => {
+        const page = story.pages?.find(({ index }) => index === pageIndex);
+        if (!page) return null;
+        const source = getImageSource(
+          isDownloaded,
+          getPagePath(story.id, pageIndex),
+          page.imageUrl,
+        );
         const transform = [
           { translateX: side * width * 0.68 },
           { rotate: `${side * 8}deg` },
@@ -40,7 +46,7 @@ export function PdfPreview({ record, isNight }: PdfPreviewProps): ReactNode {
             <View style={styles.printedArea}>
               <Image
                 accessibilityLabel=""
-                source={{ uri: mediaCache.getFileUri(getPagePath(record.story.id, pageIndex)) }}
+                source={source}
                 cachePolicy="none"
                 contentPosition={{ left: '50%', top: '30%' }}
                 style={styles.picture}
