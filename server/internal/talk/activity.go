@@ -41,11 +41,9 @@ type stepTemplate struct {
 	StoryPage int     `yaml:"storyPage"`
 	Subject   subject `yaml:"subject"`
 	// Scene is drawn when the step takes no story page. AltText describes it in English.
-	Scene      book.Scene `yaml:"scene"`
-	AltText    string     `yaml:"altText"`
-	Prompt2To3 prompt     `yaml:"2-3"`
-	Prompt4To5 prompt     `yaml:"4-5"`
-	Prompt6To8 prompt     `yaml:"6-8"`
+	Scene           book.Scene        `yaml:"scene"`
+	AltText         string            `yaml:"altText"`
+	PromptByAgeBand map[string]prompt `yaml:",inline"`
 }
 
 // prompt holds the templates of one step for one age band. Tip is in English.
@@ -70,12 +68,5 @@ func buildTextByLanguage(getText func(book.Language) string) textByLanguage {
 }
 
 func (s stepTemplate) getPrompt(ageBand book.AgeBand) prompt {
-	switch ageBand {
-	case book.AgeBand2To3:
-		return s.Prompt2To3
-	case book.AgeBand4To5:
-		return s.Prompt4To5
-	default:
-		return s.Prompt6To8
-	}
+	return s.PromptByAgeBand[string(ageBand)]
 }

@@ -99,7 +99,7 @@ func TestEveryPlaceholderHasAValueInItsStep(t *testing.T) {
 	t.Parallel()
 
 	runForStepTemplates(loadTestCatalog(t), func(name string, template stepTemplate) {
-		prompts := fmt.Sprint(template.Prompt2To3, template.Prompt4To5, template.Prompt6To8)
+		prompts := fmt.Sprint(template.PromptByAgeBand)
 		for placeholder, hasValue := range map[string]bool{
 			".Helper":    len(template.Scene.People) > 0 && template.StoryPage == 0,
 			".Companion": template.Subject == subjectCreature,

@@ -14,7 +14,7 @@ import (
 
 var (
 	errNoStartsRemaining = apperror.New(apperror.KindForbidden, "tier_too_low",
-		"You've used your free talk activities. The 30- and 60-story plans have no limit.")
+		"You've used your free talk activities. Plans with 30 or 60 stories have no limit.")
 	errStartIDReused = apperror.New(apperror.KindConflict, "idempotency_key_reused",
 		"We couldn't start this activity. Please open it again from the list.")
 )

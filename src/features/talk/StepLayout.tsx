@@ -8,8 +8,10 @@ import type { Size } from './pictureLayout';
 
 const MIN_REGULAR_SCREEN_HEIGHT = 700;
 
+/** Returns true on a screen that is short for the current text size. */
 export function useIsCompactScreen(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_SCREEN_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_SCREEN_HEIGHT;
 }
 
 interface StepLayoutProps {

@@ -40,7 +40,11 @@ export function StepPrompt({
   const fontSizes = isCompact ? { short: 20, long: 17 } : { short: 24, long: 20 };
   const minHeight = MIN_LINE_ROW_COUNT * Math.ceil(fontSizes.short * LINE_HEIGHT_RATIO);
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      contentContainerStyle={styles.content}
+    >
       <View style={styles.captionRow}>
         <Text
           role="heading"
