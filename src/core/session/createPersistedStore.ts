@@ -1,10 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 import { registerAccountReset } from './accountData';
 
-const restoreHandlers: (() => void | Promise<void>)[] = [];
+const KEY_PREFIX = 'store/';
+
+// A route's modules load when it first renders. A store created then needs its state at once, so
+// the stored values are read at start and mirrored here.
+const valueByKey = new Map<string, string | null>();
+const rehydrateHandlers: (() => unknown)[] = [];
+
+const mirroredStorage: StateStorage = {
+  getItem: (key) => valueByKey.get(key) ?? null,
+  setItem(key, value) {
+    valueByKey.set(key, value);
+    return AsyncStorage.setItem(key, value);
+  },
+  removeItem(key) {
+    valueByKey.delete(key);
+    return AsyncStorage.removeItem(key);
+  },
+};
+
+registerAccountReset(() => valueByKey.clear());
 
 /** Creates a store that AsyncStorage keeps under `name` until the account's data is erased. */
 export function createPersistedStore<State extends object>(
@@ -13,12 +32,11 @@ export function createPersistedStore<State extends object>(
 ): UseBoundStore<StoreApi<State>> {
   const store = create<State>()(
     persist(() => initialState, {
-      name,
-      storage: createJSONStorage(() => AsyncStorage),
-      skipHydration: true,
+      name: KEY_PREFIX + name,
+      storage: createJSONStorage(() => mirroredStorage),
     }),
   );
-  restoreHandlers.push(store.persist.rehydrate);
+  rehydrateHandlers.push(store.persist.rehydrate);
   registerAccountReset(() => {
     store.setState(initialState, true);
   });
@@ -26,5 +44,7 @@ export function createPersistedStore<State extends object>(
 }
 
 export async function restorePersistedStores(): Promise<void> {
-  await Promise.all(restoreHandlers.map((restoreStore) => restoreStore()));
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  for (const [key, value] of await AsyncStorage.multiGet(keys)) valueByKey.set(key, value);
+  rehydrateHandlers.forEach((rehydrateStore) => rehydrateStore());
 }
