@@ -40,7 +40,8 @@ export function createBrowserMediaCache(): MediaCache {
     writeText: writeFile,
     hasFile: async (path) => (await readFile(path)) !== undefined,
     async downloadFile(url, path) {
-      const response = await fetch(url);
+      // A response that an <img> cached has no CORS headers.
+      const response = await fetch(url, { cache: 'no-store' });
       if (!response.ok)
         throw new Error(`Download of ${path} failed with status ${response.status}`);
       await writeFile(path, await response.blob());

@@ -63,11 +63,11 @@ export function pinchFingers(page: Page, center: Point, fromDistance: number, to
 
 export async function tapTwice(page: Page, { x, y }: Point) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeTapGesture', {
-    x,
-    y,
-    tapCount: 2,
-    duration: 20,
-    gestureSourceType: 'touch',
-  });
+  // The events are queued together, so that a busy machine cannot stretch the gap between the taps.
+  await Promise.all(
+    [0, 1].flatMap(() => [
+      session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] }),
+      session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+    ]),
+  );
 }

@@ -1,5 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { AppState } from 'react-native';
 
@@ -12,7 +11,7 @@ import { mockApi, resetApiState } from './mockApi';
 import { createTestServices } from './testServices';
 
 configure({ asyncUtilTimeout: 15_000 });
-notifyManager.setNotifyFunction(act);
+
 // Garbage collection timers would keep the Jest process alive.
 queryClient.setQueryDefaults([], { gcTime: Infinity });
 queryClient.setDefaultOptions({
@@ -23,6 +22,8 @@ queryClient.setDefaultOptions({
 beforeAll(() => mockApi.listen({ onUnhandledRequest: 'error' }));
 
 beforeEach(() => {
+  // Responses and polls update the stores at any time, so tests await the result instead of act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   AppState.currentState = 'active';
   jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);

@@ -10,8 +10,8 @@ import { EmailForm } from './EmailForm';
 import { ProviderButtons } from './ProviderButtons';
 
 // Lengths of the 1:2 picture, as multiples of its width.
-const HIDDEN_GROUND_RATIO = 0.6;
-const MIN_VISIBLE_RATIO = 0.74;
+const HIDDEN_GROUND_RATIO = 0.57;
+const MIN_VISIBLE_RATIO = 0.76;
 
 export function SignInScreen(): ReactNode {
   const { width } = useWindowDimensions();

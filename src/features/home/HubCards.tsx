@@ -91,13 +91,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   card: {
     flexGrow: 1,
-    minHeight: 156,
+    minHeight: 170,
     justifyContent: 'space-between',
     paddingHorizontal: 14,
     paddingTop: spacing.md,
     paddingBottom: 6,
   },
   titleLine: { marginVertical: -3 },
-  picture: { position: 'absolute', right: spacing.xs, bottom: spacing.xl },
+  picture: { position: 'absolute', right: spacing.xs, bottom: spacing.gutter },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

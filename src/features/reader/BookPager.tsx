@@ -1,21 +1,18 @@
-import type { ImageSource } from 'expo-image';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { StoryPage } from '@/core/api/generated';
-import { resolveMediaUrl } from '@/core/api/media';
-import { getServices } from '@/core/services/registry';
-import { getPagePath } from '@/features/stories/storyFiles';
+import { getImageSource, getPagePath } from '@/features/stories/storyFiles';
 import type { StoryRecord } from '@/features/stories/storyRecord';
 import { layoutStyles } from '@/ui';
 
 import { BookPage } from './BookPage';
+import { createTapGesture } from './createTapGesture';
 import { computePageLayout, type PageLayout } from './pageLayout';
 import { useReaderPreferences } from './readerPreferences';
-import { MAX_TAP_DISTANCE, usePageTurning } from './usePageTurning';
+import { usePageTurning } from './usePageTurning';
 import { usePictureZoom } from './usePictureZoom';
 
 const UNLOCK_PRESS_DURATION_MS = 1000;
@@ -29,14 +26,6 @@ interface BookPagerProps {
   onFinish: () => void;
   onTap: () => void;
   onUnlock: () => void;
-}
-
-function getPageSource({ story, isDownloaded }: StoryRecord, page: StoryPage): ImageSource {
-  return {
-    uri: isDownloaded
-      ? getServices().mediaCache.getFileUri(getPagePath(story.id, page.index))
-      : resolveMediaUrl(page.imageUrl),
-  };
 }
 
 function usePageLayout(): PageLayout {
@@ -86,13 +75,14 @@ export function BookPager({
       .enabled(isLocked)
       .minDuration(UNLOCK_PRESS_DURATION_MS)
       .onStart(() => scheduleOnRN(onUnlock)),
-    Gesture.Exclusive(
-      ...turning.edgeTaps.map((tap) => tap.enabled(!isLocked && !zoom.isZoomed)),
-      zoom.doubleTap.enabled(!isLocked),
-      Gesture.Tap()
-        .maxDistance(MAX_TAP_DISTANCE)
-        .onStart(() => scheduleOnRN(onTap)),
-    ),
+    createTapGesture({
+      screenWidth: layout.screen.width,
+      areEdgesActive: !isLocked && !zoom.isZoomed,
+      isDoubleTapEnabled: !isLocked,
+      turnPage: turning.turnPage,
+      toggleZoom: zoom.toggleZoom,
+      onTap,
+    }),
   );
 
   const mountedPages = record.story.pages?.filter(({ index }) => Math.abs(index - pageIndex) <= 1);
@@ -103,7 +93,11 @@ export function BookPager({
           <BookPage
             key={page.index}
             page={page}
-            source={getPageSource(record, page)}
+            source={getImageSource(
+              record.isDownloaded,
+              getPagePath(record.story.id, page.index),
+              page.imageUrl,
+            )}
             language={record.story.language}
             layout={layout}
             isCurrent={page.index === pageIndex}

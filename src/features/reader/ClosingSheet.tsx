@@ -24,7 +24,7 @@ const PALETTES = {
     prompt: 'nightTextMuted',
     question: 'bedtimeNarration',
     again: 'nightSecondary',
-    goodnight: 'nightPrimary',
+    goodnight: 'nightSecondary',
   },
 } as const;
 
@@ -58,6 +58,7 @@ export function ClosingSheet({ story, onReadAgain, onClose }: ClosingSheetProps)
       />
       <Button
         label="Goodnight"
+        icon="moon"
         variant={palette.goodnight}
         onPress={leaveBook}
         style={styles.button}

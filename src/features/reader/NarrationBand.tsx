@@ -4,23 +4,24 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import type { Language, StoryPage } from '@/core/api/generated';
 import { colors, radii, spacing } from '@/design-system';
-import { Text } from '@/ui';
+import { Icon, Text } from '@/ui';
 
 import { PAGE_DOTS_HEIGHT, PageDots } from './PageDots';
 import type { PageLayout } from './pageLayout';
 import { useReaderPalette } from './readerPreferences';
-import { splitSentences } from './sentences';
+import { splitNarration } from './splitNarration';
 
 const FONT_SIZES: Record<Language, number> = { en: 21, fr: 21, hi: 23, ml: 22 };
 const WORD_SPACE_RATIO = 0.36;
 
 /** Tried in order until the text fits the band. Enlarged text uses only those of full size. */
 const TEXT_ARRANGEMENTS = [
-  { breaksAtSentences: true, sizeRatio: 1 },
-  { breaksAtSentences: true, sizeRatio: 0.92 },
-  { breaksAtSentences: false, sizeRatio: 1 },
-  { breaksAtSentences: false, sizeRatio: 0.9 },
-  { breaksAtSentences: false, sizeRatio: 0.8 },
+  { breakLevel: 'clause', sizeRatio: 1 },
+  { breakLevel: 'sentence', sizeRatio: 1 },
+  { breakLevel: 'sentence', sizeRatio: 0.92 },
+  { breakLevel: 'word', sizeRatio: 1 },
+  { breakLevel: 'word', sizeRatio: 0.9 },
+  { breakLevel: 'word', sizeRatio: 0.8 },
 ] as const;
 
 interface NarrationBandProps {
@@ -43,8 +44,9 @@ export function NarrationBand({
   const arrangements = TEXT_ARRANGEMENTS.filter(
     ({ sizeRatio }) => sizeRatio === 1 || !layout.isTextEnlarged,
   );
-  const { breaksAtSentences, sizeRatio } = arrangements[arrangementIndex] ?? TEXT_ARRANGEMENTS[0];
+  const { breakLevel, sizeRatio } = arrangements[arrangementIndex] ?? TEXT_ARRANGEMENTS[0];
   const fontSize = FONT_SIZES[language] * layout.typeScale * textScale * sizeRatio;
+  const columnGap = fontSize * WORD_SPACE_RATIO;
 
   function checkFit({ nativeEvent }: LayoutChangeEvent): void {
     if (nativeEvent.layout.height <= layout.band.maxHeight - spacing.md - PAGE_DOTS_HEIGHT) {
@@ -66,29 +68,38 @@ export function NarrationBand({
       ]}
     >
       <ScrollView scrollEnabled={fitResult === 'overflows'} persistentScrollbar>
-        {/* Each sentence is an item of a wrapping row, so a line ends where a sentence does. */}
+        {/* Phrases are items of wrapping rows, so a line ends where a phrase does. */}
         <View
           key={arrangementIndex}
           accessible
           accessibilityLanguage={language}
           onLayout={checkFit}
-          style={[styles.sentences, { columnGap: fontSize * WORD_SPACE_RATIO }]}
+          style={[styles.wrappingRow, styles.text, { columnGap }]}
         >
-          {(breaksAtSentences ? splitSentences(page.text) : [page.text]).map((sentence, index) => (
-            <Text
-              key={index}
-              variant="narration"
-              fontSize={fontSize}
-              color={palette.narration}
-              isCentered
-              style={styles.sentence}
-            >
-              {sentence}
-            </Text>
+          {splitNarration(page.text, breakLevel).map((phrases, groupIndex) => (
+            <View key={groupIndex} style={[styles.wrappingRow, { columnGap }]}>
+              {phrases.map((phrase, index) => (
+                <Text
+                  key={index}
+                  variant="narration"
+                  fontSize={fontSize}
+                  color={palette.narration}
+                  isCentered
+                  style={styles.phrase}
+                >
+                  {phrase}
+                </Text>
+              ))}
+            </View>
           ))}
         </View>
       </ScrollView>
       <PageDots pageIndex={page.index} />
+      {fitResult === 'overflows' && (
+        <View style={styles.scrollHint}>
+          <Icon name="chevron-expand" size={16} color={palette.narration} />
+        </View>
+      )}
     </View>
   );
 }
@@ -101,11 +112,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  sentences: {
+  wrappingRow: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    paddingHorizontal: 14,
   },
-  sentence: { maxWidth: '100%' },
+  text: { paddingHorizontal: 14 },
+  phrase: { maxWidth: '100%' },
+  scrollHint: { position: 'absolute', right: spacing.lg, bottom: 6 },
 });

@@ -1,4 +1,4 @@
-import { Gesture, type PanGesture, type TapGesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -8,10 +8,7 @@ import { FIRST_PAGE_INDEX } from './bookmarks';
 import { getSwipeStep } from './gestureMath';
 import { PAGE_TURN_TIMING } from './settleAnimation';
 
-export const MAX_TAP_DISTANCE = 12;
-
 const SWIPE_ACTIVATION_DISTANCE = 8;
-const EDGE_WIDTH_RATIO = 0.2;
 
 interface PageTurningOptions {
   initialPageIndex: number;
@@ -26,7 +23,6 @@ interface PageTurning {
   position: SharedValue<number>;
   turnPage: (step: number) => void;
   swipe: PanGesture;
-  edgeTaps: TapGesture[];
 }
 
 export function usePageTurning({
@@ -64,17 +60,5 @@ export function usePageTurning({
       turnPage(isCompleted ? getSwipeStep(translationX, velocityX) : 0);
     });
 
-  const width = screenWidth * EDGE_WIDTH_RATIO;
-  const edgeTaps = [
-    Gesture.Tap()
-      .maxDistance(MAX_TAP_DISTANCE)
-      .hitSlop({ left: 0, width })
-      .onStart(() => turnPage(-1)),
-    Gesture.Tap()
-      .maxDistance(MAX_TAP_DISTANCE)
-      .hitSlop({ right: 0, width })
-      .onStart(() => turnPage(1)),
-  ];
-
-  return { position, turnPage, swipe, edgeTaps };
+  return { position, turnPage, swipe };
 }

@@ -1,23 +1,16 @@
 import { useState } from 'react';
-import {
-  Gesture,
-  type PanGesture,
-  type PinchGesture,
-  type TapGesture,
-} from 'react-native-gesture-handler';
+import { Gesture, type PanGesture, type PinchGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { alignPicturePoint, clampOffset, findPicturePoint, type Point } from './gestureMath';
 import type { PageLayout } from './pageLayout';
 import { ZOOM_TIMING } from './settleAnimation';
-import { MAX_TAP_DISTANCE } from './usePageTurning';
 
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2;
 /** A pinch that ends below this scale returns to the whole picture. */
 const MIN_ZOOMED_SCALE = 1.08;
-const DOUBLE_TAP_DELAY_MS = 250;
 
 const NO_OFFSET: Point = { x: 0, y: 0 };
 
@@ -27,9 +20,9 @@ interface PictureZoom {
   values: ZoomValues;
   isZoomed: boolean;
   resetZoom: () => void;
+  toggleZoom: (screenPoint: Point) => void;
   pinch: PinchGesture;
   drag: PanGesture;
-  doubleTap: TapGesture;
 }
 
 export function usePictureZoom(layout: PageLayout): PictureZoom {
@@ -58,6 +51,16 @@ export function usePictureZoom(layout: PageLayout): PictureZoom {
     animateZoom(1, NO_OFFSET);
   }
 
+  function toggleZoom(screenPoint: Point): void {
+    'worklet';
+    if (scale.get() >= MIN_ZOOMED_SCALE) return resetZoom();
+    const picturePoint = findPicturePoint(screenPoint, NO_OFFSET, 1, layout);
+    animateZoom(
+      DOUBLE_TAP_SCALE,
+      alignPicturePoint(picturePoint, screenPoint, DOUBLE_TAP_SCALE, layout),
+    );
+  }
+
   const pinch = Gesture.Pinch()
     .onStart(({ focalX, focalY }) => {
       const offset = { x: offsetX.get(), y: offsetY.get() };
@@ -83,18 +86,5 @@ export function usePictureZoom(layout: PageLayout): PictureZoom {
       setOffset(clampOffset(offset, scale.get(), layout));
     });
 
-  const doubleTap = Gesture.Tap()
-    .numberOfTaps(2)
-    .maxDelay(DOUBLE_TAP_DELAY_MS)
-    .maxDistance(3 * MAX_TAP_DISTANCE)
-    .onStart((tapPoint) => {
-      if (scale.get() >= MIN_ZOOMED_SCALE) return resetZoom();
-      const picturePoint = findPicturePoint(tapPoint, NO_OFFSET, 1, layout);
-      animateZoom(
-        DOUBLE_TAP_SCALE,
-        alignPicturePoint(picturePoint, tapPoint, DOUBLE_TAP_SCALE, layout),
-      );
-    });
-
-  return { values: { scale, offsetX, offsetY }, isZoomed, resetZoom, pinch, drag, doubleTap };
+  return { values: { scale, offsetX, offsetY }, isZoomed, resetZoom, toggleZoom, pinch, drag };
 }

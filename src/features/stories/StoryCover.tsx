@@ -2,11 +2,10 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getServices } from '@/core/services/registry';
 import { colors, radii, shadows, sizes, spacing } from '@/design-system';
-import { Icon, MediaImage } from '@/ui';
+import { Icon } from '@/ui';
 
-import { getCoverPath } from './storyFiles';
+import { getCoverPath, getImageSource } from './storyFiles';
 import type { StoryRecord } from './storyRecord';
 
 interface StoryCoverProps {
@@ -26,16 +25,13 @@ export function StoryCover({
   return (
     <View style={[styles.cover, { aspectRatio }]}>
       <View style={styles.picture}>
-        {isDownloaded && (
+        {story.coverUrl !== undefined && (
           <Image
             accessibilityLabel=""
-            source={{ uri: getServices().mediaCache.getFileUri(getCoverPath(story.id)) }}
+            source={getImageSource(isDownloaded, getCoverPath(story.id), story.coverUrl)}
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}
           />
-        )}
-        {!isDownloaded && story.coverUrl !== undefined && (
-          <MediaImage url={story.coverUrl} style={StyleSheet.absoluteFill} />
         )}
         {children}
         <View style={styles.spine} />

@@ -15,12 +15,14 @@ function needsDownload(record: StoryRecord): boolean {
 async function downloadImages({ id, coverUrl, pages = [] }: Story): Promise<void> {
   const downloads = pages.map((page) => downloadMedia(page.imageUrl, getPagePath(id, page.index)));
   if (coverUrl) downloads.push(downloadMedia(coverUrl, getCoverPath(id)));
-  await Promise.allSettled(downloads);
+  const failure = (await Promise.allSettled(downloads)).find(
+    (result) => result.status === 'rejected',
+  );
 
   const record = getRecordsById().get(id);
   // The story was deleted, or its account signed out, during the download.
   if (!record) return deleteStoryFiles(id);
-  await Promise.all(downloads);
+  if (failure) throw failure.reason;
   await saveRecords([{ ...record, isDownloaded: true }]);
 }
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Joi from 'joi';
 
+import { resolveMediaUrl } from '@/core/api/media';
 import { getServices } from '@/core/services/registry';
 
 import type { StoryRecord } from './storyRecord';
@@ -23,6 +24,11 @@ export function getCoverPath(storyId: string): string {
 
 export function getPagePath(storyId: string, pageIndex: number): string {
   return `${getStoryDirectory(storyId)}/page-${pageIndex}.jpg`;
+}
+
+/** Returns the device's file at `path` once its story is downloaded, and the server's `url` before. */
+export function getImageSource(isDownloaded: boolean, path: string, url: string): { uri: string } {
+  return { uri: isDownloaded ? getServices().mediaCache.getFileUri(path) : resolveMediaUrl(url) };
 }
 
 function getRecordPath(storyId: string): string {
