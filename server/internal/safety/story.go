@@ -30,7 +30,7 @@ var scriptByLanguage = map[book.Language]*unicode.RangeTable{
 	book.Malayalam: unicode.Malayalam,
 }
 
-var templateSyntaxPattern = regexp.MustCompile(`\{\{|\}\}|<no value>|<nil>`)
+var templateSyntaxPattern = regexp.MustCompile(`(?i)\{\{|\}\}|<no value>|<nil>`)
 
 // CheckPage returns nil when text is fit to be a page of the story of request. The child's name and
 // the item labels are exempt, because they were checked on entry and may be in any script.
@@ -48,13 +48,7 @@ func (c *Checker) checkStoryText(request book.Request, text string, maxLength in
 		return fmt.Errorf("%w: %d code points, limit %d", ErrInvalidLength, length, maxLength)
 	}
 	labels := listLabels(request)
-	ownText := text
-	for _, label := range labels {
-		if strings.ContainsAny(label, "{}<") {
-			ownText = strings.ReplaceAll(ownText, label, " ")
-		}
-	}
-	if syntax := templateSyntaxPattern.FindString(ownText); syntax != "" {
+	if syntax := findTemplateSyntax(text, labels); syntax != "" {
 		return fmt.Errorf("%w: %s", ErrTemplateSyntax, syntax)
 	}
 	labelWords := textnorm.NewWordSet(labels...)
@@ -64,13 +58,26 @@ func (c *Checker) checkStoryText(request book.Request, text string, maxLength in
 	return c.checkTerms(text, severityRefusedExceptInNames, labelWords)
 }
 
-// listLabels returns the parent's texts as a story prints them, longest first.
+// findTemplateSyntax ignores the syntax in labels. It compares their space-separated parts without
+// case, because the writer may change a label's capital and article.
+func findTemplateSyntax(text string, labels []string) string {
+	labelParts := strings.Fields(strings.ToUpper(strings.Join(labels, " ")))
+	slices.SortFunc(labelParts, func(first, second string) int { return len(second) - len(first) })
+	ownText := strings.ToUpper(text)
+	for _, part := range labelParts {
+		if strings.ContainsAny(part, "{}<") {
+			ownText = strings.ReplaceAll(ownText, part, " ")
+		}
+	}
+	return templateSyntaxPattern.FindString(ownText)
+}
+
+// listLabels returns the parent's texts, without the punctuation that a story omits.
 func listLabels(request book.Request) []string {
 	labels := []string{request.Child.Name}
 	for _, item := range request.Items {
 		labels = append(labels, textnorm.TrimPunctuation(item.Label))
 	}
-	slices.SortFunc(labels, func(first, second string) int { return len(second) - len(first) })
 	return labels
 }
 

@@ -54,6 +54,7 @@ func (w *Writer) selectCandidate(request book.Request, parsed preferences, readP
 			ranked.countSatisfied(parsed.requested),
 			ranked.ownSubjectCount,
 			countStoriesSince(readPlotIDs, ranked.plot.ID),
+			scoreCondition(suitsPeople(ranked.plot, request.Items)),
 			ranked.ownPageCount,
 			ranked.countSatisfied(parsed.places),
 			scoreSpecificity(ranked.plot, request.Theme),

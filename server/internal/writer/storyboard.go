@@ -55,6 +55,13 @@ func (s storyboard) showsFigure(scene book.Scene, subject *lexicon.Subject) bool
 		(scene.Seat != "" && scene.Seat == subject.Seat)
 }
 
+// needsExtra is false when scene shows subject, and when the plot is about it: a second kite would
+// contradict the torn one, and a dragon would precede its egg.
+func (s storyboard) needsExtra(scene book.Scene, subject *lexicon.Subject) bool {
+	ownScenes := filterElements(s.plot.BuildScenes(s.variant), func(own book.Scene) bool { return s.showsFigure(own, subject) })
+	return !s.showsFigure(scene, subject) && len(ownScenes) < extraPageCount
+}
+
 // showsBackground ignores the weather of a room, and its sky except at night.
 func (s storyboard) showsBackground(scene book.Scene, subject *lexicon.Subject) bool {
 	isOutdoor := !s.kit.Settings[scene.Setting].IsIndoor

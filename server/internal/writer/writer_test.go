@@ -60,7 +60,7 @@ func TestWriteStoryCastsAnotherCreatureAsHelperWhenNoPersonIsChosen(t *testing.T
 
 func TestWriteStoryAvoidsACompanionThatLooksLikeThePet(t *testing.T) {
 	t.Parallel()
-	pet := book.Item{Kind: book.ItemKindPerson, Label: "Bruno", Avatar: &book.Avatar{Animal: "puppy"}}
+	pet := buildPet("Bruno")
 
 	manuscript := writeSampleStory(t, pet)
 
@@ -79,8 +79,7 @@ func TestWriteStoryGivesEachItemItsOwnPageWithPeopleFirst(t *testing.T) {
 
 func TestWriteStoryPrefersAnyOtherPersonToABabyAsHelper(t *testing.T) {
 	t.Parallel()
-	baby := buildPerson("Mia")
-	baby.Avatar.AgeGroup = book.AgeGroupBaby
+	baby := buildBaby("Mia")
 
 	manuscript := writeSampleStory(t, baby, buildPerson("Nani"))
 
@@ -107,7 +106,7 @@ func TestWriteStorySetsTheStoryInAKnownFamiliarPlace(t *testing.T) {
 
 func TestWriteStoryUsesAYoungerBandAndKeepsTheSentenceWhenAPageIsTooLong(t *testing.T) {
 	t.Parallel()
-	source, name, word := plottest.BuildPlot("sample"), strings.Repeat("N", 30), strings.Repeat("w", 40)
+	source, name, word := plottest.BuildPlot("sample"), strings.Repeat("N", 30), strings.Repeat("W", 40)
 	request := buildRequest(source, buildWord(word))
 	request.Child.Name = name
 
@@ -125,7 +124,7 @@ func TestFamiliarWordsThemeIntroducesEachWordAndReturnsToIt(t *testing.T) {
 
 	manuscript := writeStory(t, newWriter(t, source), request)
 
-	assert.Equal(t, "“more”", manuscript.Title)
+	assert.Equal(t, "“More”", manuscript.Title)
 	for index, word := range []string{"more", "up", "more", "more", "up", "more"} {
 		assert.Contains(t, manuscript.Pages[index].Text, word+")")
 	}
@@ -133,7 +132,7 @@ func TestFamiliarWordsThemeIntroducesEachWordAndReturnsToIt(t *testing.T) {
 
 func TestFamiliarWordsThemeUsesWordSentencesWhenTheThreadCannotFit(t *testing.T) {
 	t.Parallel()
-	source, word := plottest.BuildPlot("sample"), strings.Repeat("w", 40)
+	source, word := plottest.BuildPlot("sample"), strings.Repeat("W", 40)
 	request := buildRequest(source, buildPerson(strings.Repeat("P", 40)), buildWord(word))
 	request.Theme, request.Child.Name = book.ThemeFamiliarWords, strings.Repeat("N", 30)
 
@@ -148,7 +147,7 @@ func TestRewritePageUsesAnotherAgeBandEachTimeAndKeepsTheScene(t *testing.T) {
 	storyWriter, request := newWriter(t, source), buildRequest(source, buildWord("kite"))
 	original := writeStory(t, storyWriter, request).Pages[0]
 
-	for rewriteCount, expected := range map[int]string{1: "444 “kite.”", 2: "2 “kite.”"} {
+	for rewriteCount, expected := range map[int]string{1: "444 “Kite.”", 2: "2 “Kite.”"} {
 		page, err := storyWriter.RewritePage(t.Context(), request, 1, rewriteCount)
 
 		require.NoError(t, err)

@@ -13,6 +13,9 @@ import (
 	"lullaleaf/server/internal/book"
 )
 
+// MinPersonSentenceCount is the number of people, besides the helper, that every plot can name.
+const MinPersonSentenceCount = 2
+
 // Topics lists the custom-theme subjects that a plot can be about.
 var Topics = []string{
 	"first-day", "new-baby", "doctor", "dentist", "dark", "bath", "birthday", "moving",
@@ -29,6 +32,8 @@ type Plot struct {
 	Companions      []string     `yaml:"companions"`
 	HelperCreatures []string     `yaml:"helperCreatures"`
 	Settings        []string     `yaml:"settings"`
+	// HasAdultHelper means that the helper does what only an adult would, such as the school run.
+	HasAdultHelper bool `yaml:"adultHelper"`
 	// HasFixedWeather prevents a parent's note from changing the weather and the sky.
 	HasFixedWeather bool                        `yaml:"fixedWeather"`
 	Scenes          []Scene                     `yaml:"scenes"`

@@ -32,6 +32,15 @@ type Values struct {
 	Companion Creature
 	Setting   string
 	Item      string
+	// ItemKind selects the grammar of a familiar word or place. When it is empty, Item is unchanged.
+	ItemKind book.ItemKind
+}
+
+// BabySentences holds the templates, in one language, that name a familiar baby as .Item.
+type BabySentences struct {
+	// Naming introduces the baby that a plot is about.
+	Naming   string   `yaml:"naming"`
+	Babbling []string `yaml:"babbling"`
 }
 
 // Child is the value of .Child.
@@ -62,7 +71,10 @@ type Renderer struct {
 	vocabulary struct {
 		Creatures     map[string]map[book.Language]Creature `yaml:"creatures"`
 		MuteHPrefixes []string                              `yaml:"muteHPrefixes"`
+		BabySentences map[book.Language]BabySentences       `yaml:"babySentences"`
 	}
+	places          placeVocabulary
+	placeFormsByKey map[placeNounKey]map[book.Language]string
 }
 
 // NewRenderer returns a Renderer with the embedded vocabulary.
@@ -71,6 +83,10 @@ func NewRenderer() (*Renderer, error) {
 	if err := yaml.Load(vocabularyYAML, &renderer.vocabulary, yaml.WithKnownFields()); err != nil {
 		return nil, fmt.Errorf("parse vocabulary.yaml: %w", err)
 	}
+	if err := yaml.Load(placesYAML, &renderer.places, yaml.WithKnownFields()); err != nil {
+		return nil, fmt.Errorf("parse places.yaml: %w", err)
+	}
+	renderer.placeFormsByKey = renderer.places.indexNouns()
 	return &renderer, nil
 }
 
@@ -79,16 +95,28 @@ func (r *Renderer) GetCreature(creatureID string, language book.Language) Creatu
 	return r.vocabulary.Creatures[creatureID][language]
 }
 
-// RenderText executes the template source. The strings in values are inserted unchanged.
+// GetBabySentences returns the templates of language.
+func (r *Renderer) GetBabySentences(language book.Language) BabySentences {
+	return r.vocabulary.BabySentences[language]
+}
+
+// RenderText executes the template source. The strings in values are inserted unchanged, except that
+// a familiar word gets its capital and a familiar place its article.
 func (r *Renderer) RenderText(source string, language book.Language, values Values) (string, error) {
 	source, err := textnorm.CleanInput(source)
 	if err != nil {
 		return "", err
 	}
+	if values.ItemKind == book.ItemKindWord {
+		source = capitalizeOpeningItems(source)
+	}
+	if values.ItemKind == book.ItemKindPlace {
+		source, values.Item = r.inflectPlace(source, language, values.Item)
+	}
 	if language == book.French {
 		source = frenchSpaceReplacer.Replace(source)
 	}
-	functions := template.FuncMap{"selectForm": selectForm, "elideWord": r.elideWord}
+	functions := template.FuncMap{"selectForm": selectForm, "elideWord": r.elideWord, "capitalizeWord": capitalizeWord}
 	parsed, err := template.New(string(language)).Funcs(functions).Parse(source)
 	if err != nil {
 		return "", err

@@ -71,3 +71,19 @@ creatures:
 muteHPrefixes:
   [hadri, harmoni, hector, helen, helia, helie, helio, helois, henri, herbert, hercule, hermance,
    hermin, hermion, herve, hilaire, hippol, honor, horace, hortens, hubert, hugo, hugu, hyacinth]
+
+# A familiar baby cannot speak a plot's person sentence. babbling has one sentence for each of three
+# babies, and naming is for the baby that a plot is about.
+babySentences:
+  en:
+    naming: 'Baby’s name was {{.Item}}.'
+    babbling: ['“Goo!” said {{.Item}}.', '“Ba-ba!” said {{.Item}}.', 'And {{.Item}} gurgled.']
+  hi:
+    naming: 'नाम था {{.Item}}।'
+    babbling: ['{{.Item}} ने कहा, “गूँ!”', '{{.Item}} ने कहा, “ता!”', '{{.Item}} ने भी देखा।']
+  ml:
+    naming: 'വാവയുടെ പേര് {{.Item}}.'
+    babbling: ['“ഗൂ!” {{.Item}} മൂളി.', '{{.Item}} കൈവീശി.', '{{.Item}} നോക്കിയിരുന്നു.']
+  fr:
+    naming: 'Bébé s’appelle {{.Item}}.'
+    babbling: ['« Areu ! » fait {{.Item}}.', '« Ba ! » dit {{.Item}}.', 'Et {{.Item}} gazouille.']

@@ -17,7 +17,7 @@ var (
 	// With typicalLabels, a page keeps the text of the child's own age band.
 	typicalLabels = labelLengths{child: 6, helper: 8, item: 8}
 	// With longestLabels, which are the API's limits, the youngest band still fits.
-	longestLabels = labelLengths{child: 30, helper: 40, item: 40}
+	longestLabels = labelLengths{child: 30, helper: 40, item: plot.MaxItemLength}
 )
 
 var englishWordCountRanges = map[book.AgeBand]struct{ minimum, maximum int }{

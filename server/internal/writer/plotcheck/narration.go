@@ -14,7 +14,7 @@ import (
 var sentenceRequirements = []struct {
 	kind     book.ItemKind
 	minCount int
-}{{book.ItemKindPerson, 2}, {book.ItemKindWord, 3}, {book.ItemKindPlace, 3}}
+}{{book.ItemKindPerson, plot.MinPersonSentenceCount}, {book.ItemKindWord, 3}, {book.ItemKindPlace, 3}}
 
 // narrationCheck checks one language of a plot that has six scenes and six pages.
 type narrationCheck struct {
