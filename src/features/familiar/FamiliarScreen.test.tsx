@@ -7,9 +7,6 @@ import { apiState, buildErrorResponse, mockEndpoint } from '@/testing/mockApi';
 import { buildPerson, listStoredLabels, mockFamilyApi } from '@/testing/mockFamilyApi';
 import { renderApp } from '@/testing/renderApp';
 
-// The debounce timer would update state outside act().
-jest.mock('@/core/useDebouncedValue', () => ({ useDebouncedValue: (value: unknown) => value }));
-
 const WORD_LABEL = 'A word your child knows';
 const PERSON_LABEL = 'What does your child call them?';
 

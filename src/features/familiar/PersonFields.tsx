@@ -3,6 +3,7 @@ import { type Control, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/design-system';
+import { NAME_INPUT_PROPS } from '@/features/profiles/nameInput';
 import { SpellingFields } from '@/features/profiles/SpellingFields';
 import { Chip, FormTextField, ScrollRow } from '@/ui';
 
@@ -35,10 +36,7 @@ export function PersonFields({ control }: { control: Control<ItemDraft> }): Reac
         label="What does your child call them?"
         placeholder={`e.g. ${NAME_EXAMPLES_BY_RELATION[relation.value] ?? 'Amma, Grandpa, Leo'}`}
         characterLimit={MAX_LABEL_LENGTH}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
+        {...NAME_INPUT_PROPS}
       />
       <SpellingFields
         control={control}

@@ -7,6 +7,7 @@ import { spacing } from '@/design-system';
 import { useCatalog } from '@/features/catalog/catalogQueries';
 import { FormTextField, type Option, SegmentedControl, Text } from '@/ui';
 
+import { NAME_INPUT_PROPS } from './nameInput';
 import { MAX_NAME_LENGTH, type ProfileDraft } from './profileDraft';
 import { formatAgeBand } from './profileRules';
 import { SpellingFields } from './SpellingFields';
@@ -64,10 +65,7 @@ export function DetailsStep({ control }: { control: Control<ProfileDraft> }): Re
         label="Child’s name"
         placeholder="First name or nickname"
         characterLimit={MAX_NAME_LENGTH}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
+        {...NAME_INPUT_PROPS}
       />
       <SpellingFields
         control={control}

@@ -8,9 +8,6 @@ import { apiState, buildErrorResponse, mockEndpoint } from '@/testing/mockApi';
 import { buildPerson, listStoredLabels, mockFamilyApi } from '@/testing/mockFamilyApi';
 import { renderApp } from '@/testing/renderApp';
 
-// The debounce timer would update state outside act().
-jest.mock('@/core/useDebouncedValue', () => ({ useDebouncedValue: (value: unknown) => value }));
-
 const NOTE_LABEL = 'Or say it in words';
 
 async function openProfile(overrides: Partial<Profile> = {}, stories: Story[] = []) {

@@ -15,9 +15,6 @@ import {
 } from '@/testing/mockFamilyApi';
 import { renderApp } from '@/testing/renderApp';
 
-// The debounce timer would update state outside act().
-jest.mock('@/core/useDebouncedValue', () => ({ useDebouncedValue: (value: unknown) => value }));
-
 const NAME_LABEL = 'Child’s name';
 
 async function openPeopleStep(childName = 'Noor') {
