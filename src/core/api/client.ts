@@ -4,6 +4,8 @@ import { setIsServerReachable } from '@/core/network/connectivityStore';
 import { getServices } from '@/core/services/registry';
 import { clearSession, useSessionStore } from '@/core/session/sessionStore';
 
+import { getApiError } from './errors';
+
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 const httpClient = create({
@@ -37,7 +39,8 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
 async function handleRequestError(error: AxiosError, requestToken: string | null): Promise<void> {
   const status = error.response?.status;
   // A proxy answers 502 to 504 for a server that is down.
-  setIsServerReachable(status !== undefined && status < HttpStatusCode.BadGateway);
+  const isUnanswered = status === undefined || status >= HttpStatusCode.BadGateway;
+ setIsServerReachable(!isUnanswered || getApiError(error) !== undefined);
   const isCurrentToken = requestToken !== null && requestToken === useSessionStore.getState().token;
   if (status === HttpStatusCode.Unauthorized && isCurrentToken) {
     await clearSession();
