@@ -63,11 +63,12 @@ func (w *Writer) selectAtmosphere(
 	return selected
 }
 
-// applyAtmosphere changes the scenes that have no weather of their own. Night stays night.
+// applyAtmosphere changes the scenes that have no weather of their own. Snow replaces that too,
+// because it covers the ground. Night stays night.
 func (s storyboard) applyAtmosphere(selected atmosphere) {
 	for index := range s.scenes {
 		scene := &s.scenes[index]
-		if scene.Weather != "" || scene.Setting == settingMoon {
+		if (scene.Weather != "" && selected.weather != "snow") || scene.Setting == settingMoon {
 			continue
 		}
 		if scene.Sky != skyNight {

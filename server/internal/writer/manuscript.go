@@ -3,6 +3,7 @@ package writer
 import (
 	"cmp"
 	"fmt"
+	"slices"
 
 	"lullaleaf/server/internal/book"
 	"lullaleaf/server/internal/writer/plot"
@@ -33,6 +34,9 @@ func (w *Writer) buildManuscript(source *plot.Plot, request book.Request) (book.
 
 	storyNarrator := narrator{
 		renderer: w.renderer, narration: narration, scenes: source.Scenes, request: request, people: people,
+		showsPlace: func(pageIndex int, place book.Item) bool {
+			return w.findSettingPlace(request.Items, board.scenes[pageIndex].Setting) == place
+		},
 	}
 	storyNarrator.values = plot.Values{
 		Child:     plot.Child{Name: request.Child.Name, Pronoun: request.Child.Pronoun},
@@ -50,6 +54,16 @@ func (w *Writer) buildManuscript(source *plot.Plot, request book.Request) (book.
 		manuscript.Pages[index].Scene.Seed = firstSeed + uint32(index)
 	}
 	return manuscript, nil
+}
+
+// findSettingPlace returns the first place of items that setting depicts, or the zero Item.
+func (w *Writer) findSettingPlace(items []book.Item, setting string) book.Item {
+	for _, place := range filterItems(items, book.ItemKindPlace) {
+		if subject := w.findItemSubject(place); subject != nil && slices.Contains(subject.Settings, setting) {
+			return place
+		}
+	}
+	return book.Item{}
 }
 
 // buildScene returns the scene at the 0-based index with the people and props that sentences name.

@@ -20,6 +20,8 @@ type narrator struct {
 	narration plot.Narration
 	scenes    []plot.Scene
 	request   book.Request
+	// showsPlace reports whether the setting at the 0-based pageIndex is place.
+	showsPlace func(pageIndex int, place book.Item) bool
 	// people is in the order of CharacterSheet.People.
 	people []book.Item
 	values plot.Values

@@ -19,7 +19,9 @@ const (
 	// The cost of replacing a word thread is higher on a page that a later thread depends on.
 	replacedReturnCost       = 2
 	replacedIntroductionCost = 4
-	overflowCost             = 100
+	// contradictionCost applies to a sentence about a distant place on a page that is set there.
+	contradictionCost = 10
+	overflowCost      = 100
 )
 
 // costByAgeBand makes the 2-3 text the last resort for an older child.
@@ -56,22 +58,22 @@ func listThreadWords(request book.Request) []book.Item {
 // buildLayout names every item except the helper. Words get a sentence each unless threadWords has them.
 func (n narrator) buildLayout(threadWords []book.Item) (sentenceLayout, error) {
 	var layout sentenceLayout
-	items := filterItems(n.request.Items, book.ItemKindPlace)
+	var optionsByItem [][]sentenceOption
+	for personIndex := book.HelperIndex + 1; personIndex < len(n.people); personIndex++ {
+		optionsByItem = append(optionsByItem, n.listPersonOptions(personIndex))
+	}
 	if len(threadWords) == 0 {
-		items = slices.Concat(filterItems(n.request.Items, book.ItemKindWord), items)
+		for _, word := range filterItems(n.request.Items, book.ItemKindWord) {
+			optionsByItem = append(optionsByItem, n.listOptions(sentence{item: word}, book.ItemKindWord))
+		}
 	} else {
 		for index, page := range n.narration.Pages {
 			word := threadWords[index%threadWordCount%len(threadWords)]
 			layout[index] = []sentence{{template: page.WordThread, item: word, isThread: true}}
 		}
 	}
-
-	var optionsByItem [][]sentenceOption
-	for personIndex := book.HelperIndex + 1; personIndex < len(n.people); personIndex++ {
-		optionsByItem = append(optionsByItem, n.listPersonOptions(personIndex))
-	}
-	for _, item := range items {
-		optionsByItem = append(optionsByItem, n.listOptions(sentence{item: item}, item.Kind))
+	for _, place := range filterItems(n.request.Items, book.ItemKindPlace) {
+		optionsByItem = append(optionsByItem, n.listPlaceOptions(place))
 	}
 	for index, options := range optionsByItem {
 		if !n.addCheapestOption(&layout, options) {
@@ -110,6 +112,22 @@ func (n narrator) listPersonOptions(personIndex int) []sentenceOption {
 	}
 	for index := range options {
 		options[index].template = templates.Babbling[babyIndex%len(templates.Babbling)]
+	}
+	return options
+}
+
+// listPlaceOptions prefers the setting sentence, on the earliest page that shows place.
+func (n narrator) listPlaceOptions(place book.Item) []sentenceOption {
+	var options []sentenceOption
+	settingSentence := sentence{template: n.renderer.GetSettingSentence(n.request.Language), item: place}
+	for pageIndex := range n.narration.Pages {
+		if n.showsPlace(pageIndex, place) {
+			options = append(options, sentenceOption{sentence: settingSentence, pageIndex: pageIndex})
+		}
+	}
+	for _, option := range n.listOptions(sentence{item: place}, book.ItemKindPlace) {
+		option.cost = contradictionCost * scoreCondition(n.showsPlace(option.pageIndex, place))
+		options = append(options, option)
 	}
 	return options
 }

@@ -74,3 +74,11 @@ func TestACapitalizedWordWithTemplateSyntaxPassesTheSafetyCheck(t *testing.T) {
 
 	assertPassesSafetyCheck(t, newSafetyChecker(t), request, manuscript)
 }
+
+func TestAPageSetInTheFamiliarPlaceDoesNotDescribeItAsElsewhere(t *testing.T) {
+	t.Parallel()
+
+	page := writeSampleStory(t, buildPlace("Beach")).Pages[0]
+
+	assert.Contains(t, page.Text, "Look, it’s the beach!")
+}

@@ -170,3 +170,15 @@ func TestEveryThemeMoralAndLanguageHasALabelInEveryLanguage(t *testing.T) {
 		}
 	}
 }
+
+func TestRequestedSnowAlsoCoversAWindyPage(t *testing.T) {
+	t.Parallel()
+	source := plottest.BuildPlot("sample")
+	source.Scenes[2].Weather = "wind"
+	request := buildRequest(source)
+	request.SettingNote = "in the snow"
+
+	manuscript := writeStory(t, newWriter(t, source), request)
+
+	assert.Equal(t, "snow", manuscript.Pages[2].Scene.Weather)
+}

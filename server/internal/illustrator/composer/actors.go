@@ -2,11 +2,13 @@ package composer
 
 import (
 	"cmp"
+	"slices"
 
 	"lullaleaf/server/internal/book"
 	"lullaleaf/server/internal/illustrator/figure"
 	"lullaleaf/server/internal/illustrator/kit"
 	"lullaleaf/server/internal/illustrator/stage"
+	"lullaleaf/server/internal/raster"
 )
 
 // The depth range of the ground, in stage units.
@@ -60,7 +62,7 @@ func (c *cast) newPersonActor(sprite figure.Sprite) *stage.Actor {
 	return &stage.Actor{
 		Sprite: sprite, HasShadow: true, Levels: stage.NewLevels(backY, frontY, -30, depthWeight),
 		Scales: []float64{0.98 * scale, 0.92 * scale, 0.86 * scale}, Directions: bothDirections,
-		OcclusionWeight: 2, FeetWeight: feetWeight, SideOverflow: 0.04,
+		OcclusionWeight: 2, FeetWeight: 1.6 * feetWeight, SideOverflow: 0.04,
 	}
 }
 
@@ -74,6 +76,7 @@ func (c *cast) newSeatActor(sprite figure.Sprite) *stage.Actor {
 		actor.TopOverflow = 0.12
 		if isInFlight(c.scene) {
 			actor.Levels, actor.HasShadow = []stage.Level{{Y: -135}}, false
+			actor.Sprite.Clearance = &raster.Rect{Left: -220, Right: 220, Bottom: 200}
 		}
 	}
 	return actor
@@ -89,21 +92,24 @@ func isAtAltitude(setting kit.Setting, scene book.Scene) bool {
 	return isInFlight(scene) && len(scene.People)+len(scene.Extras) == 0 && !setting.IsIndoor && !setting.HasOwnSky
 }
 
-// restrictLevelsBesideSeat keeps every actor on the ground off the track of the train, and out of the
-// water around the boat.
-func (c *cast) restrictLevelsBesideSeat() {
-	var levels []stage.Level
-	switch c.scene.Seat {
-	case seatBoat:
-		levels = stage.NewLevels(45, 75, 45, depthWeight)
-	case seatTrain:
-		levels = stage.NewLevels(90, 120, 90, depthWeight)
-	default:
-		return
-	}
+func hasWave(scene book.Scene) bool {
+	return slices.ContainsFunc(scene.Figures, func(entry book.Figure) bool { return entry.Prop == waveProp })
+}
+
+// restrictLevels keeps every actor on the ground off the track of the train, and out of the water
+// around the boat. It also keeps characters in front of a wave.
+func (c *cast) restrictLevels() {
 	for _, actor := range c.actors {
-		if actor != c.child && actor.Layer != stage.LayerAirborne {
-			actor.Levels = levels
+		if actor == c.child || actor.Layer == stage.LayerAirborne {
+			continue
+		}
+		switch {
+		case c.scene.Seat == seatBoat:
+			actor.Levels = stage.NewLevels(45, 75, 45, depthWeight)
+		case c.scene.Seat == seatTrain:
+			actor.Levels = stage.NewLevels(90, 120, 90, depthWeight)
+		case hasWave(c.scene) && len(actor.Sprite.Faces) > 0:
+			actor.Levels = stage.NewLevels(-30, frontY, 30, depthWeight)
 		}
 	}
 }

@@ -81,5 +81,5 @@ func TestPersonGrandmaAndWordKiteAreBothInThePictures(t *testing.T) {
 		pictures = append(pictures, composePage(t, manuscript.CharacterSheet, written.Scene).Drawing...)
 	}
 
-	assert.Empty(t, picturetest.ListMissingParts(t, pictures, "people/heads/elder", "people/hair/bun.front", "props/kite"))
+	assert.Empty(t, picturetest.ListMissingParts(t, pictures, "people/heads/elder", "people/hair/bun.front", "props/kite-tied"))
 }

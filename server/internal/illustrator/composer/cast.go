@@ -18,17 +18,20 @@ type cast struct {
 	parts   *kit.PartReader
 	builder figure.Builder
 	sheet   book.CharacterSheet
-	// scene loses each figure and person that becomes part of the child's sprite.
+	// scene loses each figure and person that becomes part of another sprite.
 	scene  book.Scene
 	actors []*stage.Actor
 	rules  []stage.Rule
 	child  *stage.Actor
+	// lapBaby is the plot's baby when it sits on the helper's lap, or nil.
+	lapBaby *figure.Sprite
 }
 
 func buildCast(parts *kit.PartReader, sheet book.CharacterSheet, scene book.Scene) *cast {
 	scene.Figures, scene.People = slices.Clone(scene.Figures), slices.Clone(scene.People)
 	c := &cast{parts: parts, builder: figure.NewBuilder(parts), sheet: sheet, scene: scene}
 	c.child = c.buildChildActor()
+	c.lapBaby = c.extractLapBaby()
 	c.addFigures()
 	for _, person := range c.scene.People {
 		c.addPerson(person)
@@ -36,8 +39,28 @@ func buildCast(parts *kit.PartReader, sheet book.CharacterSheet, scene book.Scen
 	for _, extra := range c.scene.Extras {
 		c.addExtra(extra)
 	}
-	c.restrictLevelsBesideSeat()
+	c.restrictLevels()
+	c.addClearanceRules()
 	return c
+}
+
+// addClearanceRules prevents an offered prop or a flying seat from appearing to rest on another figure.
+func (c *cast) addClearanceRules() {
+	for _, holder := range c.actors {
+		for _, other := range c.actors {
+			if holder.Sprite.Clearance != nil && other != holder && other.Layer == stage.LayerStanding {
+				c.rules = append(c.rules, stage.NewClearanceRule(other, holder, c.getClearanceWeight(other)))
+			}
+		}
+	}
+}
+
+// getClearanceWeight is low for a prop under an offered one, such as flowers under a watering can.
+func (c *cast) getClearanceWeight(actor *stage.Actor) float64 {
+	if len(actor.Sprite.Faces) == 0 && !isInFlight(c.scene) {
+		return 1
+	}
+	return 3
 }
 
 func findRoleIndex(figures []book.Figure, role book.Role) int {
@@ -67,6 +90,11 @@ func (c *cast) addFigures() {
 		if targetIndex := findHoverTargetIndex(c.scene.Figures, index); targetIndex >= 0 {
 			actor.Directions = c.actors[targetIndex].Directions
 			c.rules = append(c.rules, stage.NewHoverRule(actor, c.actors[targetIndex]))
+			continue
+		}
+		if c.scene.Figures[index].Prop == puddleProp && len(row) > 0 && c.scene.Seat == "" {
+			actor.Sprite.Details, actor.OcclusionWeight, actor.FeetWeight = nil, 0, 0
+			c.rules = append(c.rules, stage.NewUnderfootRule(actor, row[len(row)-1]))
 			continue
 		}
 		if len(row) > 0 {
@@ -140,7 +168,7 @@ func (c *cast) buildCharacterSprite(entry book.Figure) figure.Sprite {
 
 func (c *cast) addExtra(extra book.Figure) {
 	if extra.Prop != "" {
-		c.actors = append(c.actors, c.newSecondaryPropActor(extra.Prop))
+		c.actors = append(c.actors, c.newUnattendedPropActor(extra.Prop))
 		return
 	}
 	actor := newCharacterActor(c.buildCharacterSprite(extra))

@@ -3,6 +3,7 @@ package composer
 import (
 	"lullaleaf/server/internal/book"
 	"lullaleaf/server/internal/illustrator/figure"
+	"lullaleaf/server/internal/illustrator/kit"
 	"lullaleaf/server/internal/illustrator/stage"
 )
 
@@ -21,6 +22,9 @@ func (c *cast) addPerson(person book.PersonFigure) {
 		groundProp, person.HeldProp = person.HeldProp, ""
 	}
 	actor := c.newPersonActor(c.buildPersonSprite(person))
+	if c.lapBaby != nil && person.PersonIndex == book.HelperIndex {
+		actor.Sprite = c.builder.BuildLap(c.buildHuman(person), *c.lapBaby)
+	}
 	if avatar.Animal != "" {
 		actor.Scales = petScales
 	} else if avatar.AgeGroup == book.AgeGroupBaby {
@@ -34,10 +38,22 @@ func (c *cast) addPerson(person book.PersonFigure) {
 	}
 	if groundProp != "" {
 		const distanceFromFace = 130
-		prop := c.newSecondaryPropActor(groundProp)
+		prop := c.newUnattendedPropActor(groundProp)
 		c.actors = append(c.actors, prop)
 		c.rules = append(c.rules, stage.NewOffsetRule(prop, actor, distanceFromFace, 0.5))
 	}
+}
+
+// extractLapBaby removes the plot's baby from the scene when the helper is a sitting adult.
+func (c *cast) extractLapBaby() *figure.Sprite {
+	for _, person := range c.scene.People {
+		avatar := c.sheet.People[person.PersonIndex]
+		isAdult := avatar.Animal == "" && kit.GetBodyType(avatar.AgeGroup) == book.AgeGroupAdult
+		if isAdult && person.PersonIndex == book.HelperIndex && person.Pose == "sit" {
+			return c.extractFigure(book.RoleBaby)
+		}
+	}
+	return nil
 }
 
 // getAttentionWeight returns the cost of the child facing away from person.
@@ -73,14 +89,24 @@ func (c *cast) buildHuman(person book.PersonFigure) figure.Person {
 	return human
 }
 
-// buildPlotBaby returns a baby with the child's skin tone and hair color, in an outfit of another color.
-func (c *cast) buildPlotBaby(mood string) figure.Person {
+// selectBabyAvatar returns the first familiar baby, or else one with the child's skin tone and hair
+// color, in an outfit of another color.
+func (c *cast) selectBabyAvatar() book.Avatar {
+	for _, person := range c.sheet.People {
+		if person.Animal == "" && person.AgeGroup == book.AgeGroupBaby {
+			return person
+		}
+	}
 	avatar := c.sheet.Child
 	avatar.AgeGroup, avatar.OutfitColor = book.AgeGroupBaby, "yellow"
 	if c.sheet.Child.OutfitColor == avatar.OutfitColor {
 		avatar.OutfitColor = "teal"
 	}
-	baby := figure.Person{Avatar: c.parts.FitAvatar(avatar), Pose: "sit", Expression: babyExpressionByMood[mood]}
+	return c.parts.FitAvatar(avatar)
+}
+
+func (c *cast) buildPlotBaby(mood string) figure.Person {
+	baby := figure.Person{Avatar: c.selectBabyAvatar(), Pose: "sit", Expression: babyExpressionByMood[mood]}
 	if mood == "happy" {
 		baby.Pose = "wave"
 	}

@@ -23,6 +23,9 @@ import (
 	"lullaleaf/server/internal/writer/plot"
 )
 
+// standingChildHeight is in stage units, with short hair.
+const standingChildHeight = 558
+
 var familyCount = flag.Uint64("families", 1, "number of random families for each plot in the property test")
 
 func TestEveryPlotWithARandomFamilyHasSafeUncoveredFacesAndTheSameAvatarOnSixPages(t *testing.T) {
@@ -41,6 +44,9 @@ func TestEveryPlotWithARandomFamilyHasSafeUncoveredFacesAndTheSameAvatarOnSixPag
 
 					assertFacesAreSafeAndUncovered(t, page)
 					assertShowsAvatar(t, page, scene, sheet.Child)
+					if scene.Shot == "medium" && scene.Seat == "" {
+						assert.GreaterOrEqual(t, standingChildHeight*page.Layout.Camera.Scale, 620.0, "extras %v", scene.Extras)
+					}
 					t.Logf("%s shot at scale %.2f", scene.Shot, page.Layout.Camera.Scale)
 				})
 			}

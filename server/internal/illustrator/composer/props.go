@@ -1,13 +1,9 @@
 package composer
 
 import (
-	"cmp"
-	"math"
 	"slices"
 
-	"lullaleaf/server/internal/illustrator/figure"
 	"lullaleaf/server/internal/illustrator/stage"
-	"lullaleaf/server/internal/raster"
 )
 
 const (
@@ -19,6 +15,9 @@ const (
 	secondaryScale   = 0.85
 	// waveProp brings the figures to the water's edge.
 	waveProp = "sea-wave"
+	// puddleProp lies under the figure that is listed before it.
+	puddleProp = "puddle"
+	splashProp = "water-splash"
 )
 
 var (
@@ -27,52 +26,55 @@ var (
 	// shadowlessProps are too low or not solid enough to cast a shadow.
 	shadowlessProps = []string{"shadow-giant", "paint-spilled", "scarf", waveProp}
 	// hoveringProps float above an animal that is listed next to them.
-	hoveringProps = []string{"rain-cloud", "bubbles", "smoke-puff"}
-	// scaleByProp corrects the props whose size in the kit looks wrong on the ground beside a child.
-	scaleByProp = map[string]float64{
-		"carrot": 0.7, "crayon": 0.7, "ice-cream": 0.7, "letter": 0.7, "milk": 0.75, "spoon": 0.7, "ticket": 0.7,
-		"toothbrush": 0.7, "whistle": 0.7, "kite-grounded": 0.85, "snow-pile": 1.4,
-	}
+	hoveringProps = []string{"rain-cloud", "bubbles", "smoke-puff", splashProp}
+	// heapProps stay recognizable when the page's edge or a figure hides a part of them.
+	heapProps = []string{"bush", "snow-pile"}
 )
 
-// buildUnheldProp returns the prop as it looks when nobody holds it.
-func (c *cast) buildUnheldProp(propID string) figure.Sprite {
-	sprite := c.builder.BuildProp(propID)
-	if propID == "umbrella" {
-		// It rests on its handle and the rim of its canopy.
-		tilted := sprite.Transform(raster.Identity.Rotate(-58*math.Pi/180).Scale(0.7, 0.7))
-		bounds := tilted.Drawing.Bounds()
-		return tilted.Transform(raster.Identity.Translate(-bounds.Center().X, -15))
-	}
-	if propID == "scarf" {
-		// Foreshortening lays it on the ground.
-		return figure.Sprite{Drawing: sprite.Drawing.Transform(raster.Identity.Scale(1, 0.42))}
-	}
-	scale := cmp.Or(scaleByProp[propID], 1)
-	return sprite.Transform(raster.Identity.Scale(scale, scale))
-}
-
 func (c *cast) newPropActor(propID string) *stage.Actor {
-	sprite := c.buildUnheldProp(propID)
+	sprite := c.builder.BuildUnheldProp(propID)
 	actor := &stage.Actor{
 		Sprite: sprite, HasShadow: !slices.Contains(shadowlessProps, propID), Levels: stage.NewLevels(-45, frontY, 30, depthWeight),
 		Scales: []float64{1, 0.92, 0.84}, Directions: []float64{stage.Right}, OcclusionWeight: 5, FeetWeight: 0.3,
 	}
 	switch height := sprite.Drawing.Bounds().Height(); {
+	case propID == splashProp && c.scene.Seat != "":
+		// It rises from behind the seat's rim.
+		actor.Layer, actor.HasShadow, actor.FeetWeight, actor.OcclusionWeight = stage.LayerAirborne, false, 0, 1
+		actor.Levels = stage.NewLevels(-405, -330, -330, altitudeWeight)
 	case c.parts.Props[propID].IsAirborne:
 		actor.Layer, actor.HasShadow, actor.FeetWeight = stage.LayerAirborne, false, feetWeight
 		actor.Levels = stage.NewLevels(-750, -240, -450, altitudeWeight)
+		if propID == "star-falling" {
+			actor.Levels = stage.NewLevels(-840, -750, -840, altitudeWeight)
+		}
 	case slices.Contains(flatProps, propID):
 		actor.Layer, actor.HasShadow, actor.OcclusionWeight = stage.LayerFlat, false, 3
 		actor.Levels = stage.NewLevels(0, frontY, frontY, depthWeight)
 	case height > minSceneryHeight || propID == waveProp:
 		actor.Levels, actor.OcclusionWeight, actor.SideOverflow = stage.NewLevels(backY, -45, -60, depthWeight), 1, 0.1
-	case propID == "bush":
+	case slices.Contains(heapProps, propID):
 		actor.SideOverflow, actor.OcclusionWeight = 0.35, 2
 	case height > minBulkyHeight:
 		actor.Levels, actor.OcclusionWeight = stage.NewLevels(backY, frontY, 0, depthWeight), 3.5
 	}
 	return actor
+}
+
+// newUnattendedPropActor returns an extra, or a prop that its owner cannot hold. A kite or a balloon
+// is tied to the ground.
+func (c *cast) newUnattendedPropActor(propID string) *stage.Actor {
+	switch {
+	case propID == "kite" && c.parts.Settings[c.scene.Setting].IsIndoor:
+		return c.newSecondaryPropActor("kite-grounded")
+	case propID == "kite" || propID == "balloon":
+		actor := c.newPropActor(propID + "-tied")
+		actor.Levels, actor.Directions = stage.NewLevels(-45, -30, -30, depthWeight), bothDirections
+		actor.OcclusionWeight, actor.FeetWeight, actor.SideOverflow = 5, feetWeight, 0
+		return actor
+	default:
+		return c.newSecondaryPropActor(propID)
+	}
 }
 
 // newSecondaryPropActor returns a prop that is not the subject of the page, at a size that is
@@ -87,5 +89,8 @@ func (c *cast) newSecondaryPropActor(propID string) *stage.Actor {
 		actor.OcclusionWeight = 5
 	}
 	actor.Scales = []float64{scale, 0.85 * scale}
+	if isScenery && scale == secondaryScale {
+		actor.Scales, actor.SideOverflow = append(actor.Scales, 0.7*scale), 0.3
+	}
 	return actor
 }

@@ -13,6 +13,8 @@ import (
 const (
 	defaultSettingGroundY = 1490
 	horizonY              = 880
+	// skylineY is above the hills and roofs of a setting.
+	skylineY = 700
 	// roomGlowOpacity fades the furniture behind the figures.
 	roomGlowOpacity = 0.3
 )
@@ -23,7 +25,9 @@ var (
 	// skyParallaxBySky is the share of the horizon's movement that a sky with low features follows.
 	skyParallaxBySky = map[string]float64{"sunset": 1, "morning": 0.8, "dusk": 0.6, "night": 0.2}
 
-	roomGlowColorByVariant = map[string]raster.Color{"day": {R: 0xff, G: 0xf8, B: 0xe4}, "night": {R: 0xff, G: 0xc8, B: 0x88}}
+	snowRamp = kit.Ramp{{R: 0x30, G: 0x50, B: 0x88}, {R: 0x88, G: 0xa8, B: 0xd4}, {R: 0xe4, G: 0xee, B: 0xfc}, {R: 0xff, G: 0xff, B: 0xff}}
+
+	roomGlowColorByVariant = map[string]raster.Color{"day": {R: 0xff, G: 0xf8, B: 0xe4}, "night": {R: 0xff, G: 0xc4, B: 0xc0}}
 )
 
 // drawScenery returns everything that is painted behind the figures, and the lighting for them.
@@ -53,6 +57,9 @@ func drawOutdoors(parts *kit.PartReader, scene book.Scene, page Page, toPage ras
 		// The sky moves up with a raised horizon, and a lowered one enlarges it.
 		offsetY, zoom := min(0, pageHorizonY-horizonY)*skyParallaxBySky[scene.Sky], max(1, pageHorizonY/horizonY)
 		sky = parts.ReadPart("outdoors/skies/" + scene.Sky).Transform(mirror.Translate(stage.Page.Center().X*(1-zoom), offsetY).Scale(zoom, zoom))
+		if scene.Weather == "snow" {
+			setting = setting.MapColors(applySnowCover)
+		}
 		setting = setting.MapColors(lighting.Setting.Apply)
 	}
 	glow, weather := drawGlow(page, lighting.Glow.Color, lighting.Glow.Opacity), drawWeather(parts, scene.Weather, page.Layout)
@@ -60,6 +67,13 @@ func drawOutdoors(parts *kit.PartReader, scene book.Scene, page Page, toPage ras
 		return slices.Concat(sky, weather, setting, glow)
 	}
 	return slices.Concat(sky, setting, glow, weather)
+}
+
+// applySnowCover whitens the yellowish greens of grass and leaves. The bluish green of a pine stays.
+func applySnowCover(color raster.Color) raster.Color {
+	red, green, blue := float64(color.R), float64(color.G), float64(color.B)
+	amount := min(max(0, min((green-red+6)/14, (green-blue-4)/16)), 0.92)
+	return color.Mix(snowRamp.MapColor(color), amount)
 }
 
 // drawGlow returns a halo that separates the child's hair from the background, and light on the ground.
@@ -98,14 +112,13 @@ func computeMirrorMatrix(seed uint32) raster.Matrix {
 // computeSettingMatrix zooms, pans and mirrors the setting. It covers the page, with its ground under the figures.
 func computeSettingMatrix(setting kit.Setting, scene book.Scene, camera stage.Camera) raster.Matrix {
 	settingY := cmp.Or(setting.GroundY, defaultSettingGroundY)
-	hasWave := slices.ContainsFunc(scene.Figures, func(entry book.Figure) bool { return entry.Prop == waveProp })
-	if scene.Seat == seatBoat || hasWave {
+	if scene.Seat == seatBoat || hasWave(scene) {
 		settingY = cmp.Or(setting.ShoreY, settingY)
 	}
 	pageY, height, centerX := camera.Origin.Y, stage.Page.Height(), stage.Page.Center().X
 	zoom := max(shotByID[scene.Shot].settingZoom, pageY/settingY, (height-pageY)/(height-settingY))
 	if isAtAltitude(setting, scene) {
-		zoom, settingY = shotByID[scene.Shot].settingZoom, horizonY
+		zoom, settingY = shotByID[scene.Shot].settingZoom, skylineY
 	}
 	pan := settingPans[int(scene.Seed)%len(settingPans)] * centerX * (zoom - 1)
 	return computeMirrorMatrix(scene.Seed).Translate(centerX+pan, pageY).Scale(zoom, zoom).Translate(-centerX, -settingY)

@@ -33,7 +33,7 @@ func validateStructure(artKit *kit.Kit, scene book.Scene) error {
 	if childCount != 1 {
 		errs = append(errs, fmt.Errorf("figures has %d entries with role child: it needs exactly 1", childCount))
 	}
-	if pose := FindChild(scene).Pose; scene.Seat != "" && isContactPose(pose) {
+	if pose := FindChild(scene).Pose; scene.Seat != "" && (isContactPose(pose) || pose == figure.PoseRide) {
 		errs = append(errs, fmt.Errorf("pose %q is not possible in seat %q: remove the seat or change the pose", pose, scene.Seat))
 	}
 	for index, person := range scene.People {
@@ -83,6 +83,9 @@ func validateChild(artKit *kit.Kit, entry book.Figure) error {
 		kit.ValidateID("expression", entry.Expression, artKit.Expressions),
 		validateOptionalID("heldProp", entry.HeldProp, kit.ListIDs(artKit.Props)),
 	)
+	if entry.Pose == figure.PoseRide && entry.HeldProp != figure.RiddenProp {
+		return fmt.Errorf("pose %q needs heldProp %q", entry.Pose, figure.RiddenProp)
+	}
 	if err != nil || entry.HeldProp == "" {
 		return err
 	}

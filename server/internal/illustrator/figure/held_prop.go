@@ -10,9 +10,13 @@ import (
 
 const (
 	// These ratios enlarge a prop beyond the pose's maxSize, to be legible on a phone.
-	carriedSizeRatio = 1.35
-	offeredSizeRatio = 1.7
-	// maxGrippedSize limits a prop in one hand, unless it is in tiltByFullSizeProp.
+	anchorWidthRatio  = 1.35
+	anchorHeightRatio = 1.15
+	offeredSizeRatio  = 1.7
+	// heldSizeRatio is the share of its size on the ground that a held prop keeps, up to maxCarriedSize.
+	heldSizeRatio  = 0.9
+	maxCarriedSize = 290
+	// maxGrippedSize limits a prop in one hand, unless it is in tiltByFullSizeProp or at arm's length.
 	maxGrippedSize = 150
 	// overheadUmbrellaTilt puts the canopy over the holder's own head, in degrees.
 	overheadUmbrellaTilt = -13
@@ -27,16 +31,21 @@ var tiltByFullSizeProp = map[string]float64{
 // propsWithFace are lifted to the cheek in a hug, so that the near hand is not on their face.
 var propsWithFace = []string{"teddy", "doll", "rubber-duck", "star", "star-dim"}
 
-// drapedProps hang over an offering hand.
-var drapedProps = []string{"scarf", "blanket"}
+// hangingProps hang from an offering hand by their grip anchor.
+var hangingProps = []string{
+	"scarf", "blanket", "basket-empty", "basket-full", "bucket", "backpack", "suitcase", "watering-can", "spade",
+}
 
 // headwear describes a worn prop: its scale, and how far it overlaps the hair.
 type headwear struct{ scale, overlap float64 }
 
 var headwearByProp = map[string]headwear{"crown": {scale: 0.85, overlap: 34}, "hat": {scale: 1.3, overlap: 84}}
 
-// CanHold reports whether person.HeldProp can be carried, gripped or worn in person.Pose.
+// CanHold reports whether person.HeldProp can be carried, gripped, worn or ridden in person.Pose.
 func (b Builder) CanHold(person Person) bool {
+	if person.Pose == PoseRide {
+		return person.HeldProp == RiddenProp
+	}
 	pose := b.getPose(person)
 	_, isHeadwear := headwearByProp[person.HeldProp]
 	return pose.Prop != nil || isHeadwear || (pose.HandAnchor != nil && b.parts.Props[person.HeldProp].GripAnchor != nil)
@@ -62,13 +71,15 @@ func (b Builder) buildHeldProp(person Person) Sprite {
 	_, isHeadwear := headwearByProp[person.HeldProp]
 	switch {
 	case pose.Prop != nil && isFullSize:
-		return b.buildGrippedProp(person, raster.Point{X: pose.Prop.X, Y: pose.Prop.Y + 0.3*pose.Prop.MaxSize})
+		return b.buildGrippedProp(person, getOfferingHand(*pose.Prop))
 	case person.Pose == "hug" && slices.Contains(propsWithFace, person.HeldProp):
-		return fitCarriedProp(b.BuildProp(person.HeldProp), *pose.Prop).Transform(raster.Identity.Translate(46, -52))
+		return fitPropToAnchor(b.BuildProp(person.HeldProp), *pose.Prop).Transform(raster.Identity.Translate(46, -52))
 	case person.Pose == "offer":
-		return fitOfferedProp(b.BuildProp(person.HeldProp), *pose.Prop, slices.Contains(drapedProps, person.HeldProp))
+		return b.buildOfferedProp(person.HeldProp, *pose.Prop)
+	case person.Pose == "hold":
+		return b.buildCarriedProp(person.HeldProp, *pose.Prop)
 	case pose.Prop != nil:
-		return fitCarriedProp(b.BuildProp(person.HeldProp), *pose.Prop)
+		return fitPropToAnchor(b.BuildProp(person.HeldProp), *pose.Prop)
 	case isHeadwear:
 		return b.buildHeadwear(person).Transform(pose.Head.Matrix())
 	default:
@@ -76,25 +87,45 @@ func (b Builder) buildHeldProp(person Person) Sprite {
 	}
 }
 
-// fitCarriedProp centers prop on anchor. The height limit is the tighter one, to keep the chin clear.
-func fitCarriedProp(prop Sprite, anchor kit.PropAnchor) Sprite {
+// fitPropToAnchor centers prop on anchor. The height limit is the tighter one, to keep the chin clear.
+func fitPropToAnchor(prop Sprite, anchor kit.PropAnchor) Sprite {
 	bounds := prop.Drawing.Bounds()
-	scale := min(1.1, carriedSizeRatio*anchor.MaxSize/bounds.Width(), 1.15*anchor.MaxSize/bounds.Height())
+	scale := min(1.1, anchorWidthRatio*anchor.MaxSize/bounds.Width(), anchorHeightRatio*anchor.MaxSize/bounds.Height())
 	center := bounds.Center()
 	return prop.Transform(raster.Identity.Translate(anchor.X, anchor.Y).Scale(scale, scale).Translate(-center.X, -center.Y))
 }
 
-// fitOfferedProp puts prop on the extended hand. It grows away from the face, so it can be larger
-// than a carried prop.
-func fitOfferedProp(prop Sprite, anchor kit.PropAnchor, isDraped bool) Sprite {
+// computeHeldScale keeps a prop near its size on the ground. One below maxGrippedSize is not shrunk.
+func computeHeldScale(propID string, bounds raster.Rect) float64 {
+	size, groundScale := max(bounds.Width(), bounds.Height()), getGroundScale(propID)
+	return min(groundScale, max(heldSizeRatio*groundScale, maxGrippedSize/size), maxCarriedSize/size)
+}
+
+// buildCarriedProp centers the prop on anchor. A tall one extends downwards, to keep the chin clear.
+func (b Builder) buildCarriedProp(propID string, anchor kit.PropAnchor) Sprite {
+	prop := b.BuildProp(propID)
 	bounds := prop.Drawing.Bounds()
-	scale := min(0.8, offeredSizeRatio*anchor.MaxSize/max(bounds.Width(), bounds.Height()))
-	centerX := anchor.X + max(0, scale*bounds.Width()-anchor.MaxSize)/2
-	bottom := anchor.Y + anchor.MaxSize/2
-	if isDraped {
-		bottom += 0.55 * scale * bounds.Height()
+	scale := computeHeldScale(propID, bounds)
+	top := anchor.Y - min(scale*bounds.Height(), anchorHeightRatio*anchor.MaxSize)/2
+	return prop.Transform(raster.Identity.Translate(anchor.X, top).Scale(scale, scale).Translate(-bounds.Center().X, -bounds.Top))
+}
+
+// buildOfferedProp puts the prop on the extended hand or hangs it there. It extends away from the face.
+func (b Builder) buildOfferedProp(propID string, anchor kit.PropAnchor) Sprite {
+	prop := b.BuildProp(propID)
+	bounds := prop.Drawing.Bounds()
+	scale := computeHeldScale(propID, bounds)
+	if slices.Contains(hangingProps, propID) {
+		hand, grip := getOfferingHand(anchor), b.parts.Props[propID].GripAnchor
+		return prop.Transform(raster.Identity.Translate(hand.X, hand.Y).Scale(scale, scale).Translate(-grip.X, -grip.Y))
 	}
-	return prop.Transform(raster.Identity.Translate(centerX, bottom).Scale(scale, scale).Translate(-bounds.Center().X, 0))
+	scale = min(scale, offeredSizeRatio*anchor.MaxSize/max(bounds.Width(), bounds.Height()))
+	centerX := anchor.X + max(0, scale*bounds.Width()-anchor.MaxSize)/3
+	return prop.Transform(raster.Identity.Translate(centerX, anchor.Y+anchor.MaxSize/2).Scale(scale, scale).Translate(-bounds.Center().X, 0))
+}
+
+func getOfferingHand(anchor kit.PropAnchor) raster.Point {
+	return raster.Point{X: anchor.X, Y: anchor.Y + 0.36*anchor.MaxSize}
 }
 
 // buildGrippedProp puts the grip anchor of person.HeldProp at hand.
@@ -102,7 +133,9 @@ func (b Builder) buildGrippedProp(person Person, hand raster.Point) Sprite {
 	prop := b.BuildProp(person.HeldProp)
 	tilt, isFullSize := tiltByFullSizeProp[person.HeldProp]
 	anchor := kit.Anchor{Point: hand, Scale: 1, Rotation: tilt}
-	if bounds := prop.Drawing.Bounds(); !isFullSize {
+	if bounds := prop.Drawing.Bounds(); !isFullSize && person.Pose == "point" {
+		anchor.Scale = computeHeldScale(person.HeldProp, bounds)
+	} else if !isFullSize {
 		anchor.Scale = min(1, maxGrippedSize/max(bounds.Width(), bounds.Height()))
 	}
 	isUmbrella := person.HeldProp == "umbrella"

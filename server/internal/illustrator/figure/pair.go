@@ -4,6 +4,7 @@ import (
 	"slices"
 
 	"lullaleaf/server/internal/book"
+	"lullaleaf/server/internal/illustrator/kit"
 	"lullaleaf/server/internal/raster"
 )
 
@@ -22,6 +23,8 @@ const (
 	cuddledFaceX         = 198
 	maxCuddledScale      = 0.95
 )
+
+var lapAnchor = kit.Anchor{Point: raster.Point{X: 56, Y: -62}, Scale: 0.74}
 
 // BuildPair returns child and partner in the contact pose child.Pose. The partner is a child, an
 // adult or an elder.
@@ -56,4 +59,12 @@ func (b Builder) BuildCuddle(child Person, partner Sprite) Sprite {
 		Drawing: slices.Concat(layers.hairBack, layers.body, partner.Drawing, layers.head, layers.bodyFront),
 		Faces:   []raster.Circle{layers.face, partner.Faces[0]},
 	}
+}
+
+// BuildLap returns adult, whose pose is sit, with baby on their lap.
+func (b Builder) BuildLap(adult Person, baby Sprite) Sprite {
+	sprite := b.BuildPerson(adult)
+	baby = baby.Transform(lapAnchor.Matrix())
+	sprite.Drawing, sprite.Faces = slices.Concat(sprite.Drawing, baby.Drawing), append(sprite.Faces, baby.Faces...)
+	return sprite
 }

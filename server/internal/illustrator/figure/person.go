@@ -9,6 +9,12 @@ import (
 	"lullaleaf/server/internal/raster"
 )
 
+// A child in PoseRide sits on the held prop, which must be RiddenProp.
+const (
+	PoseRide   = "ride"
+	RiddenProp = "tricycle"
+)
+
 // headFace covers the brows, eyes, cheeks and mouth, in the coordinates of a head part.
 var headFace = raster.Circle{Point: raster.Point{X: 12, Y: 14}, Radius: 96}
 
@@ -46,11 +52,22 @@ func (l personLayers) buildSprite(held Sprite) Sprite {
 
 // BuildPerson returns person with their held prop.
 func (b Builder) BuildPerson(person Person) Sprite {
-	if person.HeldProp != "" {
-		person.Pose = selectHoldingPose(person)
-		return b.buildLayers(person).buildSprite(b.buildHeldProp(person))
+	if person.HeldProp == "" {
+		return b.buildLayers(person).buildSprite(Sprite{Hand: b.getPose(person).HandAnchor})
 	}
-	return b.buildLayers(person).buildSprite(Sprite{Hand: b.getPose(person).HandAnchor})
+	if person.Pose == PoseRide {
+		vehicle, rider := b.BuildProp(person.HeldProp), b.buildLayers(person).buildSprite(Sprite{})
+		return Sprite{Drawing: slices.Concat(vehicle.Drawing, rider.Drawing), Faces: rider.Faces, Details: vehicle.Details}
+	}
+	person.Pose = selectHoldingPose(person)
+	held := b.buildHeldProp(person)
+	if person.Pose == "offer" && held.Shelter == nil {
+		const clearanceHeight = 60
+		clearance := held.Drawing.Bounds()
+		clearance.Top, clearance.Bottom = clearance.Bottom-2*clearanceHeight, clearance.Bottom+clearanceHeight
+		held.Clearance = &clearance
+	}
+	return b.buildLayers(person).buildSprite(held)
 }
 
 func (b Builder) getPose(person Person) kit.Pose {

@@ -134,3 +134,28 @@ func TestNoHeldPropCoversTheEyesOrMouth(t *testing.T) {
 		}
 	}
 }
+
+func TestAHeldPropIsNearlyAsLargeAsOnTheGround(t *testing.T) {
+	t.Parallel()
+	builder := newTestBuilder(t)
+	for _, pose := range []string{"hold", "offer", "point"} {
+		for _, propID := range []string{"basket-full", "bucket", "watering-can", "scarf", "spade", "cookie"} {
+			child := newChild(pose)
+			child.HeldProp = propID
+
+			held := builder.buildHeldProp(child)
+
+			widthRatio := held.Drawing.Bounds().Width() / builder.BuildUnheldProp(propID).Drawing.Bounds().Width()
+			assert.InDelta(t, 0.9, widthRatio, 0.13, "%s in pose %s", propID, pose)
+		}
+	}
+}
+
+func TestTheCookieThatAnimalsShareHasNoChocolateChips(t *testing.T) {
+	t.Parallel()
+	middle := raster.Circle{Point: raster.Point{Y: -58}, Radius: 48}
+
+	pixels := picturetest.SamplePixels(newTestBuilder(t).BuildProp("cookie").Drawing, middle)
+
+	assert.Greater(t, picturetest.SortLumas(pixels)[0], 120.0)
+}

@@ -28,14 +28,14 @@ func (b Builder) BuildSeat(seatID string, child Person, companion *Sprite) Sprit
 	if seat.Child.IsHeadOnly {
 		sprite = b.buildHeadLayers(child).buildSprite(Sprite{}).Transform(seat.Child.Matrix())
 		if child.HeldProp != "" {
-			prop := fitCarriedProp(b.BuildProp(child.HeldProp), seat.Prop)
+			prop := fitPropToAnchor(b.BuildProp(child.HeldProp), seat.Prop)
 			aboveFront, sprite.Details = prop.Drawing, prop.Details
 		}
 	} else {
 		child.Pose = cmp.Or(uprightPoseByPose[child.Pose], child.Pose)
 		sprite = b.BuildPerson(child).Transform(seat.Child.Matrix())
 		torso := raster.Circle{Point: raster.Point{Y: -250}, Radius: 100}
-		sprite.Hand, sprite.Details = nil, append(sprite.Details, torso.Transform(seat.Child.Matrix()))
+		sprite.Hand, sprite.Clearance, sprite.Details = nil, nil, append(sprite.Details, torso.Transform(seat.Child.Matrix()))
 	}
 	if companion != nil {
 		occupant := companion.Transform(computeCompanionMatrix(seat, *companion))

@@ -20,6 +20,8 @@ type Sprite struct {
 	Hand *raster.Point
 	// Shelter is the region between a held umbrella's canopy and the ground, or nil.
 	Shelter *raster.Rect
+	// Clearance is the region in which another figure would appear to support a part of this one, or nil.
+	Clearance *raster.Rect
 }
 
 // Transform returns s mapped by matrix, which must scale both axes equally.
@@ -34,6 +36,9 @@ func (s Sprite) Transform(matrix raster.Matrix) Sprite {
 	}
 	if s.Shelter != nil {
 		result.Shelter = new(s.Shelter.Transform(matrix))
+	}
+	if s.Clearance != nil {
+		result.Clearance = new(s.Clearance.Transform(matrix))
 	}
 	return result
 }

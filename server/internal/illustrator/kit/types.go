@@ -66,16 +66,33 @@ type Seat struct {
 	BackdropBySetting map[string]string `json:"backdropBySetting"`
 }
 
+// Ramp is a gradient map: two or more evenly spaced colors, from the one for black to the one for white.
+type Ramp []raster.Color
+
+// MapColor returns the color of the ramp at the brightness of color.
+func (r Ramp) MapColor(color raster.Color) raster.Color {
+	position := color.Luma() / math.MaxUint8 * float64(len(r)-1)
+	index := min(int(position), len(r)-2)
+	return r[index].Mix(r[index+1], position-float64(index))
+}
+
 // Tint is a color transform that relights a drawing.
 type Tint struct {
 	Multiply      raster.Color `json:"multiply"`
 	Overlay       raster.Color `json:"overlay"`
 	OverlayAmount float64      `json:"overlayAmount"`
+	// Ramp gives shadows and highlights their own hues. A single overlay turns its complement gray.
+	Ramp       Ramp    `json:"ramp"`
+	RampAmount float64 `json:"rampAmount"`
 }
 
 // Apply returns color under the tint.
 func (t Tint) Apply(color raster.Color) raster.Color {
-	return color.Multiply(t.Multiply).Mix(t.Overlay, t.OverlayAmount)
+	tinted := color.Multiply(t.Multiply).Mix(t.Overlay, t.OverlayAmount)
+	if len(t.Ramp) == 0 {
+		return tinted
+	}
+	return tinted.Mix(t.Ramp.MapColor(color), t.RampAmount)
 }
 
 // Lighting holds the tints of one sky or room variant. A room variant has Figures only.

@@ -6,8 +6,8 @@ import "math"
 const (
 	zoomWeight = 4
 	// undersizeCost applies once, and undersizeWeight adds to zoomWeight, below Shot.MinScale.
-	undersizeCost   = 1.2
-	undersizeWeight = 9
+	undersizeCost   = 1.5
+	undersizeWeight = 14
 	shrinkWeight    = 1.4
 	// forbiddenCost exceeds the cost of any layout in which the actors stand apart in one row.
 	forbiddenCost = 1000

@@ -68,3 +68,22 @@ func NewTouchRule(subject, target *Actor, weight float64) Rule {
 		return cost
 	}}
 }
+
+// NewClearanceRule costs weight when subject spans the whole Clearance of target's sprite.
+func NewClearanceRule(subject, target *Actor, weight float64) Rule {
+	return Rule{subject, target, func(subject, target placement) float64 {
+		bounds, clearance := subject.bounds.Translate(subject.getOrigin()), target.sprite.Clearance.Translate(target.getOrigin())
+		if bounds.Top > clearance.Bottom {
+			return 0
+		}
+		return weight * max(0, min(bounds.Right, clearance.Right)-max(bounds.Left, clearance.Left)) / clearance.Width()
+	}}
+}
+
+// NewUnderfootRule keeps the flat subject centered under the feet of target.
+func NewUnderfootRule(subject, target *Actor) Rule {
+	const depthOffset = 3 * CellSize
+	return Rule{subject, target, func(subject, target placement) float64 {
+		return math.Hypot(subject.getOrigin().X-target.getOrigin().X, subject.getOrigin().Y-target.getOrigin().Y-depthOffset) / 70
+	}}
+}

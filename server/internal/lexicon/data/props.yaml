@@ -26,7 +26,7 @@
   hi-Latn: gu(d|r)iya, gudda
   ml-Latn: pa(a|)va, pa(a|)vak(k|)utt(i|y)
 - label: a kite
-  props: [kite, kite-torn, kite-grounded]
+  props: [kite, kite-torn, kite-grounded, kite-tied]
   en: kite, 🪁
   fr: cerf volant
   hi: पतंग
@@ -34,7 +34,7 @@
   hi-Latn: patang
   ml-Latn: pattam
 - label: a balloon
-  props: [balloon, balloon-distant]
+  props: [balloon, balloon-distant, balloon-tied]
   en: balloon, baloon, 🎈
   fr: baudruche, ballon (de baudruche|gonflable|d’anniversaire)
   hi: ग़ुब्बारा, बलून
@@ -686,7 +686,7 @@
 
 # Outdoors
 - label: a star
-  props: [star, star-dim]
+  props: [star, star-dim, star-falling]
   en: star, shooting star, twinkle, ⭐, 🌟
   fr: étoile, étoile filante
   hi: तारा, सितारा

@@ -136,8 +136,8 @@ institutionContexts: [about, and, at, for, from, like, of, preferred, to]
 
 # The words after which "home" is idiomatic. After any other, it is "the house".
 homeContexts:
-  [about, and, as, at, came, even, for, found, from, lay, like, near, of, pack, preferred, reach, reached,
+  [about, and, as, at, came, even, for, found, from, it’s, lay, like, near, of, pack, preferred, reach, reached,
    see, showed, spotted, still, that, there’s, to, towards]
 
 # The words after which "chez Mamie" is idiomatic. After any other, it is "la maison de Mamie".
-chezContexts: [après, comme, depuis, derrière, devant, loin, par, pour, vers]
+chezContexts: [après, c’est, comme, depuis, derrière, devant, loin, par, pour, vers]

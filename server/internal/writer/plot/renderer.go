@@ -69,9 +69,10 @@ func (c Creature) Oblique() string { return cmp.Or(c.ObliqueNoun, c.Noun) }
 // Renderer executes plot templates. It is safe for concurrent use.
 type Renderer struct {
 	vocabulary struct {
-		Creatures     map[string]map[book.Language]Creature `yaml:"creatures"`
-		MuteHPrefixes []string                              `yaml:"muteHPrefixes"`
-		BabySentences map[book.Language]BabySentences       `yaml:"babySentences"`
+		Creatures        map[string]map[book.Language]Creature `yaml:"creatures"`
+		MuteHPrefixes    []string                              `yaml:"muteHPrefixes"`
+		BabySentences    map[book.Language]BabySentences       `yaml:"babySentences"`
+		SettingSentences map[book.Language]string              `yaml:"settingSentences"`
 	}
 	places          placeVocabulary
 	placeFormsByKey map[placeNounKey]map[book.Language]string
@@ -98,6 +99,11 @@ func (r *Renderer) GetCreature(creatureID string, language book.Language) Creatu
 // GetBabySentences returns the templates of language.
 func (r *Renderer) GetBabySentences(language book.Language) BabySentences {
 	return r.vocabulary.BabySentences[language]
+}
+
+// GetSettingSentence returns the template that names the page's setting as .Item.
+func (r *Renderer) GetSettingSentence(language book.Language) string {
+	return r.vocabulary.SettingSentences[language]
 }
 
 // RenderText executes the template source. The strings in values are inserted unchanged, except that

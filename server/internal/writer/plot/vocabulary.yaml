@@ -87,3 +87,10 @@ babySentences:
   fr:
     naming: 'Bébé s’appelle {{.Item}}.'
     babbling: ['« Areu ! » fait {{.Item}}.', '« Ba ! » dit {{.Item}}.', 'Et {{.Item}} gazouille.']
+
+# A plot's place sentence is about somewhere else. This one is for a page whose setting is the place.
+settingSentences:
+  en: 'Look, it’s {{.Item}}!'
+  hi: 'देखो, यह तो {{.Item}} है!'
+  ml: 'നോക്കൂ, ഇതാണ് {{.Item}}!'
+  fr: 'Regarde, c’est {{.Item}} !'

@@ -3,6 +3,7 @@ moral: honesty
 themes: [school]
 companions: [duckling]
 helperCreatures: [elephant, bear]
+adultHelper: true
 settings: [classroom]
 
 scenes:

@@ -4,6 +4,7 @@ themes: [family]
 topics: [dentist]
 companions: [puppy, kitten]
 helperCreatures: [bear, elephant]
+adultHelper: true
 settings: [bathroom]
 
 scenes:

@@ -14,6 +14,7 @@ scenes:
     figures:
       - {role: companion, mood: surprised}
       - {role: child, pose: reach-up, expression: worried}
+      - {prop: star-falling}
   - sky: night
     shot: wide
     seat: rocket

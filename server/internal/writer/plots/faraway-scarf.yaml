@@ -4,6 +4,7 @@ themes: [family]
 topics: [missing-someone]
 companions: [kitten, puppy]
 helperCreatures: [bear, rabbit]
+adultHelper: true
 settings: [garden]
 
 scenes:

@@ -4,6 +4,7 @@ themes: [school]
 topics: [first-day]
 companions: [lion, rabbit, monkey, dinosaur]
 helperCreatures: [bear, elephant]
+adultHelper: true
 settings: [classroom]
 
 scenes:

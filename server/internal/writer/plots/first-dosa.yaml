@@ -4,6 +4,7 @@ themes: [family]
 topics: [cooking]
 companions: [kitten, puppy]
 helperCreatures: [bear, elephant]
+adultHelper: true
 settings: [kitchen]
 fixedWeather: true
 

@@ -4,7 +4,8 @@ themes: [animals, dragons, familiar_words]
 topics: [beach]
 fixedWeather: true
 companions: [dragon, puppy, elephant, dinosaur, lion]
-helperCreatures: [bear, duckling]
+helperCreatures: [bear]
+adultHelper: true
 settings: [beach]
 
 scenes:

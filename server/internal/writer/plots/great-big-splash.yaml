@@ -4,6 +4,7 @@ themes: [family, dragons, familiar_words]
 topics: [bath]
 companions: [dragon, kitten]
 helperCreatures: [bear, rabbit]
+adultHelper: true
 settings: [bathroom]
 
 scenes:
@@ -26,14 +27,14 @@ scenes:
     helper: {pose: stand, expression: thoughtful, mood: calm}
     figures:
       - {role: child, pose: offer, expression: worried, heldProp: rubber-duck}
-      - {prop: puddle}
       - {role: companion, mood: sad, facing: left}
+      - {prop: puddle}
   - sky: sunset
     shot: close
     figures:
       - {role: child, pose: shy, expression: sad}
-      - {prop: puddle}
       - {role: companion, mood: sad, facing: left}
+      - {prop: puddle}
   - sky: dusk
     shot: medium
     person: {pose: stand, expression: smile, mood: calm}

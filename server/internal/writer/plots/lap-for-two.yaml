@@ -4,14 +4,15 @@ themes: [family]
 topics: [new-baby]
 companions: []
 helperCreatures: [bear]
+adultHelper: true
 settings: [living-room, bedroom, garden]
 
 scenes:
   - sky: morning
     shot: medium
-    helper: {pose: sit, expression: smile, mood: calm}
+    helper: {pose: embrace, expression: smile, mood: calm}
     figures:
-      - {role: child, pose: sit, expression: content}
+      - {role: child, pose: embrace, expression: content}
       - {prop: book}
   - sky: afternoon
     shot: wide

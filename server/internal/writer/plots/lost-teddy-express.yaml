@@ -3,6 +3,7 @@ moral: kindness
 themes: [trains]
 companions: [lion, elephant, dinosaur]
 helperCreatures: [rabbit, monkey]
+adultHelper: true
 settings: [station]
 
 scenes:

@@ -4,6 +4,7 @@ themes: [family]
 topics: [moving]
 companions: [puppy, kitten]
 helperCreatures: [bear, elephant]
+adultHelper: true
 settings: [living-room, kitchen]
 
 scenes:

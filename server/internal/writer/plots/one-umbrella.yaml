@@ -20,8 +20,8 @@ scenes:
     shot: wide
     figures:
       - {role: child, pose: reach-up, expression: wonder, heldProp: umbrella}
-      - {prop: puddle}
       - {role: companion, mood: sad, facing: left}
+      - {prop: puddle}
   - sky: overcast
     weather: rain
     shot: medium

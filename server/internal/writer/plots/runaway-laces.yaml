@@ -3,6 +3,7 @@ moral: perseverance
 themes: [school]
 companions: [rabbit]
 helperCreatures: [bear, elephant]
+adultHelper: true
 settings: [classroom]
 
 scenes:

@@ -3,7 +3,8 @@ moral: courage
 themes: [family]
 topics: [doctor]
 companions: []
-helperCreatures: [rabbit, monkey]
+helperCreatures: [lion, rabbit]
+adultHelper: true
 settings: [living-room, garden, kitchen]
 
 scenes:

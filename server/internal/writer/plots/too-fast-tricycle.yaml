@@ -18,8 +18,7 @@ scenes:
     figures:
       - {prop: sandcastle-fallen}
       - {role: companion, mood: surprised}
-      - {role: child, pose: push, expression: happy}
-      - {prop: tricycle}
+      - {role: child, pose: ride, expression: happy, heldProp: tricycle}
   - sky: overcast
     shot: medium
     helper: {pose: stand, expression: thoughtful, mood: calm}
@@ -36,8 +35,7 @@ scenes:
     shot: wide
     person: {pose: walk, expression: smile, mood: walking}
     figures:
-      - {role: child, pose: push, expression: determined}
-      - {prop: tricycle}
+      - {role: child, pose: ride, expression: determined, heldProp: tricycle}
       - {prop: bucket}
       - {role: companion, mood: walking, facing: left}
   - sky: sunset

@@ -2,7 +2,8 @@ id: torn-page
 moral: apology
 themes: [school]
 companions: [monkey, rabbit, bear, elephant, lion]
-helperCreatures: [kitten, puppy]
+helperCreatures: [bear, elephant]
+adultHelper: true
 settings: [library, classroom]
 
 scenes:

@@ -4,6 +4,7 @@ themes: [trains]
 fixedWeather: true
 companions: [rabbit, puppy, monkey, kitten, duckling]
 helperCreatures: [bear, elephant]
+adultHelper: true
 settings: [train-carriage]
 
 scenes:
@@ -20,7 +21,7 @@ scenes:
     person: {pose: sit, expression: smile, mood: calm}
     figures:
       - {role: companion, mood: calm}
-      - {role: child, pose: point, expression: wonder}
+      - {role: child, pose: reach-up, expression: wonder}
   - sky: afternoon
     shot: close
     figures:
