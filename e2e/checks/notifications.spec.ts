@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { PostedNotification } from '../../dev/browser/notifier';
+import { closeApp } from '../support/device';
 import { test as baseTest, expect } from '../support/fixtures';
 import { getPicture } from '../support/reader';
 
@@ -21,10 +22,6 @@ const test = baseTest.extend<{ storyId: string }>({
     await provideFixture(storyId);
   },
 });
-
-function closeApp(page: Page) {
-  return page.goto('/metadata.json');
-}
 
 /** Returns the titles of the notifications that have been delivered by `timeMs`. */
 async function readDeliveredTitles(page: Page, timeMs = Date.now()) {

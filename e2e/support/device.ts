@@ -18,3 +18,8 @@ export async function waitForOfflineData(page: Page) {
     await expect.poll(() => readDeviceData(page)).toContain(`"queryKey":["${queryName}"]`);
   }
 }
+
+/** Leaves the app for a static file of the same origin, where its storage is still readable. */
+export function closeApp(page: Page) {
+  return page.goto('/metadata.json');
+}

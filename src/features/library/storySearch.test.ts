@@ -40,7 +40,7 @@ test.each([
 test.each([
   ['% as a wildcard', '%', 'A red kite.'],
   ['( as a group', '(kite)', 'A red kite.'],
-  ['. as any character', 'k.te', 'A red kite.'],
+  ['. as a wildcard', 'k.te', 'A red kite.'],
   ['a story that lacks one of the words', 'kite boat', 'A red kite.'],
   ['a Hindi word with another vowel', 'दिल', 'दाल'],
   ['half of a Malayalam vowel sign', 'പെ', 'പൊടി'],

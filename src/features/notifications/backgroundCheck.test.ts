@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { HttpResponse } from 'msw';
 
 import { getServices } from '@/core/services/registry';
+import { writeRecordFile, writeStoryIds } from '@/features/stories/storyFiles';
 import { buildStory, buildToken } from '@/testing/builders';
 import { apiState, disconnectApi, mockApi, mockEndpoint } from '@/testing/mockApi';
 
 import { checkWatchedStories } from './backgroundCheck';
-import { writeRecordFile, writeStoryIds } from '@/features/stories/storyFiles';
 
 const STORY_ID = 'watched-story';
 const TOKEN = buildToken();
