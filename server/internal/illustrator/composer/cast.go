@@ -40,27 +40,7 @@ func buildCast(parts *kit.PartReader, sheet book.CharacterSheet, scene book.Scen
 		c.addExtra(extra)
 	}
 	c.restrictLevels()
-	c.addClearanceRules()
 	return c
-}
-
-// addClearanceRules prevents an offered prop or a flying seat from appearing to rest on another figure.
-func (c *cast) addClearanceRules() {
-	for _, holder := range c.actors {
-		for _, other := range c.actors {
-			if holder.Sprite.Clearance != nil && other != holder && other.Layer == stage.LayerStanding {
-				c.rules = append(c.rules, stage.NewClearanceRule(other, holder, c.getClearanceWeight(other)))
-			}
-		}
-	}
-}
-
-// getClearanceWeight is low for a prop under an offered one, such as flowers under a watering can.
-func (c *cast) getClearanceWeight(actor *stage.Actor) float64 {
-	if len(actor.Sprite.Faces) == 0 && !isInFlight(c.scene) {
-		return 1
-	}
-	return 3
 }
 
 func findRoleIndex(figures []book.Figure, role book.Role) int {

@@ -44,7 +44,7 @@ func ComposePage(artKit *kit.Kit, sheet book.CharacterSheet, scene book.Scene) (
 	}
 	parts := artKit.NewPartReader()
 	cast := buildCast(parts, sheet, scene)
-	page := Page{Layout: stage.Arrange(cast.actors, cast.rules, shotByID[scene.Shot].Shot)}
+	page := Page{Layout: cast.arrangeActors()}
 	var shadows, figures raster.Drawing
 	for _, placed := range page.Layout.Actors {
 		if placed.Actor == cast.child {
