@@ -11,6 +11,7 @@ import {
   findChromiumPath,
   getDatabaseUrl,
 } from './e2e/support/environment';
+import type { Fixtures } from './e2e/support/fixtures';
 
 const runDirectory = path.join(tmpdir(), `lullaleaf-e2e-${APP_PORT}`);
 const serverBinary = path.join(runDirectory, 'dev-server');
@@ -22,7 +23,7 @@ const SCREENSHOT_VIEWPORTS = [
   { width: 430, height: 932 },
 ];
 
-export default defineConfig({
+export default defineConfig<Pick<Fixtures, 'fontScale'>>({
   outputDir: `test-results/${APP_PORT}`,
   fullyParallel: true,
   forbidOnly: true,
@@ -48,6 +49,7 @@ export default defineConfig({
       testDir: 'e2e/screens',
       use: { viewport, deviceScaleFactor: 2 },
     })),
+    { name: 'screens-large-text', testDir: 'e2e/screens', use: { fontScale: 2 } },
   ],
   webServer: [
     {

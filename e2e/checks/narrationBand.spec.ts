@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
-import { openBook, selectTextSize } from '../support/reader';
+import { openBook } from '../support/reader';
 
 const SCREEN = { width: 320, height: 568 };
 const LONGEST_TEXT = [...'മീരയ്ക്ക് എന്റെ പുള്ളിമുട്ട ഒരുപാട് ഇഷ്ടമായി. '.repeat(4)].slice(0, 160).join('');
@@ -43,11 +43,11 @@ longStoryTest(
 );
 
 longStoryTest.describe('160 Malayalam characters at 320×568 with 200% text', () => {
+  longStoryTest.use({ fontScale: 2 });
+
   longStoryTest.beforeEach(async ({ page, storyId }) => {
     await openBook(page, storyId);
-    // A browser has no system text size, so the style sheet doubles the narration instead.
-    await page.addStyleTag({ content: '[data-testid^=narration-band] [dir=auto] { zoom: 2 }' });
-    await selectTextSize(page, 'Large');
+
     await expect(page.getByTestId('narration-band-1')).toHaveCSS('opacity', '1');
   });
 
@@ -59,6 +59,8 @@ longStoryTest.describe('160 Malayalam characters at 320×568 with 200% text', ()
   });
 
   longStoryTest('the band can be hidden', async ({ page }) => {
+    await page.getByRole('button', { name: 'Text size' }).tap();
+
     await page.getByRole('button', { name: 'Hide the words' }).tap();
 
     await expect(page.getByTestId('narration-band-1').locator('..')).toHaveCSS('opacity', '0');

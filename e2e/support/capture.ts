@@ -4,7 +4,7 @@ import { expect, type Page, test } from '@playwright/test';
 /** Longer than the longest transition. */
 const SETTLE_DELAY_MS = 500;
 
-/** Saves screenshots/WIDTH/NAME.png, and checks the screen for WCAG A and AA violations. */
+/** Saves screenshots/PROJECT/NAME.png, and checks the screen for WCAG A and AA violations. */
 export async function captureScreen(page: Page, name: string) {
   await page.waitForFunction(() =>
     [...document.images].every(
@@ -17,7 +17,7 @@ export async function captureScreen(page: Page, name: string) {
   );
   await page.waitForTimeout(SETTLE_DELAY_MS);
   await page.screenshot({
-    path: `screenshots/${test.info().project.use.viewport!.width}/${name}.png`,
+    path: `screenshots/${test.info().project.name.replace('screens-', '')}/${name}.png`,
   });
 
   const { violations } = await new AxeBuilder({ page })

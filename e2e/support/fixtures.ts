@@ -7,7 +7,9 @@ import { API_URL } from './environment';
 
 const MIN_NOTCHED_PHONE_HEIGHT = 800;
 
-interface Fixtures {
+export interface Fixtures {
+  /** The system text size. */
+  fontScale: number;
   /** A new account, which the page is signed in to. */
   api: AccountApi;
   /** That account's child, Meera. */
@@ -22,14 +24,26 @@ async function emulateSafeArea(page: Page) {
   });
 }
 
+/** A browser has no system text size, so this replaces the constant that the build reports. */
+async function emulateFontScale(page: Page, fontScale: number) {
+  await page.context().route('**/_expo/static/js/**', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`);
+    await route.fulfill({ response, body });
+  });
+}
+
 export const test = baseTest.extend<Fixtures>({
-  page: async ({ page }, provideFixture) => {
+  fontScale: [1, { option: true }],
+
+  page: async ({ page, fontScale }, provideFixture) => {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await page
       .context()
       .addInitScript((url) => Object.assign(window, { lullaleafApiUrl: url }), API_URL);
     await emulateSafeArea(page);
+    if (fontScale !== 1) await emulateFontScale(page, fontScale);
     await provideFixture(page);
     baseTest.expect(uncaughtErrors).toEqual([]);
   },

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  useWindowDimensions,
+} from 'react-native';
 
 import {
   type ColorName,
@@ -18,6 +22,7 @@ interface TextProps extends NativeTextProps {
   color?: ColorName;
   fontSize?: number;
   isCentered?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** Sets each script in its own bundled font, because a phone falls back to system fonts only. */
@@ -27,20 +32,25 @@ export function Text({
   color = 'text',
   fontSize = textVariants[variant].fontSize,
   isCentered = false,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = textVariants[variant].maxFontScale,
   style,
   ...textProps
 }: TextProps): ReactNode {
-  const { families, maxFontScale } = textVariants[variant];
+  const { families } = textVariants[variant];
+  // The system scale is applied here, because Android scales the size and line height unequally.
+  const { fontScale } = useWindowDimensions();
+  const scaledSize = fontSize * (allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      allowFontScaling={false}
       {...textProps}
       style={[
         {
           color: colors[color],
           fontFamily: families.latin,
-          fontSize,
-          lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO),
+          fontSize: scaledSize,
+          lineHeight: Math.ceil(scaledSize * LINE_HEIGHT_RATIO),
           textAlign: isCentered ? 'center' : 'left',
         },
         style,
@@ -54,7 +64,7 @@ export function Text({
             key={index}
             style={{
               fontFamily: families[script],
-              fontSize: fontSize * fontSizeRatioByScript[script],
+              fontSize: scaledSize * fontSizeRatioByScript[script],
             }}
           >
             {text}

@@ -40,7 +40,7 @@ async function handleRequestError(error: AxiosError, requestToken: string | null
   const status = error.response?.status;
   // A proxy answers 502 to 504 for a server that is down.
   const isUnanswered = status === undefined || status >= HttpStatusCode.BadGateway;
- setIsServerReachable(!isUnanswered || getApiError(error) !== undefined);
+  setIsServerReachable(!isUnanswered || getApiError(error) !== undefined);
   const isCurrentToken = requestToken !== null && requestToken === useSessionStore.getState().token;
   if (status === HttpStatusCode.Unauthorized && isCurrentToken) {
     await clearSession();

@@ -12,6 +12,8 @@ export const useConnectivityStore = create<ConnectivityState>(() => ({
 
 export function setIsServerReachable(isServerReachable: boolean): void {
   useConnectivityStore.setState({ isServerReachable });
+  // An answer proves a connection, and Android does not report every return of one.
+  if (isServerReachable) useConnectivityStore.setState({ isDeviceConnected: true });
 }
 
 /** Returns true when the device has no network or the last request did not reach the server. */

@@ -12,7 +12,7 @@ const HEALTH_POLL_INTERVAL_MS = 3000;
 /** Keeps the offline state current, and makes queries refetch on reconnection and foregrounding. */
 export function useConnectivityMonitor(): void {
   const isDeviceConnected = useNetworkState().isConnected !== false;
-  const isServerReachable = useConnectivityStore((state) => state.isServerReachable);
+
   const isOffline = useIsOffline();
 
   useEffect(() => {
@@ -34,7 +34,7 @@ export function useConnectivityMonitor(): void {
   useQuery({
     queryKey: ['health'],
     queryFn: () => getHealth().then(() => null),
-    enabled: isDeviceConnected && !isServerReachable,
+    enabled: isOffline,
     refetchInterval: HEALTH_POLL_INTERVAL_MS,
     // Initial data delays the first poll, so that a request that always fails cannot loop.
     initialData: null,

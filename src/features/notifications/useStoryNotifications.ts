@@ -15,6 +15,7 @@ import {
 
 /** Matches the progress screen, the Reader and Goodnight. */
 const STORY_PATH_PATTERN = /^\/stories\/(?!new$)([^/]+)/;
+const SHEET_PATH_PATTERN = /\/(plans|pdf)$/;
 /** The screens that the progress screen and the Reader close to. */
 const PERMISSION_PATHS = ['/', '/library'];
 
@@ -77,8 +78,11 @@ function useNotificationPosting(pathname: string): void {
 
 function useNotificationTaps(pathname: string): void {
   const openTappedStory = useEffectEvent((storyId: string) => {
+    if (storyId === getStoryId(pathname)) return;
+    // iOS presents a route that is pushed over a sheet as another sheet.
+    const navigate = SHEET_PATH_PATTERN.test(pathname) ? router.replace : router.navigate;
     // The progress screen shows an unfinished or failed story, and redirects for a ready one.
-    if (storyId !== getStoryId(pathname)) router.navigate(`/stories/${storyId}/progress`);
+    navigate(`/stories/${storyId}/progress`);
   });
   useEffect(() => getServices().notifier.subscribeToTaps((id) => openTappedStory(id)), []);
 }

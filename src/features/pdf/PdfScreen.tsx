@@ -15,8 +15,8 @@ import { Button, ErrorBanner, layoutStyles, OfflineBanner, SheetPanel, Text } fr
 import { PdfPreview } from './PdfPreview';
 import { usePdfActionMutation, usePdfDownloadQuery } from './pdfQueries';
 
-/** iOS ignores a share sheet that is presented during a modal's transition. */
-const MODAL_TRANSITION_MS = 600;
+/** iOS ignores a share sheet that is presented during a modal transition. Replacing Plans takes two. */
+const MODAL_TRANSITION_MS = 1200;
 
 const PALETTES = {
   day: { title: 'text', detail: 'textSecondary', share: 'primary', print: 'secondary' },

@@ -49,7 +49,7 @@ export function BookPage({
   const { fontScale } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const { index } = page;
-  const { width, height } = layout.screen;
+  const { width } = layout.screen;
   const { scale, offsetX, offsetY } = zoom;
 
   // A later page is drawn over an earlier one, so only the later one has to fade.
@@ -90,13 +90,13 @@ export function BookPage({
           allowDownscaling={false}
           cachePolicy="none"
           loading="eager"
-          style={StyleSheet.absoluteFill}
+          style={styles.image}
         />
       </Animated.View>
       <Fade isVisible={isBedtimeLight} style={[StyleSheet.absoluteFill, styles.bedtimeTint]} />
       <Fade isVisible={isBandVisible} style={StyleSheet.absoluteFill}>
         <NarrationBand
-          key={[textSize, fontScale, width, height].join()}
+          key={[textSize, fontScale, width, layout.band.maxHeight].join()}
           page={page}
           language={language}
           layout={layout}
@@ -110,5 +110,6 @@ export function BookPage({
 const styles = StyleSheet.create({
   page: { overflow: 'hidden' },
   picture: { position: 'absolute' },
+  image: { flex: 1, pointerEvents: 'none' },
   bedtimeTint: { backgroundColor: colors.bedtimeTint },
 });

@@ -51,13 +51,14 @@ export function BookPager({
   onUnlock,
 }: BookPagerProps): ReactNode {
   const layout = usePageLayout();
+  const zoom = usePictureZoom(layout);
   const turning = usePageTurning({
     initialPageIndex: pageIndex,
+    zoomScale: zoom.values.scale,
     screenWidth: layout.screen.width,
     onPageChange,
     onFinish,
   });
-  const zoom = usePictureZoom(layout);
 
   // A locked book cannot be unzoomed, and a zoomed one cannot turn.
   const resetZoom = useEffectEvent(zoom.resetZoom);

@@ -9,7 +9,7 @@ import { Icon, Text } from '@/ui';
 import { PAGE_DOTS_HEIGHT, PageDots } from './PageDots';
 import type { PageLayout } from './pageLayout';
 import { useReaderPalette } from './readerPreferences';
-import { splitNarration } from './splitNarration';
+import { joinLastWords, splitNarration } from './splitNarration';
 
 const FONT_SIZES: Record<Language, number> = { en: 21, fr: 21, hi: 23, ml: 22 };
 const WORD_SPACE_RATIO = 0.36;
@@ -46,7 +46,8 @@ export function NarrationBand({
   );
   const { breakLevel, sizeRatio } = arrangements[arrangementIndex] ?? TEXT_ARRANGEMENTS[0];
   const fontSize = FONT_SIZES[language] * layout.typeScale * textScale * sizeRatio;
-  const columnGap = fontSize * WORD_SPACE_RATIO;
+  // Padding spaces the phrases: with `columnGap`, Yoga's rounding wraps rows that fit exactly.
+  const paddingHorizontal = (fontSize * WORD_SPACE_RATIO) / 2;
 
   function checkFit({ nativeEvent }: LayoutChangeEvent): void {
     if (nativeEvent.layout.height <= layout.band.maxHeight - spacing.md - PAGE_DOTS_HEIGHT) {
@@ -74,10 +75,10 @@ export function NarrationBand({
           accessible
           accessibilityLanguage={language}
           onLayout={checkFit}
-          style={[styles.wrappingRow, styles.text, { columnGap }]}
+          style={[styles.wrappingRow, styles.text]}
         >
           {splitNarration(page.text, breakLevel).map((phrases, groupIndex) => (
-            <View key={groupIndex} style={[styles.wrappingRow, { columnGap }]}>
+            <View key={groupIndex} style={styles.wrappingRow}>
               {phrases.map((phrase, index) => (
                 <Text
                   key={index}
@@ -85,9 +86,9 @@ export function NarrationBand({
                   fontSize={fontSize}
                   color={palette.narration}
                   isCentered
-                  style={styles.phrase}
+                  style={[styles.phrase, { paddingHorizontal }]}
                 >
-                  {phrase}
+                  {joinLastWords(phrase)}
                 </Text>
               ))}
             </View>
@@ -118,7 +119,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
   },
-  text: { paddingHorizontal: 14 },
+  text: { paddingHorizontal: 10 },
   phrase: { maxWidth: '100%' },
   scrollHint: { position: 'absolute', right: spacing.lg, bottom: 6 },
 });

@@ -71,7 +71,7 @@ export function OpenBook({ record }: { record: StoryRecord }): ReactNode {
         isLocked={mode === 'locked'}
         isBandVisible={isBandVisible && mode !== 'finished'}
         onPageChange={changePage}
-        onFinish={() => setMode('finished')}
+        onFinish={mode === 'locked' ? controls.showControls : () => setMode('finished')}
         onTap={controls.isVisible && mode !== 'locked' ? dismissControls : controls.showControls}
         onUnlock={unlockBook}
       />

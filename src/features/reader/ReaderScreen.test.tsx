@@ -146,6 +146,15 @@ describe('reading', () => {
     expect(screen.getByText(story.closingQuestion!)).toBeOnTheScreen();
   });
 
+  test('a locked book stays locked on a turn past page six', async () => {
+    const { user } = await openBook();
+    await user.press(screen.getByRole('button', { name: 'Touch lock' }));
+
+    await runPageAction('next', 6);
+
+    expect(screen.getByRole('button', { name: 'Press and hold to unlock' })).toBeOnTheScreen();
+  });
+
   test('Read again returns to page one', async () => {
     const { user } = await openBook();
     await runPageAction('next', 6);

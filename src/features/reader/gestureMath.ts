@@ -1,5 +1,8 @@
 import type { PageLayout } from './pageLayout';
 
+/** A pinch that ends below this scale returns to the whole picture. */
+export const MIN_ZOOMED_SCALE = 1.08;
+
 const MIN_TURN_DISTANCE = 20;
 const MIN_FLICK_VELOCITY = 250;
 

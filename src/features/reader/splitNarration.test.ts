@@ -1,4 +1,4 @@
-import { splitNarration } from './splitNarration';
+import { joinLastWords, splitNarration } from './splitNarration';
 
 test.each([
   ['English', 'Drip, drop. “Is it time?” Not yet!', ['Drip, drop.', '“Is it time?”', 'Not yet!']],
@@ -24,4 +24,8 @@ test('splits a sentence into its clauses', () => {
 
 test('does not split off a short last clause', () => {
   expect(splitNarration('Good night, Noor.', 'clause')).toEqual([['Good night, Noor.']]);
+});
+
+test('keeps a short last word with the word before it', () => {
+  expect(joinLastWords('It was the Great Fire Show.')).toBe('It was the Great Fire\u00A0Show.');
 });

@@ -13,3 +13,8 @@ export function splitNarration(text: string, breakLevel: BreakLevel): string[][]
     .split(SENTENCE_BOUNDARY)
     .map((sentence) => (breakLevel === 'clause' ? sentence.split(CLAUSE_BOUNDARY) : [sentence]));
 }
+
+/** Joins the last two words with a no-break space when they are short, so that neither wraps alone. */
+export function joinLastWords(phrase: string): string {
+  return phrase.replace(/( [^ ]{1,8}) ([^ ]{1,8})$/, '$1\u00A0$2');
+}

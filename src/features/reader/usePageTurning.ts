@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { PAGE_COUNT } from '@/features/stories/storyRecord';
 
 import { FIRST_PAGE_INDEX } from './bookmarks';
-import { getSwipeStep } from './gestureMath';
+import { getSwipeStep, MIN_ZOOMED_SCALE } from './gestureMath';
 import { PAGE_TURN_TIMING } from './settleAnimation';
 
 const SWIPE_ACTIVATION_DISTANCE = 8;
@@ -13,6 +13,7 @@ const SWIPE_ACTIVATION_DISTANCE = 8;
 interface PageTurningOptions {
   initialPageIndex: number;
   screenWidth: number;
+  zoomScale: SharedValue<number>;
   onPageChange: (pageIndex: number) => void;
   /** Called on a turn past the last page. */
   onFinish: () => void;
@@ -28,6 +29,7 @@ interface PageTurning {
 export function usePageTurning({
   initialPageIndex,
   screenWidth,
+  zoomScale,
   onPageChange,
   onFinish,
 }: PageTurningOptions): PageTurning {
@@ -46,10 +48,12 @@ export function usePageTurning({
     position.set(withTiming(targetIndex.get(), PAGE_TURN_TIMING));
   }
 
+  // iOS re-enables a recogniser that is disabled during a touch, so the callbacks check the zoom.
   const swipe = Gesture.Pan()
     .maxPointers(1)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .onChange(({ changeX }) => {
+      if (zoomScale.get() >= MIN_ZOOMED_SCALE) return;
       const minPosition = Math.max(targetIndex.get() - 1, FIRST_PAGE_INDEX);
       const maxPosition = Math.min(targetIndex.get() + 1, PAGE_COUNT);
       position.set(
@@ -57,7 +61,8 @@ export function usePageTurning({
       );
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
-      turnPage(isCompleted ? getSwipeStep(translationX, velocityX) : 0);
+      const canTurn = isCompleted && zoomScale.get() < MIN_ZOOMED_SCALE;
+      turnPage(canTurn ? getSwipeStep(translationX, velocityX) : 0);
     });
 
   return { position, turnPage, swipe };

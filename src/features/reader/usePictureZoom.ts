@@ -3,14 +3,18 @@ import { Gesture, type PanGesture, type PinchGesture } from 'react-native-gestur
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { alignPicturePoint, clampOffset, findPicturePoint, type Point } from './gestureMath';
+import {
+  alignPicturePoint,
+  clampOffset,
+  findPicturePoint,
+  MIN_ZOOMED_SCALE,
+  type Point,
+} from './gestureMath';
 import type { PageLayout } from './pageLayout';
 import { ZOOM_TIMING } from './settleAnimation';
 
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2;
-/** A pinch that ends below this scale returns to the whole picture. */
-const MIN_ZOOMED_SCALE = 1.08;
 
 const NO_OFFSET: Point = { x: 0, y: 0 };
 

@@ -15,6 +15,7 @@ import { Button, MessageScreen, TextButton, Wordmark } from '@/ui';
 import { STACK_OPTIONS } from './stackOptions';
 
 const NIGHT_OPTIONS = {
+  navigationBarHidden: true,
   animation: 'fade',
   contentStyle: { backgroundColor: colors.nightBackground },
 } as const;

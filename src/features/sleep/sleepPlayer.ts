@@ -8,6 +8,7 @@ import {
 import { DisplayableError } from '@/core/api/errors';
 import type { SleepSound } from '@/core/api/generated';
 import { registerAccountReset } from '@/core/session/accountData';
+import { useSessionStore } from '@/core/session/sessionStore';
 
 import { subscribeToHeadphonesDisconnect } from './modules/audio-output';
 import { usePlaybackStore, useSleepPreferences } from './sleepStore';
@@ -23,6 +24,10 @@ let player: AudioPlayer | undefined;
 let latestRequestId = 0;
 
 registerAccountReset(stopSound);
+// A 401 ends the session without erasing the account's data.
+useSessionStore.subscribe(({ token }) => {
+  if (token === null) stopSound();
+});
 subscribeToHeadphonesDisconnect(pauseSound);
 
 /** Keeps a running timer, and restarts one that is fading or has ended. */
