@@ -56,7 +56,9 @@ func (b Builder) BuildPerson(person Person) Sprite {
 		return b.buildLayers(person).buildSprite(Sprite{Hand: b.getPose(person).HandAnchor})
 	}
 	if person.Pose == PoseRide {
-		vehicle, rider := b.BuildProp(person.HeldProp), b.buildLayers(person).buildSprite(Sprite{})
+		const pedalHeight = 80
+		vehicle := b.BuildProp(person.HeldProp)
+		rider := b.buildLayers(person).buildSprite(Sprite{}).Transform(raster.Identity.Translate(0, -pedalHeight))
 		return Sprite{Drawing: slices.Concat(vehicle.Drawing, rider.Drawing), Faces: rider.Faces, Details: vehicle.Details}
 	}
 	person.Pose = selectHoldingPose(person)
