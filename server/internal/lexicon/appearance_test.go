@@ -52,6 +52,14 @@ func TestApplyAppearanceReadsTheDeepestSkinToneAndEachHairStyleInRed(t *testing.
 	}
 }
 
+func TestApplyAppearanceTakesTheColorOfTheFirstGarment(t *testing.T) {
+	t.Parallel()
+
+	actual, _ := loadLexicon(t).ApplyAppearance(buildChildAvatar(), "dark green t-shirt and blue shorts")
+
+	assert.Equal(t, "green", actual.OutfitColor)
+}
+
 func TestApplyAppearanceGivesEachAdjectiveToItsOwnNoun(t *testing.T) {
 	t.Parallel()
 	for note, expected := range map[string][]string{

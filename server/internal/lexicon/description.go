@@ -118,14 +118,15 @@ func (t traits) selectForNoun(noun nounKind) traits {
 	}
 }
 
-// mergeTraits lets the later word win, so that "dark red hair" is red.
+// mergeTraits lets the later word win, so that "dark red hair" is red. The first outfit color
+// wins, because it colors the top, which a note names before the trousers.
 func (t *traits) mergeTraits(later traits) {
 	t.SkinTone = cmp.Or(later.SkinTone, t.SkinTone)
 	t.HairColor = cmp.Or(later.HairColor, t.HairColor)
 	t.HairStyle = cmp.Or(later.HairStyle, t.HairStyle)
 	t.HairLength = cmp.Or(later.HairLength, t.HairLength)
 	t.IsCurly = t.IsCurly || later.IsCurly
-	t.OutfitColor = cmp.Or(later.OutfitColor, t.OutfitColor)
+	t.OutfitColor = cmp.Or(t.OutfitColor, later.OutfitColor)
 }
 
 // resolveHairStyle prefers a named style, then texture, then length.

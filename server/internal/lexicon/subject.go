@@ -2,6 +2,7 @@ package lexicon
 
 import (
 	"slices"
+	"strings"
 
 	"lullaleaf/server/internal/textnorm"
 )
@@ -42,6 +43,7 @@ type Mention struct {
 func (l *Lexicon) FindMentions(text string, names ...string) []Mention {
 	nameWords := textnorm.NewWordSet(names...)
 	tokens := l.subjects.parseText(text)
+	negateCreatureLists(text, tokens)
 	isUnknown := func(candidate token[Subject]) bool {
 		return (!candidate.IsListed || candidate.Value.function == functionUnknown) &&
 			!candidate.isNegated && !nameWords.ContainsAll(candidate.Text)
@@ -61,6 +63,31 @@ func (l *Lexicon) FindMentions(text string, names ...string) []Mention {
 		}
 	}
 	return mentions
+}
+
+// negateCreatureLists extends a negation over "no dogs, cats or lions" and "no dogs/cats". Other
+// subjects are ambiguous: "no rain, beach or forest" asks for a setting.
+func negateCreatureLists(text string, tokens []token[Subject]) {
+	isCreature := func(index int) bool {
+		return index < len(tokens) && tokens[index].Value.value != nil && tokens[index].Value.value.Creature != ""
+	}
+	isAlternativeCreature := func(index int) bool {
+		return isCreature(index) && tokens[index-1].Value.function == functionAlternative
+	}
+	for index := range tokens {
+		if !tokens[index].isNegated || !isCreature(index) || !isCreature(index+1) || tokens[index+1].isNegated {
+			continue
+		}
+		endIndex := index + 1
+		for isCreature(endIndex) {
+			endIndex++
+		}
+		if isAlternativeCreature(endIndex + 1) {
+			tokens[index+1].isNegated, tokens[endIndex+1].isNegated = true, true
+		} else if strings.HasPrefix(strings.TrimSpace(text[tokens[index].End:]), "/") {
+			tokens[index+1].isNegated = true
+		}
+	}
 }
 
 // GetTopicLabel returns the label of the first subject of topic, or "" for an unknown topic.

@@ -76,6 +76,15 @@ func TestFindMentionsHonorsNegation(t *testing.T) {
 	})
 }
 
+func TestFindMentionsNegatesAWholeListOfCreatures(t *testing.T) {
+	t.Parallel()
+	assertMentions(t, map[string][]string{
+		"no dogs, cats or lions": {"not a puppy", "not a kitten", "not a lion"},
+		"no dogs/cats":           {"not a puppy", "not a kitten"},
+		"no dogs, cats please":   {"not a puppy", "a kitten"},
+	})
+}
+
 func TestFindMentionsDoesNotReadADislikeAsANegation(t *testing.T) {
 	t.Parallel()
 	assertMentions(t, map[string][]string{
