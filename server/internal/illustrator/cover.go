@@ -21,6 +21,8 @@ const (
 	// narrowAspectRatio is the centered crop in which the app also shows a cover.
 	narrowAspectRatio = 2.0 / 3
 	coverMargin       = 45
+	// headHeightRatio is the height of the tallest hair above a face's center, in face radii.
+	headHeightRatio = 2.6
 )
 
 var coverMoods = []string{"happy", "calm", "walking", "surprised"}
@@ -65,7 +67,7 @@ func simplifyScene(scene book.Scene) book.Scene {
 	return scene
 }
 
-// computeCoverScore prefers a happy child with the companion and the story's object, and no crowd.
+// computeCoverScore prefers a happy child with the companion, the helper and the story's object, and no crowd.
 func computeCoverScore(scene book.Scene) int {
 	const maxUncrowdedCount = 3
 	score := coverScoreByExpression[composer.FindChild(scene).Expression]
@@ -75,15 +77,19 @@ func computeCoverScore(scene book.Scene) int {
 	if slices.ContainsFunc(scene.Figures, func(entry book.Figure) bool { return entry.Prop != "" || entry.HeldProp != "" }) {
 		score += 2
 	}
-	return score - 3*max(0, len(scene.Figures)+len(simplifyScene(scene).People)-maxUncrowdedCount)
+	helperCount := len(simplifyScene(scene).People)
+	return score + 4*helperCount - 3*max(0, len(scene.Figures)+helperCount-maxUncrowdedCount)
 }
 
 // computeCoverViewport returns the smallest region of page whose narrow crop holds the child and
-// every face and prop, limited to the width of the page.
+// every head and prop, limited to the width of the page.
 func computeCoverViewport(page composer.Page) raster.Rect {
 	subject := page.Child.Drawing.Bounds()
 	for _, placed := range page.Layout.Actors {
 		subject.Bottom = max(subject.Bottom, placed.Footprint.Bottom)
+		if len(placed.Sprite.Faces) > 0 {
+			subject.Top = min(subject.Top, placed.Sprite.Drawing.Bounds().Top)
+		}
 		for _, region := range slices.Concat(placed.Sprite.Faces, placed.Sprite.Details) {
 			subject = subject.Union(region.Bounds().Expand(region.Radius / 4))
 		}
@@ -92,7 +98,13 @@ func computeCoverViewport(page composer.Page) raster.Rect {
 	height := min(max(subject.Height(), subject.Width()/narrowAspectRatio), stage.Page.Width()/coverAspectRatio)
 	width := height * coverAspectRatio
 	left := min(max(subject.Center().X-width/2, 0), stage.Page.Right-width)
-	// Most of the spare height goes above the subject, where the setting is.
+	// Most of the spare height goes above the subject, where the setting is. A subject that is too
+	// tall loses its feet, and never a head.
 	top := subject.Top - 0.7*(height-subject.Height())
+	for _, placed := range page.Layout.Actors {
+		for _, face := range placed.Sprite.Faces {
+			top = min(top, max(subject.Top, face.Y-headHeightRatio*face.Radius))
+		}
+	}
 	return raster.Rect{Left: left, Top: top, Right: left + width, Bottom: top + height}
 }

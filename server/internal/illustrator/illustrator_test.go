@@ -125,6 +125,34 @@ func TestCoverIsCroppedOnTheChildAlsoAt2By3(t *testing.T) {
 	assert.True(t, viewport.Contains(page.Child.Drawing.Bounds()))
 }
 
+func TestCoverPrefersAPageWithTheHelper(t *testing.T) {
+	t.Parallel()
+	expected := newScene("smile")
+	expected.People = []book.PersonFigure{{Pose: "stand", Expression: "smile", Mood: "calm"}}
+
+	actual := selectCoverScene([]book.Scene{newScene("happy"), expected})
+
+	assert.Equal(t, expected, actual)
+}
+
+func TestCoverHoldsTheWholeHeadOfAStandingAdult(t *testing.T) {
+	t.Parallel()
+	artKit, scene := newIllustrator(t).kit, newScene("happy")
+	scene.People = []book.PersonFigure{{Pose: "stand", Expression: "smile", Mood: "calm"}}
+	for seed := range uint64(8) {
+		family := sheet
+		family.People = []book.Avatar{randomfamily.New(artKit, seed).GenerateAvatar(book.AgeGroupAdult)}
+		page, err := composer.ComposePage(artKit, family, simplifyScene(scene))
+		require.NoError(t, err)
+
+		viewport := computeCoverViewport(page)
+
+		for _, placed := range page.Layout.Actors {
+			assert.Less(t, viewport.Top, placed.Sprite.Drawing.Bounds().Top)
+		}
+	}
+}
+
 func TestDrawPortraitReturnsATransparentPNGForEveryAgeGroupAndAnimals(t *testing.T) {
 	t.Parallel()
 	illustrator := newIllustrator(t)

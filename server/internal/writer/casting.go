@@ -10,6 +10,9 @@ import (
 	"lullaleaf/server/internal/writer/plot"
 )
 
+// familiarHelperPageCount is the number of pages that show a familiar helper, where the plot has room.
+const familiarHelperPageCount = 3
+
 // castPeople returns the people of the story in the order of CharacterSheet.People: the helper first,
 // and babies last. The helper is a creature when no chosen person suits the role.
 func (w *Writer) castPeople(random *rand.Rand, board storyboard, parsed preferences, request book.Request) []book.Item {
@@ -46,6 +49,22 @@ func findHelperIndex(source *plot.Plot, speakers []book.Item) int {
 		return 0
 	}
 	return -1
+}
+
+// addHelperAppearances gives the helper the unused person figures of page 1 and of the pages after
+// the helper's last. On the pages between, the plot may need the helper to be absent.
+func addHelperAppearances(source *plot.Plot, pages []book.Page) {
+	hasHelper := func(scene plot.Scene) bool { return scene.Helper != nil }
+	pageCount := len(filterElements(source.Scenes, hasHelper))
+	for index, scene := range source.Scenes {
+		isPresent := index == 0 || !slices.ContainsFunc(source.Scenes[index:], hasHelper)
+		if isPresent && scene.Person != nil && len(pages[index].Scene.People) == 0 && pageCount < familiarHelperPageCount {
+			helper := *scene.Person
+			helper.PersonIndex = book.HelperIndex
+			pages[index].Scene.People = []book.PersonFigure{helper}
+			pageCount++
+		}
+	}
 }
 
 // suitsPeople is false when the helper of source is an adult, and items has people but no adult.

@@ -38,6 +38,17 @@ func TestABabyChosenAloneIsNamedAndDrawnWhileACreatureIsTheHelper(t *testing.T) 
 	assert.Equal(t, []int{1, book.HelperIndex}, listDrawnPersonIndexes(manuscript))
 }
 
+func TestAFamiliarHelperIsAlsoOnPage1AndAfterTheirOwnPage(t *testing.T) {
+	t.Parallel()
+	source := plottest.BuildPlot("sample")
+	source.Scenes[3], source.Scenes[5] = source.Scenes[5], source.Scenes[3]
+
+	manuscript := writeStory(t, newWriter(t, source), buildRequest(source, buildPerson("Nani")))
+
+	actual := mapPages(manuscript, func(page book.Page) int { return len(page.Scene.People) })
+	assert.Equal(t, []int{1, 0, 0, 1, 1, 0}, actual)
+}
+
 func TestAFamiliarBabyPlaysTheBabyOfThePlot(t *testing.T) {
 	t.Parallel()
 	request := book.Request{PlotID: "lap-for-two", Language: book.English, Theme: book.ThemeFamily}

@@ -53,6 +53,9 @@ func (w *Writer) buildManuscript(source *plot.Plot, request book.Request) (book.
 		manuscript.Pages[index].Scene = w.buildScene(board, index, sentences)
 		manuscript.Pages[index].Scene.Seed = firstSeed + uint32(index)
 	}
+	if slices.Contains(request.Items, people[book.HelperIndex]) {
+		addHelperAppearances(source, manuscript.Pages)
+	}
 	return manuscript, nil
 }
 
