@@ -60,7 +60,7 @@ func (s *Service) SendCode(ctx context.Context, emailInput string) error {
 		return err
 	}
 	if err := sendCodeEmail(s.smtp, email, code); err != nil {
-		return errors.Join(err, s.cancelCode(context.WithoutCancel(ctx), email))
+		return errors.Join(err, s.cancelCode(context.WithoutCancel(ctx), email, code))
 	}
 	return nil
 }
@@ -137,12 +137,20 @@ func (s *Service) storeCode(ctx context.Context, email, code string) error {
 	return nil
 }
 
-// cancelCode expires an undelivered code and removes it from the address's request count, so that a
-// mail outage does not lock the parent out.
-func (s *Service) cancelCode(ctx context.Context, email string) error {
-	return s.db.WithContext(ctx).Exec(
-		"UPDATE sign_in_codes SET expires_at = now(), request_count = request_count - 1 WHERE email_hash = ?",
-		s.computeHash(email)).Error
+// cancelCode expires an undelivered code, unless a later request has replaced it. An untried code is
+// also removed from the address's request count, so that a mail outage does not lock the parent out.
+// A tried one stays counted, or the outage would permit unlimited guesses.
+func (s *Service) cancelCode(ctx context.Context, email, code string) error {
+	err := s.db.WithContext(ctx).Exec(`
+		UPDATE sign_in_codes SET
+			expires_at = now(),
+			request_count = CASE WHEN attempt_count = 0 THEN request_count - 1 ELSE request_count END
+		WHERE email_hash = ? AND code_hash = ?`,
+		s.computeHash(email), s.computeHash(email, code)).Error
+	if err != nil {
+		return fmt.Errorf("cancel undelivered sign-in code: %w", err)
+	}
+	return nil
 }
 
 // checkCode commits the attempt before it compares, so that parallel guesses are all counted.

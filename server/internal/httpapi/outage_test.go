@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"lullaleaf/server/internal/apitest"
+	"lullaleaf/server/internal/auth"
 	"lullaleaf/server/internal/httpapi/contract"
 )
 
@@ -93,13 +94,73 @@ func TestStoryCreatedWhileRedisIsDownFinishesAfterwards(t *testing.T) {
 	assert.Contains(t, client.Server.Log.String(), "enqueue failed")
 }
 
+// smtpProxy lets a test decide the outcome of each of the server's SMTP connections.
+type smtpProxy struct {
+	listener       net.Listener
+	mailboxAddress string
+}
+
+func newClientWithSMTPProxy(t *testing.T) (apitest.Client, smtpProxy) {
+	t.Helper()
+	proxy := smtpProxy{listener: listenOnLoopback(t)}
+	_, port, err := net.SplitHostPort(proxy.listener.Addr().String())
+	require.NoError(t, err)
+	server := apitest.NewServer(t, func(setup *apitest.Setup) {
+		proxy.mailboxAddress = net.JoinHostPort(setup.Environment["SMTP_HOST"], setup.Environment["SMTP_PORT"])
+		setup.Environment["SMTP_PORT"] = port
+	})
+	return server.NewClient(), proxy
+}
+
+// startCodeRequest returns once the server has stored a code for parentEmail and is waiting for the
+// SMTP greeting. finishRequest delivers or drops that email, and waits for the response.
+func (p smtpProxy) startCodeRequest(t *testing.T, client apitest.Client) (finishRequest func(isDelivered bool)) {
+	t.Helper()
+	responses := make(chan apitest.Response, 1)
+	go func() { responses <- postCodeRequest(t, client, parentEmail) }()
+	connection, err := p.listener.Accept()
+	require.NoError(t, err)
+	return func(isDelivered bool) {
+		if isDelivered {
+			forwardConnection(connection, p.mailboxAddress, &atomic.Bool{})
+		}
+		connection.Close()
+		<-responses
+	}
+}
+
 func TestMailServerThatSendsNoGreetingGivesA503(t *testing.T) {
 	t.Parallel()
-	_, port, err := net.SplitHostPort(listenOnLoopback(t).Addr().String())
-	require.NoError(t, err)
-	server := apitest.NewServer(t, apitest.WithEnvironment(map[string]string{"SMTP_PORT": port}))
+	client, _ := newClientWithSMTPProxy(t)
 
-	response := postCodeRequest(t, server.NewClient(), parentEmail)
+	response := postCodeRequest(t, client, parentEmail)
 
 	assert.Equal(t, http.StatusServiceUnavailable, response.StatusCode)
+}
+
+func TestResentCodeStaysValidWhenTheEarlierEmailFailsAfterIt(t *testing.T) {
+	t.Parallel()
+	client, proxy := newClientWithSMTPProxy(t)
+	finishFirstRequest := proxy.startCodeRequest(t, client)
+	finishSecondRequest := proxy.startCodeRequest(t, client)
+	finishSecondRequest(true)
+	finishFirstRequest(false)
+
+	response := postCode(t, client, parentEmail, client.Server.Mailbox.GetCode(parentEmail))
+
+	assert.Equal(t, http.StatusOK, response.StatusCode)
+}
+
+func TestUndeliveredCodesThatWereTriedCountTowardsTheAddressLimit(t *testing.T) {
+	t.Parallel()
+	client, proxy := newClientWithSMTPProxy(t)
+	for range auth.MaxCodeRequestCount {
+		finishRequest := proxy.startCodeRequest(t, client)
+		postCode(t, client, parentEmail, "000000")
+		finishRequest(false)
+	}
+
+	response := postCodeRequest(t, client, parentEmail)
+
+	assert.Equal(t, http.StatusTooManyRequests, response.StatusCode)
 }
