@@ -72,6 +72,9 @@ func TestProfileNameIsRefusedNamingTheField(t *testing.T) {
 	for name, testCase := range map[string]struct{ input, expectedCode string }{
 		"31 Malayalam code points": {strings.Repeat("അമ്മു", 6) + "അ", "too_long"},
 		"only spaces":              {"   ", "required"},
+		"only a blank filler":      {"\u3164", "required"},
+		"only punctuation":         {"...", "letter_required"},
+		"only a vowel sign":        {"\u093E", "letter_required"},
 		"U+0000":                   {"Mee\x00ra", "invalid_character"},
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -94,6 +97,7 @@ func TestInvalidProfileUpdateNamesTheFieldAndChangesNothing(t *testing.T) {
 		"defaults.moralId":  {"invalid_value", func(input *contract.ProfileInput) { input.Defaults.MoralID = "greed" }},
 		"appearance":        {"unsafe_text", func(input *contract.ProfileInput) { input.Appearance = "holds a gun" }},
 		"nameByLanguage.hi": {"too_long", func(input *contract.ProfileInput) { input.NameByLanguage.Hi = strings.Repeat("म", 31) }},
+		"nameByLanguage.ml": {"letter_required", func(input *contract.ProfileInput) { input.NameByLanguage.Ml = "-" }},
 		"avatar.hairStyle":  {"unknown_option", func(input *contract.ProfileInput) { input.Avatar.HairStyle = "../wig" }},
 		"avatar":            {"not_a_child", func(input *contract.ProfileInput) { input.Avatar.Animal = "puppy" }},
 	} {

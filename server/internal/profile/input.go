@@ -28,7 +28,7 @@ func (s *Service) applyInput(profile *Profile, input Input) error {
 		Path: "displayName", Noun: "name", Value: &input.DisplayName,
 		MaxLength: maxNameLength, IsRequired: true, IsName: true,
 	}
-	fields := listSpelledFields(name, "nameByLanguage", &input.NameByLanguage)
+	fields := listPrintedFields(name, "nameByLanguage", &input.NameByLanguage)
 	fields = append(fields, newAppearanceField(&input.Appearance))
 	if err := usertext.CleanFields(s.checker, fields...); err != nil {
 		return err
@@ -52,7 +52,7 @@ func (s *Service) applyInput(profile *Profile, input Input) error {
 func (s *Service) cleanItemFields(input ItemFields, childAvatar book.Avatar) (ItemFields, error) {
 	label := newLabelField("label", input.Kind, &input.Label)
 	label.IsRequired = true
-	fields := listSpelledFields(label, "labelByLanguage", &input.LabelByLanguage)
+	fields := listPrintedFields(label, "labelByLanguage", &input.LabelByLanguage)
 	fields = append(fields, newRelationField("relation", &input.Relation))
 	if err := usertext.CleanFields(s.checker, fields...); err != nil {
 		return ItemFields{}, err
@@ -70,8 +70,9 @@ func (s *Service) cleanItemFields(input ItemFields, childAvatar book.Avatar) (It
 	return input, err
 }
 
-// listSpelledFields returns field, followed by its optional spellings under the same rules.
-func listSpelledFields(field usertext.Field, path string, spellings *Spellings) []usertext.Field {
+// listPrintedFields returns field, followed by its optional spellings under the same rules.
+func listPrintedFields(field usertext.Field, path string, spellings *Spellings) []usertext.Field {
+	field.IsPrinted = true
 	hindi, malayalam := field, field
 	hindi.Path, hindi.Value, hindi.IsRequired = path+".hi", &spellings.Hi, false
 	malayalam.Path, malayalam.Value, malayalam.IsRequired = path+".ml", &spellings.Ml, false

@@ -57,9 +57,9 @@ func isJoiner(character rune) bool {
 	return character == zeroWidthJoiner || character == zeroWidthNonJoiner
 }
 
-// isFormatting matches the soft hyphen, zero-width space, word joiner, byte order mark and the
-// bidirectional controls.
+// isFormatting matches the soft hyphen, zero-width space, word joiner, blank Braille pattern, byte
+// order mark, bidirectional controls and blank fillers such as U+3164.
 func isFormatting(character rune) bool {
-	return strings.ContainsRune("\u00AD\u200B\u2060\uFEFF", character) ||
-		unicode.Is(unicode.Bidi_Control, character)
+	return strings.ContainsRune("\u00AD\u200B\u2060\u2800\uFEFF", character) ||
+		unicode.In(character, unicode.Bidi_Control, unicode.Other_Default_Ignorable_Code_Point)
 }

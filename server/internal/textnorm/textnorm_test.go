@@ -19,7 +19,7 @@ func TestCleanInput(t *testing.T) {
 		"composes to NFC":                      {"Zoe\u0308", "Zoë"},
 		"keeps joiners":                        {"അവന്\u200D र्\u200Cय", "അവന്\u200D र्\u200Cय"},
 		"removes pasted direction marks":       {"\u202AMia\u202C\uFEFF", "Mia"},
-		"reduces invisible text to nothing":    {"\u200B \u200D", ""},
+		"reduces invisible text to nothing":    {"\u200B \u200D \u3164\u2800", ""},
 		"keeps markup as text":                 {"<b>{{.Child}}</b> 100%s", "<b>{{.Child}}</b> 100%s"},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -22,6 +22,8 @@ type Field struct {
 	// MaxLength is in code points, after cleaning.
 	MaxLength  int
 	IsRequired bool
+	// IsPrinted refuses a value with no letter, digit or emoji, such as "-" typed to mean "none".
+	IsPrinted bool
 	// IsName selects the narrower safety list that real given names pass.
 	IsName bool
 }
@@ -48,6 +50,8 @@ func (f Field) cleanValue() error {
 			"This %s contains a hidden character that we can't print. Please type it again.", f.Noun)
 	case length == 0 && f.IsRequired:
 		return f.newError("required", "Please enter a %s.", f.Noun)
+	case length > 0 && f.IsPrinted && len(textnorm.SplitWords(cleaned)) == 0:
+		return f.newError("letter_required", "This %s needs at least one letter.", f.Noun)
 	case length > f.MaxLength:
 		return f.newError("too_long",
 			"This %s has %d characters. Please keep it to %d.", f.Noun, length, f.MaxLength)
