@@ -195,7 +195,9 @@ paths:
   /profiles/{profileId}/items:
     post:
       operationId: createFamiliarItem
-      summary: Adds an item, or returns the one with an equal kind and label. A profile has at most 50.
+      summary:
+        Adds an item, or returns the one with an equal kind and label. A profile has at most 50.
+      description: An equal label with another `relation` or `labelByLanguage` is a 409.
       parameters:
         - $ref: '#/components/parameters/ProfileId'
       requestBody:
@@ -308,6 +310,8 @@ paths:
     post:
       operationId: createStory
       summary: Reserves a credit and queues the story.
+      description:
+        A repeated Idempotency-Key returns its first story whatever the body, at no credit.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -394,7 +398,8 @@ paths:
     post:
       operationId: startTalkActivity
       summary: Counts one start per Idempotency-Key and returns the steps.
-      description: A repeated key is free with another `storyId`, and a 409 with another `activityId`.
+      description:
+        A repeated key is free with another `storyId`, and a 409 with another `activityId`.
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
@@ -451,8 +456,9 @@ components:
   responses:
     Error:
       description: |
-        401 session, 402 no credits, 403 tier too low, 404 missing or another account's,
-        409 count limit or conflict, 413 body above 64 KB, 422 invalid field, 429 rate limit.
+        400 malformed body, 401 session, 402 no credits, 403 tier too low, 404 missing or another
+        account's, 409 count limit or conflict, 413 body above 64 KB, 422 invalid field,
+        429 rate limit, 503 a service that the server depends on did not answer.
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Error' }
@@ -728,7 +734,8 @@ components:
         drawnAs: { $ref: '#/components/schemas/DrawnAs' }
     DrawnAs:
       type: string
-      description: The English label of what a word or place is drawn as. Absent when it is not drawn.
+      description:
+        The English label of what a word or place is drawn as. Absent when it is not drawn.
     FamiliarItemPreview:
       type: object
       properties:
@@ -782,7 +789,8 @@ components:
         thumbUrl: { type: string }
     Story:
       type: object
-      description: '`pages`, `coverUrl` and `closingQuestion` are present only when `status` is `ready`.'
+      description:
+        '`pages`, `coverUrl` and `closingQuestion` are present only when `status` is `ready`.'
       required:
         [
           id,

@@ -33,6 +33,7 @@ func (p Profile) FindItem(itemID uuid.UUID) (FamiliarItem, error) {
 }
 
 // CreateItem adds an item to the profile, or returns the existing one with an equal kind and label.
+// It returns errDuplicateItem instead when that would discard a relation or spelling of input.
 func (s *Service) CreateItem(
 	ctx context.Context, accountID, profileID uuid.UUID, input ItemFields,
 ) (item FamiliarItem, err error) {
@@ -42,6 +43,9 @@ func (s *Service) CreateItem(
 			return err
 		}
 		if equalItem, exists := profile.findEqualItem(fields); exists {
+			if fields.hasDetailMissingFrom(equalItem.ItemFields) {
+				return errDuplicateItem
+			}
 			item = equalItem
 			return nil
 		}
@@ -101,4 +105,9 @@ func (p Profile) findEqualItem(fields ItemFields) (FamiliarItem, bool) {
 		}
 	}
 	return FamiliarItem{}, false
+}
+
+func (f ItemFields) hasDetailMissingFrom(stored ItemFields) bool {
+	return (f.Relation != "" && f.Relation != stored.Relation) ||
+		(f.LabelByLanguage != Spellings{} && f.LabelByLanguage != stored.LabelByLanguage)
 }
