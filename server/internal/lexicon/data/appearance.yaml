@@ -51,7 +51,7 @@
   ml-Latn: kuthirava(a|)l
 - noun: hair
   hairStyle: braids
-  en: braid(|ed), plait(|ed), pigtail, cornrow
+  en: braid(|ed), plait(|ed), pigtail, cornrow, (two|2) (ponytail|pony tail|pony)
   fr: tresse, natte, couette
   hi: चोटी, चुटिया
   ml: പിന്നിയ*, പിന്നൽ, മെടഞ്ഞ*

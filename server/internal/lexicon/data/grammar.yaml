@@ -2,15 +2,17 @@
 - function: negates-next
   en: >
     no, not, without, never, neither, except, avoid, (don|doesn|isn|hasn)’t, dont, doesnt,
-    (not|never|no longer|isn’t) wear(s|ing), (don’t|dont|do not) want, instead of
-  fr: sans, pas, ni, aucun(|e), jamais, sauf, (porte|a) plus
+    (not|never|no longer|isn’t) wear(s|ing), (don’t|dont|do not) want, instead of,
+    (not|never|nothing) (in|at|on|with), (anything|anywhere) but,
+    (don’t|dont|do not) (put|set) (it|the story) (in|at|on)
+  fr: sans, pas, ni, aucun(|e), jamais, sauf, (porte|a) plus, (pas|jamais|rien) (dans|sur|avec)
   hi: बिना, बग़ैर, न
   hi-Latn: bina, bagair
 # Negates the previous known term: "चश्मा नहीं".
 - function: negates-previous
-  hi: नहीं, नही, मत, के (बिना|बग़ैर), न (हो|हों)
+  hi: नहीं, नही, मत, के (बिना|बग़ैर), न (हो|हों), (में|पर|साथ) (नहीं|नही|मत)
   ml: ഇല്ല, ഇല്ലാ*, അല്ല, വേണ്ട, വേണ്ടാ, (വയ്ക്കാ|വെക്കാ|ധരിക്കാ|ഇടാ)റില്ല
-  hi-Latn: nahi(|n), nhi, ke (bina|bagair)
+  hi-Latn: nahi(|n), nhi, ke (bina|bagair), (mein|par|sath|saath) nahi(|n), mat (dikha|rakh)*
   ml-Latn: illa, illa(a|)th(a|e), alla, venda
 # Extends a negation to one more term: "no dogs or cats".
 - function: alternative
@@ -25,14 +27,18 @@
 - function: boundary
   en: >
     and, but, with, in, at, on, to, just, only, because, when,
-    (doesn’t|doesnt|does not) (like|want), (don’t|do not) like, (won|can)’t, cannot, will not,
-    (not|never) (afraid|scared)
+    (doesn’t|doesnt|does not) (like|want), (don’t|do not) like, (won|can)’t, wont, cant, cannot,
+    will not, (can’t|cant|cannot) bear, (not|never) (afraid|scared), not at all
   fr: >
     et, mais, avec, dans, sur, juste, seulement, quand, parce, (aime|veut|arrive|peut) pas,
     pas peur
-  hi: और, लेकिन, मगर, पर, में, साथ, सिर्फ़, तथा, व, नहीं (जाना|चाह*|आती|लगता|लगती), पसंद नहीं
+  hi: >
+    और, लेकिन, मगर, पर, में, साथ, सिर्फ़, तथा, व, पसंद नहीं,
+    (|में|पर|साथ) नहीं (जाना|जात*|चाहत*|आती|लगत*), (में|पर|साथ) नहीं (सोत|नहात)*
   ml: പക്ഷേ, പക്ഷെ, കൂടെ, ഒപ്പം, മാത്രം, പിന്നെ, ഇഷ്ടമല്ല, ഇഷ്ടമില്ല
-  hi-Latn: aur, lekin, par, mein, sa(a|)th, sirf, nahi(|n) (jana|jaana|chah*), pasand nahi(|n)
+  hi-Latn: >
+    aur, lekin, par, mein, sa(a|)th, sirf, pasand nahi(|n),
+    (|mein|par|sath|saath) nahi(|n) (jana|jaana|jat*|jaat*|chaht*|chahat*|ati|aati|lagt*|sot*)
   ml-Latn: pakshe, koode, oppam, ma(a|)thram, pinne
 # Compounds that cannot be drawn, although one of their words can.
 - function: unknown
@@ -40,8 +46,8 @@
     fire engine, (fire|police|petrol|gas|bus) station, sea (lion|horse|monster), hot dog,
     (polar|panda|koala) bear, dragon (fly|fruit), (star|jelly) fish, tooth fairy,
     (tree|light|doll) house, (water|theme|car) park, motor (bike|cycle),
-    (potty|toilet) train(|ing), snow white, eiffel tower
-  fr: pomme de terre, (petite souris|fée) des dents, ours polaire, étoile de mer
+    (potty|toilet) train(|ing), snow white, eiffel tower, water (gun|pistol|bottle)
+  fr: pomme de terre, (petite souris|fée) des dents, ours polaire, étoile de mer, pistolet à eau
   hi: (पुलिस|बस) स्टेशन, चिड़िया घर, पानी पूरी, ताज महल
   ml: പോലീസ് സ്റ്റേഷൻ
   hi-Latn: chi(d|r)iya ghar, pa(a|)ni puri
@@ -76,7 +82,8 @@
     special, favo(u|)rite, scary, scared, afraid, fear, worried, nervous, lost, red, orange,
     yellow, green, blue, purple, pink, brown, black, white, gr(e|a)y, golden, dark, light, bright,
     child, children, kid, boy, girl, son, daughter, friend(|ship), family, animal, pet, sky,
-    weather, (in|the) pain, (the|a|goes|went|gone) missing, baby animal
+    weather, (in|the) pain, (the|a|goes|went|gone) missing, baby animal, nothing, anything, gonna,
+    wanna, till, until, pl(s|z), chat with
   fr: >
     chez, le, la, les, l, un, une, des, du, de, d, au, aux, à, en, pour, par, sous, vers, près,
     devant, derrière, pendant, après, avant, bord, côté, ce, cet, cette, ces, c, qui, que, qu, où,
@@ -90,7 +97,8 @@
     temps, vacances, deux, trois, premi(er|ère), petit(|e), grand(|e), gros(|se), nouveau,
     nouvel(|le), beau, belle, joli(|e), gentil(|le), drôle, magique, préféré(|e), perdu(|e), peur,
     rouge, jaune, vert(|e), bleu(|e), violet(|te), rose, marron, noir(|e), blanc(|he), enfant,
-    garçon, fille, fils, ami(|e), copain, copine, famille, animal, ciel
+    garçon, fille, fils, ami(|e), copain, copine, famille, animal, ciel, veux, s(v|t)p,
+    car (il|elle|c|j|je|nous)
   hi: >
     का, की, के, को, से, ने, तक, लिए, पास, ऊपर, नीचे, अंदर, बाहर, बीच, किनारा, बारे, बाद, पहले,
     वाला, वाली, एक, दो, तीन, यह, वह, ये, वो, जो, जब, कि, भी, ही, तो, बहुत, कुछ, कोई, सब, मैं, हम,
@@ -115,8 +123,9 @@
     bhi, bahut, mer(a|i|e), ham(a|aa)r(a|i|e), apn(a|i|e), usk(a|i|e), ji, hai(|n), tha, thi, ho,
     kar(na|ta|ti|te), ja(a|)(na|ta|ti|te), khel(|na|ta|ti|te), ud(a|aa)na, pasand, kaha(a|)ni,
     sair, safar, ya(a|)tra, din, samay, dar(|r), ch(h|)ot(a|i|e), bad(a|i|e), nay(a|i|e),
-    pya(a|)r(a|i|e), la(a|)l, dost, pariva(a|)r, ja(a|)n(w|v)ar
+    pya(a|)r(a|i|e), la(a|)l, dost, pariva(a|)r, ja(a|)n(w|v)ar, lagt(a|i), cha(a|)hiye
   ml-Latn: >
     oru, randu, ente, nammude, avan, aval, und(|u), ulla, aan(|u), venam,
     pok(unnu|unna|aan|an|uka), poyi, kali, kalikk*, ka(a|)n(aan|an|unnu), katha, ya(a|)thra,
-    divasam, samayam, pedi, cheriya, valiya, kochu, puthiya, nalla, kutt(i|y), kudumbam
+    divasam, samayam, pedi, cheriya, valiya, kochu, puthiya, nalla, kutt(i|y), kudumbam, madi,
+    varunn(u|a)

@@ -3,8 +3,10 @@
 
 # Animals
 - animal: puppy
-  en: dog, dogg(y|ie), puppy, pup
-  fr: chien(|ne), chiot, toutou
+  en: >
+    dog, dogg(y|ie), puppy, pup, lab(|rador), retriever, beagle, pug, poodle, terrier, spaniel,
+    husky, dachshund, collie, bulldog, german shepherd, shih tzu, pomeranian
+  fr: chien(|ne), chiot, toutou, caniche, teckel, berger (allemand|australien)
   hi: कुत्ता, पिल्ला, डॉगी
   ml: നായ, നായ്ക്കുട്ടി, പട്ടി, പട്ടിക്കുട്ടി
   hi-Latn: kutta, pilla
@@ -95,11 +97,11 @@
   ml-Latn: theevandi
 - animal: puppy
   generic: true
-  en: pet
-  fr: animal
-  hi: पालतू
-  ml: വളർത്തുമൃഗം
-  hi-Latn: pa(a|)ltu
+  en: pet, hamster, guinea pig, (|gold)fish, tortoise, turtle, parrot, budgie
+  fr: animal, cochon d’Inde, poisson, tortue, perroquet, perruche
+  hi: पालतू, मछली, कछुआ, तोता
+  ml: വളർത്തുമൃഗം, ആമ, തത്ത
+  hi-Latn: pa(a|)ltu, tota
   ml-Latn: valarthumrigam
 
 # Babies
@@ -123,16 +125,24 @@
   en: >
     grand(mother|ma|mom|mum|mama), grand (mother|ma), gran(|ny|nie), gram(|ma|my), nan(|a|na),
     nonna, oma, abuela, (mother|father|mum|mom|dad)’s (mother|mum|mom), paa(t|tt)i, ajji, ba, baa,
-    thamma, dida
-  fr: grand (mère|maman), mamie, mamy, mémé, mémère, bonne maman
-  hi: (दादी|नानी)(|जी|माँ), परदादी, परनानी
+    thamma, dida, granma
+  fr: >
+    grand (mère|maman), mamie, mamy, mémé, mémère, bonne maman,
+    (mère|maman) de (|sa|son) (maman|papa|mère|père)
+  hi: >
+    (दादी|नानी)(|जी|माँ), परदादी, परनानी,
+    (माँ|मम्मी|पापा|पिता) की (माँ|मम्मी)
   ml: >
     അമ്മൂമ്മ, അമ്മുമ്മ, അമ്മമ്മ, അച്ഛമ്മ, അച്ചമ്മ, മുത്തശ്ശി, അമ്മച്ചി, വല്യമ്മച്ചി, ഉമ്മൂമ്മ,
-    വല്യുമ്മ
-  hi-Latn: (dad|daad|nan|naan)i(|ji|ma|maa)
+    വല്യുമ്മ,
+    (അമ്മയുടെ|അച്ഛന്റെ) അമ്മ
+  hi-Latn: >
+    (dad|daad|nan|naan)i(|ji|ma|maa),
+    (maa|mummy|papa) ki (maa|mummy)
   ml-Latn: >
     amm(oo|u|a)mma, ach(|h|ch)amma, muthas(s|h|sh)i, ammachi, val(i|)yammachi, umm(oo|u)mma,
-    vall(i|)yumma
+    vall(i|)yumma,
+    (ammayude|achante) amma
 - ageGroup: elder
   hairStyle: short
   inheritedHairStyles: &short {afro: crop, puffs: crop, crop: crop, curls: curls, patka: patka}
@@ -142,16 +152,24 @@
   accessories: [square-glasses, moustache]
   en: >
     grand(father|pa|dad|ad|papa), grand (father|pa), gramp(s|a), pops, nonno, opa, abuelo,
-    (mother|father|mum|mom|dad)’s (father|dad), tha(a|)tha, ajja, ajoba
-  fr: grand (père|papa), papi, papy, pépé, pépère, bon papa
-  hi: (दादा|नाना)(|जी), दादू, नानू, परदादा, परनाना
+    (mother|father|mum|mom|dad)’s (father|dad), tha(a|)tha, ajja, ajoba, granpa, pop pop
+  fr: >
+    grand (père|papa), papi, papy, pépé, pépère, bon papa,
+    (père|papa) de (|sa|son) (maman|papa|mère|père)
+  hi: >
+    (दादा|नाना)(|जी), दादू, नानू, परदादा, परनाना,
+    (माँ|मम्मी|पापा|पिता) के (पापा|पिता|पिताजी)
   ml: >
     അപ്പൂപ്പൻ, അപ്പുപ്പൻ, മുത്തച്ഛൻ, മുത്തശ്ശൻ, അച്ഛച്ഛൻ, അച്ചാച്ചൻ, അപ്പച്ചൻ, വല്യപ്പച്ചൻ,
-    ഉപ്പൂപ്പ, വല്യുപ്പ
-  hi-Latn: da(a|)da(|ji), na(a|)naji, nana ji, naana, da(a|)du, na(a|)nu
+    ഉപ്പൂപ്പ, വല്യുപ്പ,
+    (അമ്മയുടെ|അച്ഛന്റെ) അച്ഛൻ
+  hi-Latn: >
+    da(a|)da(|ji), na(a|)naji, nana ji, naana, da(a|)du, na(a|)nu,
+    (maa|mummy|papa) ke (papa|pita|pitaji)
   ml-Latn: >
     app(oo|u)ppa(|n), mutha(ch|chch|ss|sh)an, ach(|h)ach(|h)an, appachan, val(i|)yappachan,
-    upp(oo|u)ppa
+    upp(oo|u)ppa,
+    (ammayude|achante) achan
 - ageGroup: elder
   generic: true
   hairStyle: curls
@@ -173,11 +191,21 @@
   indianOutfit: kurta
   outfitColor: pink
   en: aunt(|y|ie), godmother, (mother|father|mum|mom|dad)’s sister
-  fr: tante, tata, tatie, marraine
-  hi: मौसी, मासी, बुआ, चाची, मामी, ताई, काकी, ख़ाला, फूफी, आंटी, बड़ी (माँ|मम्मी)
-  ml: അമ്മായി, ചെറിയമ്മ, വല്യമ്മ, വലിയമ്മ, കുഞ്ഞമ്മ, ചിറ്റ, ഇളയമ്മ, മേമ, മാമി, ആന്റി
-  hi-Latn: m(au|aa|a)si, b(h|)ua, cha(a|)chi, ma(a|)mi, tai, ka(a|)ki, kha(a|)la, (ph|f)u(ph|f)i
-  ml-Latn: amma(a|)yi, cheriyamma, val(i|)yamma, kunjamma, chitta, ilayamma, mema
+  fr: >
+    tante, tata, tatie, marraine,
+    sœur de (|sa|son) (maman|papa|mère|père)
+  hi: >
+    मौसी, मासी, बुआ, चाची, मामी, ताई, काकी, ख़ाला, फूफी, आंटी, बड़ी (माँ|मम्मी),
+    (माँ|मम्मी|पापा|पिता) की बहन
+  ml: >
+    അമ്മായി, ചെറിയമ്മ, വല്യമ്മ, വലിയമ്മ, കുഞ്ഞമ്മ, ചിറ്റ, ഇളയമ്മ, മേമ, മാമി, ആന്റി,
+    (അമ്മയുടെ|അച്ഛന്റെ) (ചേച്ചി|അനിയത്തി|സഹോദരി|പെങ്ങൾ)
+  hi-Latn: >
+    m(au|aa|a)si, b(h|)ua, cha(a|)chi, ma(a|)mi, tai, ka(a|)ki, kha(a|)la, (ph|f)u(ph|f)i,
+    (maa|mummy|papa) ki b(e|a)h(e|a)n
+  ml-Latn: >
+    amma(a|)yi, cheriyamma, val(i|)yamma, kunjamma, chitta, ilayamma, mema,
+    (ammayude|achante) (chechi|aniyathi|pengal)
 - ageGroup: adult
   hairStyle: short
   inheritedHairStyles: *short
@@ -185,13 +213,22 @@
   indianOutfit: kurta
   outfitColor: green
   en: uncle, godfather, (mother|father|mum|mom|dad)’s brother
-  fr: oncle, tonton, parrain
-  hi: (चाचा|मामा|मौसा|फूफा|ताऊ|काका)(|जी), चाचू, मामू, अंकल, बड़े पापा
-  ml: അമ്മാവൻ, മാമൻ, ചെറിയച്ഛൻ, വല്യച്ഛൻ, വലിയച്ഛൻ, ചിറ്റപ്പൻ, കൊച്ചച്ഛൻ, ഇളയച്ഛൻ, അങ്കിൾ
+  fr: >
+    oncle, tonton, parrain,
+    frère de (|sa|son) (maman|papa|mère|père)
+  hi: >
+    (चाचा|मामा|मौसा|फूफा|ताऊ|काका)(|जी), चाचू, मामू, अंकल, बड़े पापा,
+    (माँ|मम्मी|पापा|पिता) (का|के) भाई
+  ml: >
+    അമ്മാവൻ, മാമൻ, ചെറിയച്ഛൻ, വല്യച്ഛൻ, വലിയച്ഛൻ, ചിറ്റപ്പൻ, കൊച്ചച്ഛൻ, ഇളയച്ഛൻ, അങ്കിൾ,
+    (അമ്മയുടെ|അച്ഛന്റെ) (ചേട്ടൻ|ഏട്ടൻ|അനിയൻ|സഹോദരൻ)
   hi-Latn: >
     cha(a|)ch(a|u|aji), ma(a|)m(aji|u), mama ji, mausa(|ji), (ph|f)u(ph|f)a(|ji), tau(|ji),
-    ka(a|)ka
-  ml-Latn: amma(a|)van, maaman, cheriyach(|h)an, val(i|)yach(|h)an, chittappan, kochach(|h)an
+    ka(a|)ka,
+    (maa|mummy|papa) (ka|ke) bhai
+  ml-Latn: >
+    amma(a|)van, maaman, cheriyach(|h)an, val(i|)yach(|h)an, chittappan, kochach(|h)an,
+    (ammayude|achante) (chettan|ettan|aniyan)
 - ageGroup: adult
   hairStyle: long
   inheritedHairStyles: *woman
@@ -263,7 +300,7 @@
   en: sister, sis(|sy), stepsister, girl, niece
   fr: sœur(|ette), cousine, copine, amie, fille
   hi: बहन, बहिन, दीदी, जीजी, बाजी, सहेली
-  ml: ചേച്ചി, അനിയത്തി, അനുജത്തി, സഹോദരി, പെങ്ങൾ, ഇത്ത, ഇത്താത്ത, കൂട്ടുകാരി
+  ml: ചേച്ചി, അനിയത്തി, അനുജത്തി, സഹോദരി, പെങ്ങൾ, ഇത്ത, ഇത്താത്ത, കൂട്ടുകാരി, കുഞ്ഞേച്ചി, വല്യേച്ചി
   hi-Latn: b(e|a)h(e|a)n, d(i|ee)di, jiji, ba(a|)ji, saheli
   ml-Latn: chechi, an(i|u)(y|j)athi, pengal, itha(|tha), koottuka(a|)ri
 - ageGroup: child
@@ -274,7 +311,7 @@
   en: brother, bro, stepbrother, boy, nephew
   fr: frère, frérot, copain, garçon
   hi: भाई, भैया, भइया
-  ml: ചേട്ടൻ, ഏട്ടൻ, അനിയൻ, അനുജൻ, സഹോദരൻ, ഇക്ക, ഇച്ചായൻ, കൂട്ടുകാരൻ
+  ml: ചേട്ടൻ, ഏട്ടൻ, അനിയൻ, അനുജൻ, സഹോദരൻ, ഇക്ക, ഇച്ചായൻ, കൂട്ടുകാരൻ, കുഞ്ഞേട്ടൻ, വല്യേട്ടൻ
   hi-Latn: bhai(|ya|yya)
   ml-Latn: chetta(|n), ettan, an(i|u)(y|j)an, ikka, icha(a|)yan, koottuka(a|)ran
 - ageGroup: child

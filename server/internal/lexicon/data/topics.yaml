@@ -3,8 +3,8 @@
 - label: the first day at school
   topic: first-day
   en: >
-    first day,
-    first day (at|of|in) (|big|a new) (school|nursery|preschool|kindergarten|daycare|playschool),
+    (first|1st) day,
+    (first|1st) day (at|of|in) (|big|a new) (school|nursery|preschool|kindergarten|daycare|playschool),
     start(|s|ing|ed) (|at|big|a new) (school|nursery|preschool|kindergarten|daycare|playschool|reception),
     new school, back to school
   fr: >
@@ -20,18 +20,18 @@
   topic: new-baby
   en: >
     new baby, baby, newborn, baby (brother|sister|sibling|is coming), new (brother|sister|sibling),
-    (becoming|being|become) a big (brother|sister), pregnan(t|cy), 👶
+    (becoming|being|become|be) a big (brother|sister|bro|sis), expecting a baby, pregnan(t|cy), 👶
   fr: >
     nouveau bébé, bébé, nouveau né, arrivée (du|d’un|de) bébé, arrivée (du|d’un) petit frère,
     arrivée (de la|d’une) petite sœur, naissance, (petit frère|petite sœur) (arrive|va arriver),
-    avoir (un petit frère|une petite sœur), enceinte, devenir (grand frère|grande sœur)
+    avoir (un petit frère|une petite sœur), enceinte, (devenir|être|bientôt) (grand frère|grande sœur)
   hi: नया (बच्चा|बेबी|मेहमान|भाई), नई बहन, (भाई|बहन) (आने|होने), नन्हा मेहमान, नवजात, शिशु
   ml: കുഞ്ഞുവാവ, കുഞ്ഞാവ, പുതിയ (കുഞ്ഞ്|വാവ), കുഞ്ഞനിയൻ, കുഞ്ഞനിയത്തി, വാവ
-  hi-Latn: naya (baby|bach(|c|ch)a|mehma(a|)n), nayi behen
+  hi-Latn: naya (baby|bach(|c|ch)a|mehma(a|)n), nayi behen, (bhai|behen|behan) (aane|ane|hone)
   ml-Latn: kunju(|) vava, kunjuvava, kunjava, puthiya (vava|kunju)
 - label: a visit to the doctor
   topic: doctor
-  en: doctor, nurse, p(a|)ediatrician, check up, checkup, vaccin*, injection, jab
+  en: doctor, nurse, p(a|)ediatrician, check up, checkup, vaccin*, injection, jab, (flu|vaccine) shot
   fr: docteur, médecin, pédiatre, infirmi(er|ère), piqûre
   hi: डॉक्टर, डाक्टर, नर्स, टीका, टीकाकरण, इंजेक्शन
   ml: ഡോക്ടർ, നഴ്സ്, കുത്തിവ(യ്|െ|െയ്)(പ്പ്|പ്)
