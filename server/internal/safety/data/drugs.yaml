@@ -23,4 +23,4 @@ refusedExceptInNames:
   ml: ലഹരി, വിസ്കി, ബ്രാണ്ടി
   hi-Latn: daru, nasha, bhang
 allowed:
-  en: (ginger|root) beer, wine red, rum (pum|tum|pa), drug store
+  en: (ginger|root) beer, wine red, rum (pum|tum|pa), drug store, (get|gets|got|getting) high (up|enough)

@@ -23,11 +23,11 @@ refused:
     be(w|v)a(k|q)(oo|u)f(|i), kam(ee|i)n(a|e|ey), kameeni, hara(a|)mi, haram(z|j)a(a|)d(a|i|e), haramkhor,
     nala(a|)yak, kut(t|)iya, ullu (ka|ke) pat(t|)h(a|e), saale, ch(u|oo)tiy(a|e), ma(a|)d(a|e)rchod*,
     b(ehen|ahan|hen|ehn|en)chod*, ga(a|)ndu, bsdk, badsoorat
-  ml-Latn: thendi, m(y|ai)r(u|e), tha(a|)yoli, kazhuveri*, na(a|)yinte mon(|e), pod(a|i) patti, maramandan
+  ml-Latn: thendi, myr(u|e), mairu, tha(a|)yoli, kazhuveri*, na(a|)yinte mon(|e), pod(a|i) patti, maramandan
 refusedExceptInNames:
   en: fatty, prick
   fr: con
   hi-Latn: m(oo|u)rkh, saala, pa(a|)gal
   ml-Latn: mandan, pottan
 allowed:
-  en: ugly duckling, with a jerk
+  en: ugly (duckling|sweater|jumper), with a jerk

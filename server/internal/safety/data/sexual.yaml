@@ -30,7 +30,7 @@ refusedExceptInNames:
   fr: nique
   hi-Latn: lund, randi
 allowed:
-  en: pussy (cat|willow), cock a doodle, naked eye, (blue|great) tits, moby dick, fanny pack
+  en: pussy (cat|willow), cock a doodle, naked eye, (blue|great) tits, moby dick, fanny pack, nude colo*
   fr: pique niqu(e|er|ent), (fromage|carotte|gruyère) rape
   hi: नंगे (पैर|पाँव)
   hi-Latn: choot (gaya|gayi|gai)

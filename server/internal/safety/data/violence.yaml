@@ -3,7 +3,7 @@ refused:
     kill(|ed|ing|er), murder*, slaughter*, massacre(|d), assassin*, homicide, behead*, decapitat*,
     dismember*, mutilat*, tortur*, strangl*, suffocat*, stab(|bed|bing), slay(|ed|ing), slain,
     shoot(|ing|er), shot (him|her|them|me|the|a|dead|at), (was|were|got|get) shot, gunned,
-    gun(fire|shot|man|men|point), (shot|hand|machine)gun, pistol, revolver, rifle, bullet, grenade,
+    gun(fire|shot|man|men|point), (shot|hand|machine)gun, pistol, revolver, rifle, grenade,
     missile, bomb(|ed|ing|er), explosive, dynamite, weapon, knife, knives, knifed, dagger, machete,
     sword, blood(|y|ied|shed|bath|thirsty), bleed(|ing), bled, gory, corpse, dead body, death, die,
     dying, (all|everyone|everybody) died, (drop|dropped|lay|found|be|re|are|stone) dead,
@@ -44,23 +44,25 @@ refused:
   hi-Latn: >
     (maar|mar) (daal|dal)(|a|o|i|na|unga|ungi|ega), (maar|mar) (dunga|dungi|diya), jaan se (maar|mar)*,
     hatya, hatyara, (q|k)atl, (q|k)(a|aa)til, khooni, laash, maut, band(oo|u)(k|q), pistaul,
-    goli (maar|mar|chala)*, cha(a|)(k|q)(u|oo), khanjar, hathiya(a|)r, z(e|a)h(e|a)r, thappad,
+    goli (maar|mar|chala)*, cha(a|)(k|q)(u|oo), khanjar, hathiya(a|)r, thappad,
     pitai, a(a|)tank(v|w)a(a|)d(|i)
   ml-Latn: >
     koll(um|uka|unnu|anam|aan), konnu, konnukalay*, kolapa(a|)thakam, kolayali, (vetti|kuthi|thalli)kko*,
     thokk(|u), vediv(e|a)(ch|kk|pp)*, raktham, kathi kond(|u), visham, yudh(dh|)am, shavam
 refusedExceptInNames:
-  en: gun, gore, slayer
+  en: gun, bullet, gore, slayer
   fr: tue, tua
   hi: तलवार
-  hi-Latn: khoon, tal(w|v)a(a|)r
+  hi-Latn: khoon, tal(w|v)a(a|)r, z(e|a)h(e|a)r
   ml-Latn: chora
 allowed:
   en: >
     shooting star, (a|green|little|tiny|new|small|bamboo|pea|photo|first|one) shoot, shoot (up|out|off|past),
-    bullet train, (water|bubble|glue) (gun|pistol), tug (of|o) war, star wars, bath bomb,
-    killer whale, butter knife, blood (test|orange), drown(|ed) out
+    bullet (train|bike), (water|bubble|glue) (gun|pistol), tug (of|o) war, star wars, bath bomb,
+    killer whale, butter knife, blood (test|orange|moon), nose bleed, drown(|ed) out,
+    (flu|vaccine|booster) shot, (get|getting|got) (a|her|his) shot,
+    (shoot|shooting|shot) (|a|the) (goal|ball|basket|hoop), war memorial, death valley, lake bled
   fr: >
     s’est tue, sont tues, pistolet à (eau|bulles|colle), prise de sang, (mourir|meurt|meurs) de (rire|faim|soif),
-    (meurt|meurs) d’envie
+    (meurt|meurs) d’envie, (le|au|du) bled
   hi: बम बम

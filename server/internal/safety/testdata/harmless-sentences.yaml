@@ -8,12 +8,17 @@ en:
   - Cock-a-doodle-doo, said the ugly duckling.
   - She hates bath time and her flu shot.
   - We took the bullet train to Scunthorpe.
+  - She is getting a vaccine shot at the clinic.
+  - He shot the ball, then had a nose bleed.
+  - The turtle wants to get high up in the tree.
+  - We saw the blood moon from Lake Bled.
 fr:
   - La chatte mange du fromage râpé.
   - Chut ! Le train est en retard.
   - La cloche s’est tue, et le violon violet aussi.
   - Un baiser pour l’héroïne du pique-nique.
   - La tortue compte les concombres.
+  - Le maire passe l’été au bled.
 hi:
   - खुशी के मारे बंदर ने छलाँग मारी।
   - गंजा आदमी नंगे पैर चला।
