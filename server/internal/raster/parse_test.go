@@ -60,3 +60,18 @@ func TestEncodeSVGWritesEachPathCommandOnce(t *testing.T) {
 
 	assert.Contains(t, string(actual), `d="M 1.00 1.00C 2.00 1.00 3.00 2.00 3.00 3.00L 1.00 3.00Z"`)
 }
+
+func FuzzParseSVGDoesNotPanic(f *testing.F) {
+	for _, seed := range []string{
+		`<g transform="translate(1 2) rotate(3) scale(4)"><circle r="1" fill="#102030"/></g>`,
+		`<path d="M0 0 L1 1 Q2 2 3 3 C1 2 3 4 5 6 A1 1 0 0 1 9 9 Z" fill="#000000"/>`,
+		`<rect width="2" height="2" rx="9" fill="url(#a)"/>`,
+		`<path d="M" fill="#"/>`, `<g transform="scale("/>`, `<stop/>`, "",
+	} {
+		f.Add(seed)
+	}
+
+	f.Fuzz(func(t *testing.T, content string) {
+		assert.NotPanics(t, func() { _, _ = raster.ParseSVG(buildDocument(content)) })
+	})
+}
