@@ -70,22 +70,22 @@ func (a *App) initialize(ctx context.Context, dependencies Dependencies) (err er
 func (a *App) wireServices(dependencies Dependencies) *httpapi.Handler {
 	config := a.config
 	a.queue = queue.New(a.redis, config.QueueName, a.logger)
-	signIn := auth.NewService(a.db, config.SessionSecret, config.SMTP, config.OIDCProviders)
+	authService := auth.NewService(a.db, config.SessionSecret, config.SMTP, config.OIDCProviders)
 	stories := story.NewService(a.db, a.files, a.queue, dependencies.writer, dependencies.checker, a.logger)
-	plans := billing.NewService(a.db, dependencies.StoreByName, a.logger)
+	billingService := billing.NewService(a.db, dependencies.StoreByName, a.logger)
 
 	a.worker = generation.Worker{Pipeline: dependencies.Pipeline, Stories: stories, Logger: a.logger}
 	a.periodicJobs = []periodicJob{
 		{"reconcile stories", generation.ReconcileInterval, func(ctx context.Context) error {
 			return generation.ReconcileStories(ctx, stories)
 		}},
-		{"delete expired sign-in rows", time.Hour, signIn.DeleteExpiredRows},
-		{"verify subscriptions", billing.VerificationPollInterval, plans.VerifyDueSubscriptions},
+		{"delete expired sign-in rows", time.Hour, authService.DeleteExpiredRows},
+		{"verify subscriptions", billing.VerificationPollInterval, billingService.VerifyDueSubscriptions},
 	}
 
 	return &httpapi.Handler{
-		Auth:       signIn,
-		Billing:    plans,
+		Auth:       authService,
+		Billing:    billingService,
 		Profiles:   profile.NewService(a.db, dependencies.checker, dependencies.lexicon, dependencies.kit),
 		Stories:    stories,
 		PDFExports: pdfexport.NewService(a.db, a.files, stories),

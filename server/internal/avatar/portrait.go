@@ -44,14 +44,14 @@ func FormatPortraitKey(avatar book.Avatar) string {
 }
 
 // NewPortraitGenerator returns the generator that draws the avatar that a media key encodes.
-func NewPortraitGenerator(drawer *illustrator.Illustrator) media.Generator {
+func NewPortraitGenerator(storyIllustrator *illustrator.Illustrator) media.Generator {
 	drawPortrait := func(ctx context.Context, name string) ([]byte, error) {
 		pictureView, avatar, err := parseName(name)
 		if err != nil {
 			return nil, err
 		}
 		layout := layoutByView[pictureView]
-		return drawer.DrawPortrait(ctx, avatar, layout.framing, layout.sizePixels)
+		return storyIllustrator.DrawPortrait(ctx, avatar, layout.framing, layout.sizePixels)
 	}
 	return media.Generator{Prefix: keyPrefix, CacheSize: cacheSize, Generate: drawPortrait}
 }

@@ -20,7 +20,7 @@ func (h *Handler) PreviewAvatar(
 	return contract.PreviewAvatar200JSONResponse{
 		Avatar:          preview.Avatar,
 		PortraitURL:     h.Signer.SignURL(avatar.FormatPortraitKey(preview.Avatar)),
-		RecognizedTerms: append([]string{}, preview.RecognizedTerms...),
+		RecognizedTerms: preview.RecognizedTerms,
 		HairStyles:      convertAll(preview.HairStyles, h.convertPictureOption),
 		Accessories:     convertAll(preview.Accessories, h.convertPictureOption),
 		Outfits:         convertAll(preview.Outfits, h.convertPictureOption),

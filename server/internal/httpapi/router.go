@@ -45,7 +45,7 @@ type RouterOptions struct {
 	Logger *slog.Logger
 	// SignInLimiter limits, by client address, the writes that need no session.
 	SignInLimiter limiter.Store
-	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the addresses and CIDR ranges whose X-Forwarded-For header is trusted.
 	TrustedProxies []string
 }
 

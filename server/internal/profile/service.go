@@ -152,8 +152,8 @@ func (s *Service) runWithProfile(
 }
 
 func queryProfiles(db *gorm.DB, accountID uuid.UUID) *gorm.DB {
-	orderByAge := func(db *gorm.DB) *gorm.DB { return db.Order("created_at, id") }
-	return db.Scopes(orderByAge).Preload("Items", orderByAge).Where("account_id = ?", accountID)
+	orderByCreationTime := func(db *gorm.DB) *gorm.DB { return db.Order("created_at, id") }
+	return db.Scopes(orderByCreationTime).Preload("Items", orderByCreationTime).Where("account_id = ?", accountID)
 }
 
 func listProfiles(db *gorm.DB, accountID uuid.UUID) ([]Profile, error) {

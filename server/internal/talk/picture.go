@@ -28,13 +28,13 @@ type picture struct {
 
 // NewPictureGenerator returns the generator that draws the picture that a media key encodes. No file
 // is stored for a start.
-func NewPictureGenerator(drawer *illustrator.Illustrator) media.Generator {
+func NewPictureGenerator(storyIllustrator *illustrator.Illustrator) media.Generator {
 	drawPicture := func(ctx context.Context, name string) ([]byte, error) {
 		source, err := parsePictureName(name)
 		if err != nil {
 			return nil, err
 		}
-		illustration, err := drawer.IllustratePage(ctx, source.Sheet, source.Scene)
+		illustration, err := storyIllustrator.IllustratePage(ctx, source.Sheet, source.Scene)
 		return illustration.Image, err
 	}
 	return media.Generator{Prefix: pictureKeyPrefix, CacheSize: pictureCacheSize, Generate: drawPicture}
