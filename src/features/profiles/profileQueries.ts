@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { listProfiles, type Profile } from '@/core/api/generated';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '@/core/query/queryClient';
 
-export const PROFILES_QUERY_KEY = ['profiles'];
+const PROFILES_QUERY_KEY = ['profiles'];
 
 const PROFILES_QUERY_OPTIONS = {
   queryKey: PROFILES_QUERY_KEY,

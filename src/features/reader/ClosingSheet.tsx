@@ -58,7 +58,7 @@ export function ClosingSheet({ story, onReadAgain, onClose }: ClosingSheetProps)
       />
       <Button
         label="Goodnight"
-        icon="moon"
+
         variant={palette.goodnight}
         onPress={leaveBook}
         style={styles.button}

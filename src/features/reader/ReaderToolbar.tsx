@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Story } from '@/core/api/generated';
 import { goBack } from '@/core/navigation';
@@ -11,6 +11,8 @@ import { toggleFavourite } from '@/features/stories/favourites';
 
 import { ReaderButton } from './ReaderButton';
 import { useIsBedtimeLight, useReaderPreferences } from './readerPreferences';
+
+const MIN_WIDTH_FOR_CAPTION = 360;
 
 interface ReaderToolbarProps {
   story: Story;
@@ -23,23 +25,15 @@ interface ReaderToolbarProps {
 
 function PdfButton({ storyId }: { storyId: string }): ReactNode {
   const { data: account } = useAccountQuery();
+  const { width } = useWindowDimensions();
   const path = `/stories/${storyId}/pdf`;
-  if (account?.tier === 't60') {
-    return (
-      <ReaderButton
-        aria-label="PDF"
-        icon="share-outline"
-        caption="PDF"
-        onPress={() => router.navigate(path)}
-      />
-    );
-  }
+  const isLocked = account?.tier !== 't60';
   return (
     <ReaderButton
-      aria-label="PDF, locked"
-      icon="lock-closed"
-      caption="PDF"
-      onPress={() => openPlans('pdf', path)}
+      aria-label={isLocked ? 'PDF, locked' : 'PDF'}
+      icon={isLocked ? 'document-lock-outline' : 'share-outline'}
+      caption={width >= MIN_WIDTH_FOR_CAPTION ? 'PDF' : undefined}
+      onPress={() => (isLocked ? openPlans('pdf', path) : router.navigate(path))}
     />
   );
 }
@@ -94,7 +88,7 @@ export function ReaderToolbar({
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
-    gap: spacing.md,
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },

@@ -21,7 +21,7 @@ export function getSwipeStep(translationX: number, velocityX: number): number {
   return isTurn ? -Math.sign(translationX) : 0;
 }
 
-export function getPictureCenter({ picture }: PageLayout): Point {
+function getPictureCenter({ picture }: PageLayout): Point {
   'worklet';
   return { x: picture.left + picture.width / 2, y: picture.top + picture.height / 2 };
 }
