@@ -40,7 +40,8 @@ func writeSheet(arguments []string) error {
 	draw.Draw(sheet, sheet.Bounds(), image.White, image.Point{}, draw.Src)
 	for rowIndex, source := range plots {
 		manuscript, err := options.writeStory(storyWriter, source, edition{
-			book.English, book.AgeBand2To3, book.PronounNameOnly, slices.Repeat([]string{"Person"}, int(*personCount)),
+			language: book.English, ageBand: book.AgeBand2To3, pronoun: book.PronounNameOnly,
+			people: slices.Repeat([]string{"Person"}, int(*personCount)), hasRandomPeople: true,
 		})
 		if err != nil {
 			return err

@@ -12,6 +12,7 @@ import (
 	"lullaleaf/server/dev/randomfamily"
 	"lullaleaf/server/internal/book"
 	"lullaleaf/server/internal/illustrator/kit"
+	"lullaleaf/server/internal/lexicon"
 	"lullaleaf/server/internal/writer"
 	"lullaleaf/server/internal/writer/plot"
 )
@@ -72,6 +73,8 @@ type edition struct {
 	ageBand  book.AgeBand
 	pronoun  book.Pronoun
 	people   []string
+	// hasRandomPeople ignores what the labels in people say about their age and species.
+	hasRandomPeople bool
 }
 
 func (o *storyOptions) writeStory(storyWriter *writer.Writer, source *plot.Plot, chosen edition) (book.Manuscript, error) {
@@ -97,8 +100,15 @@ func (o *storyOptions) writeStory(storyWriter *writer.Writer, source *plot.Plot,
 			Avatar: family.GenerateAvatar(book.AgeGroupChild),
 		},
 	}
+	labelLexicon, err := lexicon.New()
+	if err != nil {
+		return book.Manuscript{}, err
+	}
 	for _, label := range chosen.people {
-		avatar := family.GeneratePerson()
+		avatar := labelLexicon.BuildDefaultAvatar(label, "", request.Child.Avatar)
+		if chosen.hasRandomPeople {
+			avatar = family.GeneratePerson()
+		}
 		request.Items = append(request.Items, book.Item{Kind: book.ItemKindPerson, Label: label, Avatar: &avatar})
 	}
 	for _, label := range splitList(o.words) {

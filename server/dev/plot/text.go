@@ -23,7 +23,8 @@ func printText(arguments []string) error {
 		for _, language := range splitList(*languages) {
 			for _, ageBand := range splitList(*ageBands) {
 				manuscript, err := options.writeStory(storyWriter, source, edition{
-					book.Language(language), book.AgeBand(ageBand), book.Pronoun(*pronoun), splitList(*people),
+					language: book.Language(language), ageBand: book.AgeBand(ageBand),
+					pronoun: book.Pronoun(*pronoun), people: splitList(*people),
 				})
 				if err != nil {
 					return err
