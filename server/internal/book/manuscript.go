@@ -14,16 +14,20 @@ const (
 
 // Child is the main character. Name is the spelling for the story's language.
 type Child struct {
-	Name    string  `json:"name"`
-	AgeBand AgeBand `json:"ageBand"`
-	Pronoun Pronoun `json:"pronoun"`
-	Avatar  Avatar  `json:"avatar"`
+	Name string `json:"name"`
+	// BaseName is the name as the parent first typed it, which a note may use in any language.
+	BaseName string  `json:"baseName,omitempty"`
+	AgeBand  AgeBand `json:"ageBand"`
+	Pronoun  Pronoun `json:"pronoun"`
+	Avatar   Avatar  `json:"avatar"`
 }
 
 // Item is a chosen person, word or place. Label is the spelling for the story's language.
 type Item struct {
 	Kind  ItemKind `json:"kind"`
 	Label string   `json:"label"`
+	// BaseLabel is the label as the parent first typed it, which selects the picture in any language.
+	BaseLabel string `json:"baseLabel,omitempty"`
 	// Avatar is set for ItemKindPerson only.
 	Avatar *Avatar `json:"avatar,omitempty"`
 }

@@ -74,19 +74,21 @@ type FamiliarItem struct {
 // BuildChild returns the profile as the main character of a text in language.
 func (p Profile) BuildChild(language book.Language) book.Child {
 	return book.Child{
-		Name:    cmp.Or(p.NameByLanguage.getSpelling(language), p.DisplayName),
-		AgeBand: p.AgeBand,
-		Pronoun: p.Pronoun,
-		Avatar:  p.Avatar,
+		Name:     cmp.Or(p.NameByLanguage.getSpelling(language), p.DisplayName),
+		BaseName: p.DisplayName,
+		AgeBand:  p.AgeBand,
+		Pronoun:  p.Pronoun,
+		Avatar:   p.Avatar,
 	}
 }
 
 // BuildItem returns the item as a text in language names it.
 func (i FamiliarItem) BuildItem(language book.Language) book.Item {
 	return book.Item{
-		Kind:   i.Kind,
-		Label:  cmp.Or(i.LabelByLanguage.getSpelling(language), i.Label),
-		Avatar: i.Avatar,
+		Kind:      i.Kind,
+		Label:     cmp.Or(i.LabelByLanguage.getSpelling(language), i.Label),
+		BaseLabel: i.Label,
+		Avatar:    i.Avatar,
 	}
 }
 

@@ -1,6 +1,7 @@
 package writer
 
 import (
+	"cmp"
 	"slices"
 
 	"lullaleaf/server/internal/book"
@@ -21,14 +22,20 @@ type preferences struct {
 }
 
 func (w *Writer) parsePreferences(request book.Request) preferences {
-	names := []string{request.Child.Name}
+	names := []string{request.Child.Name, request.Child.BaseName}
 	for _, person := range filterItems(request.Items, book.ItemKindPerson) {
-		names = append(names, person.Label)
+		names = append(names, person.Label, person.BaseLabel)
 	}
 
 	var parsed preferences
 	if request.Theme == book.ThemeCustom {
 		parsed.mentions = w.lexicon.FindMentions(request.CustomTheme, names...)
+		for index, mention := range parsed.mentions {
+			// A negated activity, as in "doesn't sleep", is what the story should be about.
+			if mention.Subject != nil && !mention.Subject.HasKitIDs() {
+				parsed.mentions[index].IsNegated = false
+			}
+		}
 		parsed.topics = collectSubjects(parsed.mentions, func(mention lexicon.Mention) bool {
 			return !mention.IsNegated && mention.Subject.Topic != ""
 		})
@@ -50,11 +57,15 @@ func (w *Writer) parsePreferences(request book.Request) preferences {
 }
 
 // findItemSubject returns the subject that has a figure for a word or a setting for a place, or nil.
-// The last one in the label is usually its head noun: "mango milk" is milk.
 func (w *Writer) findItemSubject(item book.Item) *lexicon.Subject {
-	subjects := collectSubjects(w.lexicon.FindMentions(item.Label), func(mention lexicon.Mention) bool {
-		return !mention.IsNegated && ((item.Kind == book.ItemKindWord && hasFigure(mention.Subject)) ||
-			(item.Kind == book.ItemKindPlace && len(mention.Subject.Settings) > 0))
+	return cmp.Or(w.findLabelSubject(item.Kind, item.BaseLabel), w.findLabelSubject(item.Kind, item.Label))
+}
+
+// findLabelSubject takes the last subject of label, which is usually its head noun: "mango milk" is milk.
+func (w *Writer) findLabelSubject(kind book.ItemKind, label string) *lexicon.Subject {
+	subjects := collectSubjects(w.lexicon.FindMentions(label), func(mention lexicon.Mention) bool {
+		return !mention.IsNegated && ((kind == book.ItemKindWord && hasFigure(mention.Subject)) ||
+			(kind == book.ItemKindPlace && len(mention.Subject.Settings) > 0))
 	})
 	if len(subjects) == 0 {
 		return nil

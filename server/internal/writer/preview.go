@@ -57,7 +57,7 @@ func (w *Writer) PreviewStory(request book.Request, readPlotIDs []string) (Previ
 // FindDrawnLabel returns the English label of the figure for a familiar word, or of the setting for a
 // familiar place. It returns "" when the lexicon has none.
 func (w *Writer) FindDrawnLabel(kind book.ItemKind, label string) string {
-	if subject := w.findItemSubject(book.Item{Kind: kind, Label: label}); subject != nil {
+	if subject := w.findLabelSubject(kind, label); subject != nil {
 		return subject.Label
 	}
 	return ""
@@ -66,7 +66,7 @@ func (w *Writer) FindDrawnLabel(kind book.ItemKind, label string) string {
 // FindWordFigure returns the prop or creature that is drawn for a familiar word. The second result
 // is false when the lexicon has none.
 func (w *Writer) FindWordFigure(label string) (book.Figure, bool) {
-	subject := w.findItemSubject(book.Item{Kind: book.ItemKindWord, Label: label})
+	subject := w.findLabelSubject(book.ItemKindWord, label)
 	if subject == nil {
 		return book.Figure{}, false
 	}
