@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"sync"
 
 	"lullaleaf/server/internal/book"
 	"lullaleaf/server/internal/illustrator/composer"
@@ -24,8 +23,6 @@ const (
 	thumbnailFactor = 4
 	jpegQuality     = 80
 )
-
-var pageCanvasPool = sync.Pool{New: func() any { return raster.NewCanvas(PageWidth, PageHeight) }}
 
 // Illustrator is safe for concurrent use. Equal inputs give equal bytes.
 type Illustrator struct {
@@ -62,8 +59,8 @@ func (i *Illustrator) IllustratePage(ctx context.Context, sheet book.CharacterSh
 	if err != nil {
 		return book.Illustration{}, fmt.Errorf("compose page: %w", err)
 	}
-	canvas := pageCanvasPool.Get().(*raster.Canvas)
-	defer pageCanvasPool.Put(canvas)
+	canvas := acquirePageCanvas()
+	defer releasePageCanvas(canvas)
 	canvas.Render(page.Drawing, stage.Page)
 	image, imageErr := canvas.EncodeJPEG(i.pageGrain, jpegQuality)
 	thumbnail, thumbnailErr := canvas.Downsample(thumbnailFactor).EncodeJPEG(i.fineGrain, jpegQuality)

@@ -5,6 +5,8 @@ import (
 	"runtime"
 
 	"golang.org/x/sync/semaphore"
+
+	"lullaleaf/server/internal/raster"
 )
 
 var (
@@ -13,6 +15,9 @@ var (
 	// backgroundQueue holds the backlog of pages and covers outside the FIFO queue of renderLimit, so
 	// that a portrait, which a parent is waiting for, takes the next free slot.
 	backgroundQueue = semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))
+	// idlePageCanvases holds at most one canvas per slot of renderLimit. A sync.Pool would hold about
+	// twice as many, since each scheduler slot keeps one private.
+	idlePageCanvases = make(chan *raster.Canvas, runtime.GOMAXPROCS(0))
 )
 
 // acquireBackgroundSlot acquires renderLimit at low priority.
@@ -30,4 +35,18 @@ func acquireBackgroundSlot(ctx context.Context) error {
 func releaseBackgroundSlot() {
 	renderLimit.Release(1)
 	backgroundQueue.Release(1)
+}
+
+// acquirePageCanvas requires a slot of renderLimit, held until releasePageCanvas.
+func acquirePageCanvas() *raster.Canvas {
+	select {
+	case canvas := <-idlePageCanvases:
+		return canvas
+	default:
+		return raster.NewCanvas(PageWidth, PageHeight)
+	}
+}
+
+func releasePageCanvas(canvas *raster.Canvas) {
+	idlePageCanvases <- canvas
 }
