@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/capture';
+import { API_URL } from '../support/environment';
 import { disconnectApi, expect, failRequests, stallRequests, test } from '../support/fixtures';
 import { LONGEST_MALAYALAM_NAME } from '../support/samples';
 
@@ -80,6 +81,22 @@ test('Home when the profiles cannot be loaded', async ({ page, api }) => {
 
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreen(page, 'home-error');
+});
+
+test('a render error, and the way back to Home', async ({ page, profile }) => {
+  await page.route(`${API_URL}/profiles`, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace(`"${profile.displayName}"`, 'null');
+    await route.fulfill({ response, body });
+  });
+
+  await page.goto('/');
+  await expect(page.getByText('Something toppled over')).toBeVisible();
+  await captureScreen(page, 'crash');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.getByRole('button', { name: 'Back to Home' }).tap();
+  await expect(page.getByRole('button', { name: 'New story' })).toBeVisible();
 });
 
 test('an unknown link', async ({ page }) => {

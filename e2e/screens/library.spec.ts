@@ -22,10 +22,16 @@ test('Library with stories, searched and filtered', async ({ page, api, profile 
   await setCreationTimes(page, { [oldest.id]: '2024-09-20T12:00:00Z' });
 
   await page.goto('/library');
-  await expect(getTiles(page)).toHaveCount(5);
+  await expect(page.getByText('4 stories')).toBeVisible();
   await captureScreen(page, 'library');
 
-  await getTiles(page).last().scrollIntoViewIfNeeded();
+  // The list is virtualized, so with large text its last tile mounts only after scrolling.
+  await expect(async () => {
+    await getTiles(page).last().scrollIntoViewIfNeeded();
+    await expect(getTiles(page).filter({ hasText: oldest.title })).toBeInViewport({
+      timeout: 1000,
+    });
+  }).toPass();
   await captureScreen(page, 'library-scrolled');
 
   await page.getByRole('button', { name: 'Search' }).tap();
@@ -62,6 +68,7 @@ test('Library with two children and the longest name', async ({ page, api, profi
   await page.getByRole('radio', { name: LONGEST_MALAYALAM_NAME }).tap();
   await captureScreen(page, 'library-long-name');
 
+  await getTiles(page).nth(1).scrollIntoViewIfNeeded();
   const center = await getTileCenter(page, 1);
   await dragFinger(
     page,

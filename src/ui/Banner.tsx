@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/design-system';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Text } from './Text';
+
+const FONT_SIZE = 15;
 
 interface BannerProps {
   tone: 'success' | 'warning' | 'danger';
@@ -21,14 +24,12 @@ export function Banner({ tone, icon, message, isNight, children }: BannerProps):
   const fill = isNight ? colors.nightSurfaceRaised : colors[`${tone}Soft`];
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>
-      <View style={styles.icon}>
-        <Icon name={icon} size={18} color={color} />
-      </View>
+      <InlineIcon name={icon} size={18} color={color} textFontSize={FONT_SIZE} />
       <View style={styles.content}>
         <Text
           role={tone === 'danger' ? 'alert' : 'status'}
           aria-live="polite"
-          fontSize={15}
+          fontSize={FONT_SIZE}
           color={color}
         >
           {message}
@@ -42,11 +43,11 @@ export function Banner({ tone, icon, message, isNight, children }: BannerProps):
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
     gap: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radii.field,
   },
-  icon: { paddingTop: 2 },
   content: { flex: 1, alignItems: 'flex-start' },
 });

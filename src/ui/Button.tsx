@@ -3,7 +3,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, radii, sizes, spacing } from '@/design-system';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -53,7 +54,7 @@ export function Button({
       ]}
     >
       {isLoading && <Spinner color={palette.label} />}
-      {!isLoading && icon && <Icon name={icon} color={palette.label} />}
+      {!isLoading && icon && <InlineIcon name={icon} color={palette.label} />}
       <Text variant="heading" fontSize={18} color={palette.label} isCentered style={styles.label}>
         {label}
       </Text>

@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/design-system';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Portrait } from './Portrait';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_WIDTH = 280;
+/** The largest scale at which the longest built-in label fits on one line. */
+const MAX_FONT_SCALE = 1.6;
 
 interface ChipProps {
   label: string;
@@ -31,6 +36,8 @@ export function Chip({
   portraitUrl,
   'aria-label': accessibleLabel = label,
 }: ChipProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(MAX_WIDTH * fontScale, width - 2 * spacing.gutter);
   const color = isSelected ? 'primaryText' : 'text';
   return (
     <Touchable
@@ -41,17 +48,24 @@ export function Chip({
       onPress={() => onPress()}
       style={[
         styles.chip,
+        { maxWidth },
         isSelected && styles.selected,
         isDisabled && styles.disabled,
         portraitUrl !== undefined && styles.withPortrait,
       ]}
     >
       {portraitUrl !== undefined && <Portrait url={portraitUrl} size={32} />}
-      {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="labelBold" color={color} numberOfLines={1} style={styles.label}>
+      {icon && <InlineIcon name={icon} size={18} color={color} />}
+      <Text
+        variant="labelBold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+      {trailingIcon && <InlineIcon name={trailingIcon} size={16} color={color} />}
     </Touchable>
   );
 }
@@ -59,7 +73,6 @@ export function Chip({
 const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.touchTarget,
-    maxWidth: 280,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

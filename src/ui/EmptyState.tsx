@@ -3,15 +3,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type ImageName, spacing } from '@/design-system';
 
+import { useIsLargeText } from './layout';
 import { SpotPicture } from './SpotPicture';
 import { Text } from './Text';
 
 const MAX_PICTURE_SIZE = 230;
 const PICTURE_AREA_HEIGHT_RATIO = 0.32;
+const LARGE_TEXT_PICTURE_AREA_HEIGHT_RATIO = 0.22;
+const MAX_TITLE_FONT_SIZE = 26;
+const TITLE_WIDTH_RATIO = 0.07;
 
 /** Returns the height of an EmptyState's picture area, at whose bottom a landscape should end. */
 export function useEmptyStatePictureHeight(): number {
-  return Math.round(useWindowDimensions().height * PICTURE_AREA_HEIGHT_RATIO);
+  const ratio = useIsLargeText() ? LARGE_TEXT_PICTURE_AREA_HEIGHT_RATIO : PICTURE_AREA_HEIGHT_RATIO;
+  return Math.round(useWindowDimensions().height * ratio);
 }
 
 export interface EmptyStateProps {
@@ -24,13 +29,15 @@ export interface EmptyStateProps {
 
 export function EmptyState({ picture, title, message, children }: EmptyStateProps): ReactNode {
   const height = useEmptyStatePictureHeight();
+  const { width } = useWindowDimensions();
+  const titleFontSize = Math.min(width * TITLE_WIDTH_RATIO, MAX_TITLE_FONT_SIZE);
   return (
     <View style={styles.state}>
       <View style={[styles.pictureArea, { height }]}>
         <SpotPicture name={picture} size={Math.min(height - spacing.gutter, MAX_PICTURE_SIZE)} />
       </View>
-      <View>
-        <Text role="heading" variant="title" fontSize={26} isCentered>
+      <View style={styles.texts}>
+        <Text role="heading" variant="title" fontSize={titleFontSize} isCentered>
           {title}
         </Text>
         {message !== undefined && (
@@ -46,5 +53,6 @@ export function EmptyState({ picture, title, message, children }: EmptyStateProp
 
 const styles = StyleSheet.create({
   state: { gap: spacing.md },
+  texts: { marginBottom: spacing.sm },
   pictureArea: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: spacing.gutter },
 });

@@ -7,12 +7,14 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 
 export const iconFontAssets = Ionicons.font;
 
-interface IconProps {
+export const DEFAULT_ICON_SIZE = 20;
+
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
 }
 
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactNode {
+export function Icon({ name, size = DEFAULT_ICON_SIZE, color = 'text' }: IconProps): ReactNode {
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 }

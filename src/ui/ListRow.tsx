@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '@/design-system';
 
 import { Icon, type IconName } from './Icon';
+import { useIsLargeText } from './layout';
 import { Portrait } from './Portrait';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -32,6 +33,7 @@ export function ListRow({
   isSelected,
   isDisabled = false,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const isRadio = isSelected !== undefined;
   return (
     <Touchable
@@ -48,7 +50,7 @@ export function ListRow({
           <Icon name={icon} color={tone} />
         </View>
       )}
-      <View style={styles.texts}>
+      <View style={isLargeText ? styles.stackedTexts : styles.texts}>
         <Text variant="labelBold" color={tone === 'danger' ? 'danger' : 'text'} style={styles.text}>
           {label}
         </Text>
@@ -89,5 +91,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
+  stackedTexts: { flex: 1 },
   text: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { colors, type SkyName, spacing } from '@/design-system';
 import { Backdrop } from './Backdrop';
 import { HeaderBar } from './HeaderBar';
 import { layoutStyles, useBottomPadding, useHeaderHeight } from './layout';
+import { useFooterLayout } from './useFooterLayout';
 import { useScrollState } from './useScrollState';
 
 export interface ScreenProps {
@@ -15,7 +16,7 @@ export interface ScreenProps {
   sky?: SkyName;
   /** How far the landscape extends below the header. */
   landscapeHeight?: number;
-  /** The main action. It stays above the keyboard. */
+  /** The main action. It stays above the keyboard, or follows the content with large text. */
   footer?: ReactNode;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -34,13 +35,16 @@ export function Screen({
   const bottomPadding = useBottomPadding();
   const { isScrolled, handleScroll } = useScrollState();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { isFooterFixed, dividerStyle, scrollViewProps } = useFooterLayout();
+  const footerStyle = [layoutStyles.column, styles.footer, { paddingBottom: bottomPadding }];
   return (
     <View style={styles.screen}>
       <HeaderBar isScrolled={isScrolled}>
         {typeof header === 'function' ? header(isScrolled) : header}
       </HeaderBar>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.xxl}
+        {...scrollViewProps}
+        bottomOffset={(isFooterFixed ? footerHeight : 0) + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}
         scrollEventThrottle={16}
@@ -51,15 +55,16 @@ export function Screen({
       >
         <Backdrop sky={sky} horizonY={headerHeight + landscapeHeight} />
         <View style={[layoutStyles.column, styles.content, contentStyle]}>{children}</View>
+        {footer && !isFooterFixed && <View style={footerStyle}>{footer}</View>}
       </KeyboardAwareScrollView>
-      {footer && (
+      {footer && isFooterFixed && (
         <KeyboardStickyView
           offset={{ opened: bottomPadding - spacing.md }}
-          style={styles.footerBar}
+          style={[styles.footerBar, dividerStyle]}
         >
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[layoutStyles.column, styles.footer, { paddingBottom: bottomPadding }]}
+            style={footerStyle}
           >
             {footer}
           </View>

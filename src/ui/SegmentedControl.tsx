@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/design-system';
 
+import { useIsLargeText } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,6 +16,8 @@ const PALETTES = {
     selected: 'nightBackground',
   },
 } as const;
+
+const MAX_LARGE_TEXT_COLUMN_COUNT = 3;
 
 export interface Option<Id> {
   id: Id;
@@ -37,6 +40,10 @@ export function SegmentedControl<Id>({
   tone = 'day',
 }: SegmentedControlProps<Id>): ReactNode {
   const palette = PALETTES[tone];
+  const isLargeText = useIsLargeText();
+  // Large text wraps, so the options are divided evenly between the rows.
+  const rowCount = Math.ceil(options.length / MAX_LARGE_TEXT_COLUMN_COUNT);
+  const widthPercent = Math.floor(100 / Math.ceil(options.length / rowCount));
   return (
     <View
       role="radiogroup"
@@ -50,7 +57,11 @@ export function SegmentedControl<Id>({
           aria-label={label}
           aria-checked={id === value}
           onPress={() => onChange(id)}
-          style={[styles.segment, id === value && { backgroundColor: colors[palette.thumb] }]}
+          style={[
+            styles.segment,
+            isLargeText && { minWidth: `${widthPercent}%` },
+            id === value && { backgroundColor: colors[palette.thumb] },
+          ]}
         >
           <Text
             variant="labelBold"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,14 +9,17 @@ import { colors, durationsMs, radii, sizes, spacing } from '@/design-system';
 import { IconButton } from './IconButton';
 import { useBottomPadding } from './layout';
 import { Text } from './Text';
+import { useFooterLayout } from './useFooterLayout';
 
 const PALETTES = {
-  day: { panel: 'background', button: 'surface', text: 'text' },
-  night: { panel: 'bedtimeBand', button: 'nightSurface', text: 'bedtimeNarration' },
+  day: { panel: 'background', button: 'surface', text: 'text', divider: 'divider' },
+  night: {
+    panel: 'bedtimeBand',
+    button: 'nightSurface',
+    text: 'bedtimeNarration',
+    divider: 'nightSurfaceRaised',
+  },
 } as const;
-
-/** With large text in a shorter window, a fixed footer could fill the sheet or overflow it. */
-const MIN_HEIGHT_FOR_FIXED_FOOTER = 440;
 
 const SLIDE_IN_ANIMATION = {
   animationName: {
@@ -50,9 +53,8 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const isMotionReduced = useReducedMotion();
-  const { height, fontScale } = useWindowDimensions();
-  const isFooterFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_FOOTER;
   const palette = PALETTES[tone];
+  const { isFooterFixed, dividerStyle, scrollViewProps } = useFooterLayout(palette.divider);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -97,6 +99,7 @@ export function SheetPanel({
           />
         </View>
         <ScrollView
+          {...scrollViewProps}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
@@ -104,7 +107,7 @@ export function SheetPanel({
           {children}
           {!isFooterFixed && footer}
         </ScrollView>
-        {isFooterFixed && footer && <View style={styles.footer}>{footer}</View>}
+        {isFooterFixed && footer && <View style={[styles.footer, dividerStyle]}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -137,5 +140,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

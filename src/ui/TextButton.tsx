@@ -3,7 +3,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type ColorName, sizes, spacing } from '@/design-system';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -38,11 +39,11 @@ export function TextButton({
       style={[styles.button, isDisabled && styles.disabled, style]}
     >
       {isLoading && <Spinner color={color} />}
-      {!isLoading && icon && <Icon name={icon} color={color} />}
+      {!isLoading && icon && <InlineIcon name={icon} color={color} />}
       <Text variant="labelBold" color={color} style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+      {trailingIcon && <InlineIcon name={trailingIcon} size={16} color={color} />}
     </Touchable>
   );
 }

@@ -12,6 +12,7 @@ export * from './FormTextField';
 export * from './HeaderBar';
 export * from './Icon';
 export * from './IconButton';
+export * from './InlineIcon';
 export * from './layout';
 export * from './ListCard';
 export * from './ListRow';

@@ -62,7 +62,7 @@ export function CodeScreen(): ReactNode {
         <Text variant="body" color="textSecondary" isCentered>
           We sent a six-digit code to
         </Text>
-        <Text variant="heading" isCentered>
+        <Text variant="heading" maxFontSizeMultiplier={1.3} isCentered>
           {email}
         </Text>
       </View>

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, images, radii, sizes, spacing } from '@/design-system';
 import { layoutStyles, Text, useBottomPadding, Wordmark } from '@/ui';
@@ -11,11 +12,13 @@ import { ProviderButtons } from './ProviderButtons';
 
 // Lengths of the 1:2 picture, as multiples of its width.
 const HIDDEN_GROUND_RATIO = 0.57;
-const MIN_VISIBLE_RATIO = 0.76;
+const MIN_VISIBLE_RATIO = 0.78;
 
 export function SignInScreen(): ReactNode {
   const { width } = useWindowDimensions();
   const paddingBottom = useBottomPadding();
+  // The inset keeps both heads below the status bar.
+  const minHeight = useSafeAreaInsets().top + width * MIN_VISIBLE_RATIO + radii.sheet;
   return (
     <KeyboardAwareScrollView
       bottomOffset={sizes.button * 2}
@@ -24,7 +27,7 @@ export function SignInScreen(): ReactNode {
       style={styles.screen}
       contentContainerStyle={styles.scrollContent}
     >
-      <View style={[styles.pictureArea, { minHeight: width * MIN_VISIBLE_RATIO + radii.sheet }]}>
+      <View style={[styles.pictureArea, { minHeight }]}>
         <Image
           accessibilityLabel="A child and her grandmother sing to a speckled egg at sunset."
           source={images.signIn}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '@/design-system';
-import { Icon, MediaImage, Text, Touchable } from '@/ui';
+import { Icon, PortraitImage, Text, Touchable } from '@/ui';
 
 const BADGE_SIZE = 22;
 
@@ -49,7 +49,7 @@ export function PictureTile({
         {pictureUrl === undefined ? (
           <Icon name="add" size={30} color="primaryText" />
         ) : (
-          <MediaImage url={pictureUrl} style={StyleSheet.absoluteFill} />
+          <PortraitImage url={pictureUrl} iconSize={36} />
         )}
       </View>
       {(isSelected || hasAddBadge) && (

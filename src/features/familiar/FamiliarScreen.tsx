@@ -67,7 +67,7 @@ function ItemList({ profile, onEdit }: ItemListProps): ReactNode {
   return (
     <Screen header={<TitleRow title={title} />} sky="meadow" landscapeHeight={56}>
       <FamiliarSummary profile={profile} />
-      <OfflineBanner detail="Reconnect to change this list." />
+      <OfflineBanner detail="Connect to change this list." />
       {remainingCount === 0 && <ItemLimitBanner />}
       <Section title="People and pets">
         {people.length === 0 && canAdd ? (
@@ -107,7 +107,7 @@ function ItemList({ profile, onEdit }: ItemListProps): ReactNode {
         <Banner
           tone="success"
           icon="brush"
-          message="A brush means we can draw it too. The others are only said in the story."
+          message="A brush means we can draw it. The rest appear in the story’s words."
         />
       )}
     </Screen>

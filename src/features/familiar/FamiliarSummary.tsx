@@ -14,7 +14,7 @@ export function FamiliarSummary({ profile }: { profile: Profile }): ReactNode {
       <View style={layoutStyles.fill}>
         <Text variant="labelBold">{`${profile.items.length} of ${MAX_ITEM_COUNT} added`}</Text>
         <Text variant="body" fontSize={14} color="textSecondary">
-          Any three of these can join a story.
+          Up to three can join a story.
         </Text>
       </View>
     </Card>

@@ -23,7 +23,7 @@ function Confirmation({ form, editor: { item, onRemove, onClose } }: Confirmatio
       title="Remove this one?"
       message={`“${item.label}” won’t be in new stories. Finished books stay as they are.`}
       confirmLabel="Remove"
-      cancelLabel="Keep"
+      cancelLabel="Keep it"
       isLoading={removal.isPending}
       error={removal.error}
       onConfirm={() => removal.mutate(form.itemId, { onSuccess: () => onClose() })}

@@ -9,6 +9,7 @@ import { spacing } from '@/design-system';
 import { StoryCover } from '@/features/stories/StoryCover';
 import { openStory } from '@/features/stories/storyNavigation';
 import { useStorySyncQuery } from '@/features/stories/storyQueries';
+import { isStoryUnfinished, type StoryRecord } from '@/features/stories/storyRecord';
 import { useStoryStore } from '@/features/stories/storyStore';
 import {
   Card,
@@ -22,6 +23,8 @@ import {
   TextButton,
   Touchable,
 } from '@/ui';
+
+import { UnfinishedStoryCard } from './UnfinishedStoryCard';
 
 const MAX_RECENT_STORY_COUNT = 6;
 const COVER_WIDTH = 128;
@@ -38,7 +41,13 @@ export function RecentStoriesSkeleton(): ReactNode {
   );
 }
 
-function RecentStoryList({ profile }: { profile: Profile }): ReactNode {
+interface RecentStoryListProps {
+  profile: Profile;
+  /** True when a status card shows one of this child's stories, which replaces the empty state. */
+  hasStatusCard: boolean;
+}
+
+function RecentStoryList({ profile, hasStatusCard }: RecentStoryListProps): ReactNode {
   const sync = useStorySyncQuery();
   const isOffline = useIsOffline();
   const width = COVER_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_COVER_SCALE);
@@ -71,6 +80,7 @@ function RecentStoryList({ profile }: { profile: Profile }): ReactNode {
   }
   if (sync.isPending) return <RecentStoriesSkeleton />;
   if (sync.isError && !isOffline) return <ErrorBanner error={sync.error} onRetry={sync.refetch} />;
+  if (hasStatusCard) return null;
   return (
     <Card style={styles.emptyCard}>
       <SpotPicture name="egg" size={88} />
@@ -86,7 +96,14 @@ function RecentStoryList({ profile }: { profile: Profile }): ReactNode {
   );
 }
 
+/** A failure stays on Home only until a newer story exists. */
+function needsStatusCard({ story }: StoryRecord, index: number): boolean {
+  return isStoryUnfinished(story) || (story.status === 'failed' && index === 0);
+}
+
 export function RecentStories({ profile }: { profile: Profile }): ReactNode {
+  const statusRecords = useStoryStore(useShallow((state) => state.records.filter(needsStatusCard)));
+  const hasStatusCard = statusRecords.some(({ story }) => story.profileId === profile.id);
   return (
     <View style={styles.section}>
       <SectionHeader title="Recent stories">
@@ -96,13 +113,19 @@ export function RecentStories({ profile }: { profile: Profile }): ReactNode {
           onPress={() => router.navigate('/library')}
         />
       </SectionHeader>
-      <RecentStoryList profile={profile} />
+      <View style={styles.stories}>
+        {statusRecords.map(({ story }) => (
+          <UnfinishedStoryCard key={story.id} story={story} />
+        ))}
+        <RecentStoryList profile={profile} hasStatusCard={hasStatusCard} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { marginTop: -spacing.xs },
+  stories: { gap: spacing.md },
   covers: { gap: spacing.md },
   title: { marginTop: spacing.xs, paddingHorizontal: spacing.xs },
   skeletonRow: {

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import type { Catalog } from '@/core/api/generated';
+import type { Catalog, MoralId } from '@/core/api/generated';
 import { useIsOffline } from '@/core/network/connectivityStore';
 import { colors, radii, sizes, spacing } from '@/design-system';
 import { getMoralLabel, useCatalog } from '@/features/catalog/catalogQueries';
@@ -20,12 +20,20 @@ import { DELETE_ACTION_WIDTH, useDeleteSwipe } from './useDeleteSwipe';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
+/** Replaces the catalog's labels that do not fit on one line with a date. */
+const SHORT_LABEL_BY_MORAL_ID: Partial<Record<MoralId, string>> = {
+  feelings: 'Feelings',
+  nature: 'Nature',
+};
+
 function getCaption(record: StoryRecord, catalog: Catalog, isOffline: boolean): string {
   const { story } = record;
   if (story.status === 'failed') return 'It didn’t hatch. Your credit was returned.';
   if (isStoryUnfinished(story)) return getStageLabel(story);
   if (isOffline && !record.isDownloaded) return 'Not saved on this device yet';
-  return `${getMoralLabel(catalog, story.moralId)} · ${formatDay(story.createdAt)}`;
+  const moralLabel =
+    SHORT_LABEL_BY_MORAL_ID[story.moralId] ?? getMoralLabel(catalog, story.moralId);
+  return `${moralLabel} · ${formatDay(story.createdAt)}`;
 }
 
 interface StoryTileProps {

@@ -1,14 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text } from '@/ui';
+import { textVariants } from '@/design-system';
+import { InlineIcon, Text } from '@/ui';
 
 import { LABEL_BY_FEATURE, type PlanFeature } from './tiers';
 
 export function FeatureList({ features }: { features: PlanFeature[] }): ReactNode {
   return features.map((feature) => (
     <View key={feature} style={styles.row}>
-      <Icon name="checkmark" size={16} color="success" />
+      <InlineIcon
+        name="checkmark"
+        size={16}
+        color="success"
+        textFontSize={textVariants.caption.fontSize}
+      />
       <Text variant="caption" color="textSecondary" style={styles.label}>
         {LABEL_BY_FEATURE[feature]}
       </Text>
@@ -17,6 +23,6 @@ export function FeatureList({ features }: { features: PlanFeature[] }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 5 },
   label: { flexShrink: 1 },
 });

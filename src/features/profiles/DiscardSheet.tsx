@@ -12,7 +12,7 @@ export function DiscardSheet({ onDiscard, onClose, isInline }: DiscardSheetProps
   return (
     <ConfirmSheet
       title="Discard changes?"
-      message="What you’ve entered here hasn’t been saved, and will be lost."
+      message="Anything you haven’t saved will be lost."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       isInline={isInline}

@@ -166,7 +166,7 @@ describe('the appearance note', () => {
 describe('the people', () => {
   test('renames a person and removes another, leaving the words', async () => {
     await openProfile({ items: [buildPerson('Amma'), buildPerson('Bruno'), buildItem()] });
-    await pressButton(/^Familiar people/);
+    await pressButton(/^People and pets/);
     await pressButton('Edit Amma');
     await fillField('What does your child call them?', 'Mummy');
     await userEvent.press(within(screen.getByLabelText('Edit person')).getByText('Save'));

@@ -49,7 +49,7 @@ function EditProfileForm({ profile }: { profile: Profile }): ReactNode {
           <ListCard>
             <ListRow label="Look" icon="color-palette" onPress={() => form.setStep('look')} />
             <ListRow
-              label="Familiar people"
+              label="People and pets"
               value={String(people.length)}
               icon="people"
               tone="success"

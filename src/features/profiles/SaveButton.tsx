@@ -21,7 +21,7 @@ export function SaveButton({
   const isOffline = useIsOffline();
   return (
     <>
-      {error ? <ErrorBanner error={error} /> : <OfflineBanner detail="Reconnect to save." />}
+      {error ? <ErrorBanner error={error} /> : <OfflineBanner detail="Connect to save." />}
       <Button
         label={error ? 'Try again' : label}
         isLoading={isLoading}

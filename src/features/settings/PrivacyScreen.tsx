@@ -13,7 +13,7 @@ const TOPICS: { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'eye-off-outline',
     title: 'What we never ask for',
-    text: 'No photos, voice recordings, contacts or location. There are no ads, trackers or public profiles.',
+    text: 'Photos, voice recordings, contacts or location. There are no ads, trackers or public profiles.',
   },
   {
     icon: 'lock-closed-outline',

@@ -132,7 +132,7 @@ export function SettingsScreen(): ReactNode {
   const profile = useActiveProfile();
   return (
     <Screen header={<TitleRow title="Settings" />}>
-      <OfflineBanner detail="Reconnect to make changes." />
+      <OfflineBanner detail="Connect to make changes." />
       <ProfileList />
       {profile && <StorySection profile={profile} />}
       <AccountSection />

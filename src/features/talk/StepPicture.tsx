@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { TalkStep } from '@/core/api/generated';
-import { colors, durationsMs, radii, spacing } from '@/design-system';
-import { Fade, MediaImage, Spinner, SpotPicture, Text, TextButton } from '@/ui';
+import { colors, durationsMs, radii, sizes, spacing } from '@/design-system';
+import { Backdrop, Fade, MediaImage, Spinner, SpotPicture, Text, TextButton } from '@/ui';
 
 import { computePictureFrame, type Size } from './pictureLayout';
-
-const MARGIN_BLUR_RADIUS = 24;
 
 interface StepPictureProps {
   step: TalkStep;
@@ -18,17 +17,21 @@ interface StepPictureProps {
 
 export function StepPicture({ step, area, isVisible }: StepPictureProps): ReactNode {
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
-  const frame = computePictureFrame(area);
+  const cardTop = useSafeAreaInsets().top + spacing.xs;
+  // A page that cannot fill the width becomes a card below the status bar.
+  const isFramed = computePictureFrame(area).width < area.width;
+  const { left, ...frame } = computePictureFrame({
+    width: area.width,
+    height: isFramed ? area.height - cardTop - sizes.cardBorder : area.height,
+  });
+  const cardStyle = [
+    styles.card,
+    { top: cardTop, left: left - sizes.cardBorder, right: left - sizes.cardBorder },
+  ];
   return (
     <Fade isVisible={isVisible} style={styles.layer}>
-      {status === 'loading' && <Spinner color="textMuted" />}
-      {status === 'loaded' && frame.width < area.width && (
-        <MediaImage
-          url={step.pictureUrl}
-          blurRadius={MARGIN_BLUR_RADIUS}
-          contentFit="fill"
-          style={[styles.margins, { top: frame.top, height: frame.height }]}
-        />
+      {isFramed && status !== 'failed' && (
+        <Backdrop sky="meadow" horizonY={area.height + radii.sheet} />
       )}
       {status === 'failed' ? (
         <View style={styles.failure}>
@@ -39,16 +42,19 @@ export function StepPicture({ step, area, isVisible }: StepPictureProps): ReactN
           <TextButton label="Try again" icon="refresh" onPress={() => setStatus('loading')} />
         </View>
       ) : (
-        <MediaImage
-          accessible
-          accessibilityLabel={step.altText}
-          url={step.pictureUrl}
-          transition={durationsMs.short}
-          onLoad={() => setStatus('loaded')}
-          onError={() => setStatus('failed')}
-          style={[styles.picture, frame]}
-        />
+        <View style={isFramed ? cardStyle : StyleSheet.absoluteFill}>
+          <MediaImage
+            accessible
+            accessibilityLabel={step.altText}
+            url={step.pictureUrl}
+            transition={durationsMs.short}
+            onLoad={() => setStatus('loaded')}
+            onError={() => setStatus('failed')}
+            style={[styles.picture, frame]}
+          />
+        </View>
       )}
+      {status === 'loading' && <Spinner color="textMuted" />}
     </Fade>
   );
 }
@@ -63,6 +69,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceSunken,
   },
   picture: { position: 'absolute' },
-  margins: { position: 'absolute', left: -MARGIN_BLUR_RADIUS, right: -MARGIN_BLUR_RADIUS },
+  card: {
+    position: 'absolute',
+    bottom: 0,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: sizes.cardBorder,
+    borderColor: colors.surfaceBorder,
+    backgroundColor: colors.surfaceSunken,
+  },
   failure: { alignItems: 'center', paddingHorizontal: spacing.gutter },
 });
