@@ -46,6 +46,7 @@ test('New Story when the choices retell a story', async ({ page, api, profile })
   await page.getByRole('radio', { name: 'Patience' }).tap();
 
   await expect(page.getByText('This would retell')).toBeVisible();
+  await page.getByRole('button', { name: 'Create story' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'new-story-repeat');
 });
 
@@ -58,6 +59,7 @@ test('New Story offline', async ({ page, api }) => {
   await page.getByRole('radio', { name: 'Trains' }).tap();
 
   await expect(page.getByText('You’re offline')).toBeVisible();
+  await page.getByRole('button', { name: 'Create story' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'new-story-offline');
 });
 

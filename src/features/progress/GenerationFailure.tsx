@@ -10,22 +10,14 @@ import { Button, MessageScreen, OfflineBanner } from '@/ui';
 export function GenerationFailure({ story }: { story: Story }): ReactNode {
   const isOffline = useIsOffline();
   return (
-    <MessageScreen
-      picture="egg"
-      title="This one didn’t hatch"
-      message={story.failureReason}
-      footer={
-        <>
-          <Button
-            label="Try again"
-            isDisabled={isOffline}
-            onPress={() => retryStory(story, router.replace)}
-          />
-          <Button label="Back to Home" variant="secondary" onPress={goHome} />
-        </>
-      }
-    >
+    <MessageScreen picture="egg" title="This one didn’t hatch" message={story.failureReason}>
       <OfflineBanner />
+      <Button
+        label="Try again"
+        isDisabled={isOffline}
+        onPress={() => retryStory(story, router.replace)}
+      />
+      <Button label="Back to Home" variant="secondary" onPress={goHome} />
     </MessageScreen>
   );
 }

@@ -12,14 +12,14 @@ import { StageList } from './StageList';
 
 /** The height of everything on the screen but the picture. */
 const CONTENT_HEIGHT = 590;
-const MIN_PICTURE_SIZE = 84;
+const MIN_PICTURE_SIZE = 72;
 const MAX_PICTURE_SIZE = 300;
 
 export function GenerationProgress({ story }: { story: Story }): ReactNode {
   const profile = useProfile(story.profileId);
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const pictureSize = Math.min(
-    Math.max(height - CONTENT_HEIGHT, MIN_PICTURE_SIZE),
+    Math.max(height - CONTENT_HEIGHT * fontScale, MIN_PICTURE_SIZE),
     MAX_PICTURE_SIZE,
   );
   return (
@@ -49,5 +49,5 @@ export function GenerationProgress({ story }: { story: Story }): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: 0 },
   picture: { alignSelf: 'center', marginBottom: spacing.lg },
-  card: { gap: spacing.lg },
+  card: { gap: spacing.md },
 });
