@@ -31,13 +31,13 @@ const (
 
 var (
 	errTooManyCodes = apperror.New(apperror.KindRateLimited, "too_many_codes",
-		"We've sent several codes to this address. Use the latest one, or try again in an hour.")
+		"We’ve sent several codes to this address. Use the latest one, or try again in an hour.")
 	errExpiredCode = apperror.NewInvalidField("code", "expired_code",
 		"That code has expired or was already used. Please ask for a new one.")
 	errTooManyAttempts = apperror.NewInvalidField("code", "too_many_attempts",
 		"That was too many tries for one code. Please ask for a new one.")
 	errWrongCode = apperror.NewInvalidField("code", "wrong_code",
-		"That code isn't right. Please check the latest email and try again.")
+		"That code isn’t right. Please check the latest email and try again.")
 )
 
 type signInCode struct {

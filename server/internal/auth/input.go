@@ -16,7 +16,7 @@ const maxEmailByteCount = 254
 
 var (
 	errInvalidEmail = apperror.NewInvalidField("email", "invalid_email",
-		"That doesn't look like an email address. It should look like name@example.com.")
+		"That doesn’t look like an email address. It should look like name@example.com.")
 	errMalformedCode = apperror.NewInvalidField("code", "malformed_code",
 		"The code has six digits. Please check the email and try again.")
 

@@ -25,7 +25,7 @@ If you didn't ask for it, you can ignore this email.
 `
 
 var errMailUnavailable = apperror.New(apperror.KindUnavailable, "mail_unavailable",
-	"We couldn't send an email to that address. Please check it and try again in a moment.")
+	"We couldn’t send an email to that address. Please check it and try again in a moment.")
 
 // SMTPConfig describes the mail server that delivers sign-in codes.
 type SMTPConfig struct {

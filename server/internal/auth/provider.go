@@ -22,9 +22,9 @@ const keySetTimeout = 10 * time.Second
 
 var (
 	errUnknownProvider = apperror.NewInvalidField("providerId", "unknown_provider",
-		"That way of signing in isn't available. Please use your email instead.")
+		"That way of signing in isn’t available. Please use your email instead.")
 	errInvalidIDToken = apperror.NewInvalidField("idToken", "invalid_id_token",
-		"We couldn't confirm that sign-in with its provider. Please try again, or use your email.")
+		"We couldn’t confirm that sign-in with its provider. Please try again, or use your email.")
 	errUnverifiedEmail = apperror.NewInvalidField("idToken", "unverified_email",
 		"That account has no verified email address. Please sign in with an emailed code instead.")
 )

@@ -18,7 +18,7 @@ const SessionLifetime = 90 * 24 * time.Hour
 
 // ErrInvalidSession reports a token that is missing, forged, expired or revoked.
 var ErrInvalidSession = apperror.New(apperror.KindUnauthenticated, "invalid_session",
-	"You've been signed out. Please sign in again.")
+	"You’ve been signed out. Please sign in again.")
 
 // Session is a row of table sessions. A token is valid only while its row exists.
 type Session struct {

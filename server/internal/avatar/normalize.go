@@ -15,7 +15,7 @@ func Normalize(artKit *kit.Kit, avatar book.Avatar, path string) (book.Avatar, e
 	err := artKit.ValidateAvatar(avatar)
 	if invalidID, isInvalid := errors.AsType[*kit.InvalidIDError](err); isInvalid {
 		return book.Avatar{}, apperror.NewInvalidField(path+"."+invalidID.Field, "unknown_option",
-			"We can't draw one part of this look. Please pick it again.")
+			"We can’t draw one part of this look. Please pick it again.")
 	}
 
 	// An animal keeps its person fields, for switching back, only if they are valid too.

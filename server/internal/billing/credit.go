@@ -12,9 +12,9 @@ import (
 
 var (
 	errNoFreeCredits = apperror.New(apperror.KindNoCredits, "no_credits",
-		"You've used your three free stories. Choose a plan to make more.")
+		"You’ve used your three free stories. Choose a plan to make more.")
 	errNoPlanCredits = apperror.New(apperror.KindNoCredits, "no_credits",
-		"You've made all of this month's stories. More arrive when your plan renews.")
+		"You’ve made all of this month’s stories. More arrive when your plan renews.")
 )
 
 // Credit identifies the counter that one story was charged to.

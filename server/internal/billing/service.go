@@ -14,11 +14,11 @@ import (
 
 var (
 	errUnsupportedStore = apperror.NewInvalidField("store", "unsupported_store",
-		"Purchases from this store aren't available.")
+		"Purchases from this store aren’t available.")
 	errStoreUnavailable = apperror.New(apperror.KindUnavailable, "store_unavailable",
-		"We couldn't reach the store. Your purchase is safe: choose Restore in a little while.")
+		"We couldn’t reach the store. Your purchase is safe: choose Restore in a little while.")
 	errSubscriptionInactive = apperror.NewInvalidField("receipt", "subscription_inactive",
-		"This plan isn't active. It has ended, or its payment hasn't gone through yet.")
+		"This plan isn’t active. It has ended, or its payment hasn’t gone through yet.")
 )
 
 // Service answers the API's billing operations.

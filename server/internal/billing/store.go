@@ -11,7 +11,7 @@ import (
 
 // ErrInvalidReceipt reports a receipt that is forged, unknown to the store, or for another product.
 var ErrInvalidReceipt = apperror.NewInvalidField("receipt", "invalid_receipt",
-	"The store didn't recognise this purchase. If you were charged, choose Restore.")
+	"The store didn’t recognise this purchase. If you were charged, choose Restore.")
 
 // TierByProductID holds the subscription products, which have the same ids in both stores.
 var TierByProductID = map[string]Tier{

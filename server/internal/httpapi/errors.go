@@ -15,9 +15,9 @@ const statusClientClosedRequest = 499
 
 var (
 	errUnknownPath = apperror.New(apperror.KindNotFound, "not_found",
-		"We couldn't find that. It may have been deleted.")
+		"We couldn’t find that. It may have been deleted.")
 	errMalformedRequest = apperror.New(apperror.KindMalformed, "malformed_request",
-		"We couldn't read that request. Please update the app and try again.")
+		"We couldn’t read that request. Please update the app and try again.")
 
 	internalErrorBody = contract.Error{
 		Code:    "internal_error",

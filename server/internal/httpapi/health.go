@@ -12,7 +12,7 @@ import (
 const healthCheckTimeout = 2 * time.Second
 
 var errUnhealthy = apperror.New(apperror.KindUnavailable, "unavailable",
-	"Lullaleaf isn't available right now. Please try again in a moment.")
+	"Lullaleaf isn’t available right now. Please try again in a moment.")
 
 // GetHealth reports whether PostgreSQL and Redis answer.
 func (h *Handler) GetHealth(

@@ -76,6 +76,6 @@ func convertValidationError(err error) error {
 			fmt.Sprintf("Please choose no more than %d.", *schemaError.Schema.MaxItems))
 	default:
 		return apperror.NewInvalidField(field, "invalid_value",
-			"That isn't a choice we know. Please pick again.")
+			"That isn’t a choice we know. Please pick again.")
 	}
 }

@@ -83,7 +83,7 @@ func (s *Service) writePDF(source story.Story, fileKey string) error {
 	content, err := pdf.RenderStorybook(storybook)
 	if unsupported, isUnsupported := errors.AsType[*pdf.UnsupportedCharacterError](err); isUnsupported {
 		return apperror.New(apperror.KindInvalidField, "unsupported_character", fmt.Sprintf(
-			"We can't print “%s” in a PDF yet. You can still read this story here, "+
+			"We can’t print “%s” in a PDF yet. You can still read this story here, "+
 				"or make a new one with another spelling.", unsupported.Character))
 	}
 	if err != nil {

@@ -11,7 +11,7 @@ import (
 )
 
 var errNotChildAvatar = apperror.NewInvalidField("avatar", "not_a_child",
-	"The star of the story is always drawn as a child. Please pick a child's look.")
+	"The star of the story is always drawn as a child. Please pick a child’s look.")
 
 // Input is a profile as the parent submits it.
 type Input struct {

@@ -14,12 +14,12 @@ import (
 
 var (
 	errItemNotFound = apperror.New(apperror.KindNotFound, "item_not_found",
-		"We couldn't find that person, word or place. It may have been deleted.")
+		"We couldn’t find that person, word or place. It may have been deleted.")
 	errTooManyItems = apperror.New(apperror.KindConflict, "too_many_items", fmt.Sprintf(
 		"A child can have up to %d people, words and places. Delete one to add another.", MaxItemCount))
 	errDuplicateItem = &apperror.Error{
 		Kind: apperror.KindConflict, Code: "duplicate_item", Field: "label",
-		Message: "That one is already on this child's list.",
+		Message: "That one is already on this child’s list.",
 	}
 )
 

@@ -21,7 +21,7 @@ import (
 var (
 	// ErrNotFound reports a profile that is missing or belongs to another account.
 	ErrNotFound = apperror.New(apperror.KindNotFound, "profile_not_found",
-		"We couldn't find that child's profile. It may have been deleted.")
+		"We couldn’t find that child’s profile. It may have been deleted.")
 
 	errTooManyProfiles = apperror.New(apperror.KindConflict, "too_many_profiles", fmt.Sprintf(
 		"An account can have up to %d children. Delete a profile to add another.", MaxProfileCount))

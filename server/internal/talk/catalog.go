@@ -20,7 +20,7 @@ import (
 var dataFiles embed.FS
 
 var errActivityNotFound = apperror.New(apperror.KindNotFound, "activity_not_found",
-	"We couldn't find that activity. Please pick another one.")
+	"We couldn’t find that activity. Please pick another one.")
 
 // Catalog holds the embedded activities, in the order of their file names. It is safe for concurrent
 // use, and its results depend on their arguments only.

@@ -15,9 +15,9 @@ import (
 
 var (
 	errStoryNotReady = apperror.New(apperror.KindConflict, "story_not_ready",
-		"That story isn't finished. Please pick another one.")
+		"That story isn’t finished. Please pick another one.")
 	errStoryOfOtherChild = apperror.NewInvalidField("storyId", "story_of_other_child",
-		"That story is about another child. Please pick one of this child's stories.")
+		"That story is about another child. Please pick one of this child’s stories.")
 )
 
 // Service lists and starts activities. Each method is scoped by its accountID.

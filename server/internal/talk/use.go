@@ -14,9 +14,9 @@ import (
 
 var (
 	errNoStartsRemaining = apperror.New(apperror.KindForbidden, "tier_too_low",
-		"You've used your free talk activities. Plans with 30 or 60 stories have no limit.")
+		"You’ve used your free talk activities. Plans with 30 or 60 stories have no limit.")
 	errStartIDReused = apperror.New(apperror.KindConflict, "idempotency_key_reused",
-		"We couldn't start this activity. Please open it again from the list.")
+		"We couldn’t start this activity. Please open it again from the list.")
 )
 
 // talkUse is a row of table talk_uses.

@@ -47,7 +47,7 @@ func (f Field) cleanValue() error {
 	switch {
 	case err != nil:
 		return f.newError("invalid_character",
-			"This %s contains a hidden character that we can't print. Please type it again.", f.Noun)
+			"This %s contains a hidden character that we can’t print. Please type it again.", f.Noun)
 	case length == 0 && f.IsRequired:
 		return f.newError("required", "Please enter a %s.", f.Noun)
 	case length > 0 && f.IsPrinted && len(textnorm.SplitWords(cleaned)) == 0:
@@ -68,7 +68,7 @@ func (f Field) checkSafety(checker *safety.Checker) error {
 	err := checkText(*f.Value)
 	if unsafeTerm, isUnsafe := errors.AsType[*safety.UnsafeTermError](err); isUnsafe {
 		return f.newError("unsafe_text",
-			"We keep “%s” out of children's stories. Please choose another word.", unsafeTerm.Text)
+			"We keep “%s” out of children’s stories. Please choose another word.", unsafeTerm.Text)
 	}
 	return err
 }
