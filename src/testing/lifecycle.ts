@@ -1,6 +1,6 @@
 import { cleanup, configure } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { AppState } from 'react-native';
+import { AppState, View } from 'react-native';
 
 import { useConnectivityStore } from '@/core/network/connectivityStore';
 import { queryClient } from '@/core/query/queryClient';
@@ -11,6 +11,9 @@ import { mockApi, resetApiState } from './mockApi';
 import { createTestServices } from './testServices';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// React Native's View mock lacks this method of a native node.
+Object.assign(View.prototype, { getBoundingClientRect: () => ({ width: 0, height: 0 }) });
 
 // Garbage collection timers would keep the Jest process alive.
 queryClient.setQueryDefaults([], { gcTime: Infinity });

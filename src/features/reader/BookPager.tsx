@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,11 +32,16 @@ function usePageLayout(): PageLayout {
   const { width, height } = useSafeAreaFrame();
   const { fontScale } = useWindowDimensions();
   const textSize = useReaderPreferences((state) => state.textSize);
-  return computePageLayout(
-    { width, height },
-    useSafeAreaInsets().bottom,
-    textSize !== 'regular' || fontScale > 1,
+  const { bottom } = useSafeAreaInsets();
+  const isTextEnlarged = textSize !== 'regular' || fontScale > 1;
+  return useMemo(
+    () => computePageLayout({ width, height }, bottom, isTextEnlarged),
+    [width, height, bottom, isTextEnlarged],
   );
+}
+
+function isWithinOnePage(pageIndex: number, otherPageIndex: number | null): boolean {
+  return otherPageIndex !== null && Math.abs(pageIndex - otherPageIndex) <= 1;
 }
 
 /** Shows the current page with its two neighbours mounted, and recognises every gesture. */
@@ -86,7 +91,13 @@ export function BookPager({
     }),
   );
 
-  const mountedPages = record.story.pages?.filter(({ index }) => Math.abs(index - pageIndex) <= 1);
+  // Neighbours mount in a later render, so that they delay neither the opening nor a turn.
+  const settledPageIndex = useDeferredValue<number | null>(pageIndex, null);
+  const mountedPages = record.story.pages?.filter(
+    ({ index }) =>
+      index === pageIndex ||
+      (isWithinOnePage(index, pageIndex) && isWithinOnePage(index, settledPageIndex)),
+  );
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={layoutStyles.fill}>

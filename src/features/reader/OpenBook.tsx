@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/design-system';
@@ -35,6 +35,8 @@ export function OpenBook({ record }: { record: StoryRecord }): ReactNode {
   const [rereadCount, setRereadCount] = useState(0);
   const [isBandVisible, setIsBandVisible] = useState(true);
   const controls = useControlsVisibility(mode === 'textMenu');
+  // False in the first render only, which is left to the page.
+  const isPageShown = useDeferredValue(true, false);
 
   // Android's back button shows how to unlock instead of closing a locked book.
   usePreventRemove(mode === 'locked', controls.showControls);
@@ -75,7 +77,7 @@ export function OpenBook({ record }: { record: StoryRecord }): ReactNode {
         onTap={controls.isVisible && mode !== 'locked' ? dismissControls : controls.showControls}
         onUnlock={unlockBook}
       />
-      {controls.isVisible && (
+      {controls.isVisible && isPageShown && (
         <ControlsOverlay>
           {mode === 'locked' ? (
             <ReaderButton
