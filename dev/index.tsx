@@ -1,6 +1,5 @@
 import '@expo/metro-runtime';
 
-
 import { createPhoneServices } from '@/core/services/phone';
 import { registerApp } from '@/registerApp';
 import Constants from 'expo-constants';

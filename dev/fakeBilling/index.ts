@@ -1,4 +1,3 @@
-
 import { sendRequest } from '@/core/api/client';
 import { DisplayableError, getErrorStatus } from '@/core/api/errors';
 import type { ReceiptInput } from '@/core/api/generated';

@@ -28,11 +28,13 @@ function PdfButton({ storyId }: { storyId: string }): ReactNode {
   const { width } = useWindowDimensions();
   const path = `/stories/${storyId}/pdf`;
   const isLocked = account?.tier !== 't60';
+  const hasCaption = width >= MIN_WIDTH_FOR_CAPTION;
+  const lockedIcon = hasCaption ? 'lock-closed' : 'document-lock-outline';
   return (
     <ReaderButton
       aria-label={isLocked ? 'PDF, locked' : 'PDF'}
-      icon={isLocked ? 'document-lock-outline' : 'share-outline'}
-      caption={width >= MIN_WIDTH_FOR_CAPTION ? 'PDF' : undefined}
+      icon={isLocked ? lockedIcon : 'share-outline'}
+      caption={hasCaption ? 'PDF' : undefined}
       onPress={() => (isLocked ? openPlans('pdf', path) : router.navigate(path))}
     />
   );
