@@ -53,7 +53,7 @@ export default defineConfig<Pick<Fixtures, 'fontScale'>>({
   ],
   webServer: [
     {
-      command: `go -C server build -o "${serverBinary}" ./dev && "${serverBinary}"`,
+      command: `go -C server build -o "${serverBinary}" ./dev && "${serverBinary}" -demo=false`,
       url: `${API_URL}/health`,
       env: {
         HTTP_ADDRESS: `127.0.0.1:${API_PORT}`,

@@ -13,7 +13,7 @@ export const API_URL = `http://localhost:${API_PORT}`;
 /** Returns DATABASE_URL with a database name of this run's own. */
 export function getDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
-  url.pathname = `/lullaleaf_e2e_${APP_PORT}`;
+  url.pathname += `_e2e_${APP_PORT}`;
   return url.toString();
 }
 
