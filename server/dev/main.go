@@ -104,6 +104,14 @@ func loadConfig(standInEnvironments ...map[string]string) (app.Config, error) {
 	if environment["QUEUE_NAME"] == "" {
 		environment["QUEUE_NAME"] = fmt.Sprintf("dev-%.6x", sha256.Sum256([]byte(environment["DATABASE_URL"])))
 	}
+	// Every clone uses the same default database, so they must also share its pictures.
+	if environment["MEDIA_DIRECTORY"] == "" {
+		cacheDirectory, err := os.UserCacheDir()
+		if err != nil {
+			return app.Config{}, fmt.Errorf("find the cache directory (set MEDIA_DIRECTORY): %w", err)
+		}
+		environment["MEDIA_DIRECTORY"] = filepath.Join(cacheDirectory, "lullaleaf", "media")
+	}
 	return app.ParseConfig(environment)
 }
 

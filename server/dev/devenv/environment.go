@@ -30,13 +30,7 @@ var defaults = map[string]string{
 // LoadEnvironment returns the development defaults, overridden by the .env file in the repository's
 // root, overridden by the process environment.
 func LoadEnvironment() (map[string]string, error) {
-	cacheDirectory, err := os.UserCacheDir()
-	if err != nil {
-		return nil, fmt.Errorf("find the default MEDIA_DIRECTORY: %w", err)
-	}
 	environment := maps.Clone(defaults)
-	// Every clone uses the same default database, so they must also share its pictures.
-	environment["MEDIA_DIRECTORY"] = filepath.Join(cacheDirectory, "lullaleaf", "media")
 	if root, isFound := findRepositoryRoot(); isFound {
 		fileValues, err := godotenv.Read(filepath.Join(root, ".env"))
 		if err != nil && !errors.Is(err, fs.ErrNotExist) {
