@@ -8,6 +8,8 @@ export const sizes = {
   header: 64,
   cardBorder: 4,
   maxContentWidth: 560,
+  /** The screen width that the design's sizes and landscape paths are given for. */
+  designWidth: 390,
 } as const;
 
 export const shadows = {

@@ -2,14 +2,13 @@ import { type ReactNode, useId } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Circle, Defs, G, LinearGradient, Path, Rect, Stop, Svg } from 'react-native-svg';
 
-import { colors, landscapeColors, skyGradients, type SkyName } from '@/design-system';
+import { colors, landscapeColors, sizes, skyGradients, type SkyName } from '@/design-system';
 
-/** The width that the hill paths are drawn for. Their y origin is the horizon. */
-const DESIGN_WIDTH = 390;
+import { CLOUD_PATH, GROUND_PATH } from './landscapePaths';
+
 const GROUND_HEIGHT = 14;
 const OVERSCROLL_HEIGHT = 800;
 const MIN_HORIZON_Y_FOR_CLOUDS = 240;
-const CLOUD_PATH = 'M0 20C0 10 9 6 16 9 20-4 42-5 47 9c9-3 19 2 19 11z';
 
 function Tree({ transform, fill }: { transform: string; fill: string }): ReactNode {
   return (
@@ -55,7 +54,7 @@ export function Backdrop({ sky, horizonY }: BackdropProps): ReactNode {
               <Path d={CLOUD_PATH} transform={`translate(${width - 68} -186)`} />
             </G>
           )}
-          <G transform={`scale(${width / DESIGN_WIDTH} 1)`}>
+          <G transform={`scale(${width / sizes.designWidth} 1)`}>
             <Path
               d="M0-50C70-84 130-44 210-50S330-96 390-70V10H0z"
               fill={landscapeColors.farHill}
@@ -64,7 +63,7 @@ export function Backdrop({ sky, horizonY }: BackdropProps): ReactNode {
               d="M0-22C90-52 190-14 270-30S360-42 390-34V10H0z"
               fill={landscapeColors.nearHill}
             />
-            <Path d="M0 2C100-20 260 14 390-10V16H0z" fill={colors.background} />
+            <Path d={GROUND_PATH} fill={colors.background} />
           </G>
           <Tree
             transform={`translate(${width - 26} -64) scale(0.62)`}

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Circle, G, Path, Svg } from 'react-native-svg';
 
-import { colors, landscapeColors } from '@/design-system';
+import { colors, landscapeColors, sizes } from '@/design-system';
 
-const DESIGN_WIDTH = 390;
+import { CLOUD_PATH, GROUND_PATH } from './landscapePaths';
+
 const STAR_COUNT = 34;
 const MOON_RADIUS = 56;
 const HALO_RADII = [104, 80];
@@ -34,7 +35,7 @@ function SleepingMoon({ transform }: { transform: string }): ReactNode {
         fill="none"
       />
       <Path
-        d="M0 20C0 10 9 6 16 9 20-4 42-5 47 9c9-3 19 2 19 11z"
+        d={CLOUD_PATH}
         transform="translate(2 29) scale(1.85)"
         fill={landscapeColors.nightCloud}
       />
@@ -64,9 +65,9 @@ export function NightSky({ horizonY, moonY, moonScale = 1 }: NightSkyProps): Rea
         />
       ))}
       <SleepingMoon transform={`translate(${width / 2} ${moonY}) scale(${moonScale})`} />
-      <G transform={`translate(0 ${horizonY}) scale(${width / DESIGN_WIDTH} 1)`}>
+      <G transform={`translate(0 ${horizonY}) scale(${width / sizes.designWidth} 1)`}>
         <Path d="M0-34C70-66 130-28 210-34S330-72 390-50V10H0z" fill={colors.nightSurface} />
-        <Path d="M0 2C100-20 260 14 390-10V16H0z" fill={colors.nightBackground} />
+        <Path d={GROUND_PATH} fill={colors.nightBackground} />
       </G>
     </Svg>
   );

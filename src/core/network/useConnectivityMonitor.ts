@@ -12,7 +12,6 @@ const HEALTH_POLL_INTERVAL_MS = 3000;
 /** Keeps the offline state current, and makes queries refetch on reconnection and foregrounding. */
 export function useConnectivityMonitor(): void {
   const isDeviceConnected = useNetworkState().isConnected !== false;
-
   const isOffline = useIsOffline();
 
   useEffect(() => {

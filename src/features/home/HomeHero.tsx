@@ -13,7 +13,6 @@ import { ProfileSwitcher } from './ProfileSwitcher';
 const GREETING_HEIGHT = 164;
 export const HERO_HEIGHT = GREETING_HEIGHT + sizes.button;
 
-const DESIGN_WIDTH = 390;
 const EVENING_HOUR = 16;
 
 function getTimeOfDayWord(): string {
@@ -23,7 +22,7 @@ function getTimeOfDayWord(): string {
 export function HomeHero({ profile }: { profile: Profile }): ReactNode {
   const { data: account } = useAccountQuery();
   const isOffline = useIsOffline();
-  const scale = Math.min(useWindowDimensions().width / DESIGN_WIDTH, 1.05);
+  const scale = Math.min(useWindowDimensions().width / sizes.designWidth, 1.05);
   const greetingLines = ['What shall we', `read ${getTimeOfDayWord()}?`];
   return (
     <View>

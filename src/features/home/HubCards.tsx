@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Account } from '@/core/api/generated';
-import { type ColorName, colors, type ImageName, spacing } from '@/design-system';
+import { type ColorName, colors, type ImageName, sizes, spacing } from '@/design-system';
 import { useAccountQuery } from '@/features/account/accountQueries';
 import { cardStyle, Icon, SpotPicture, Text, Touchable } from '@/ui';
 
 const MIN_CARD_WIDTH = 130;
-const DESIGN_WIDTH = 390;
 const LOCKED_STATUS = 'With a plan';
 
 interface HubCardProps {
@@ -34,7 +33,7 @@ function HubCard({ title, status, path, picture, pictureSize, palette }: HubCard
     >
       <SpotPicture
         name={picture}
-        size={pictureSize * Math.min(width / DESIGN_WIDTH, 1)}
+        size={pictureSize * Math.min(width / sizes.designWidth, 1)}
         style={styles.picture}
       />
       <View>

@@ -76,7 +76,6 @@ export const NarrationBand = memo(function NarrationBand({
           ref={textRef}
           accessible
           accessibilityLanguage={language}
-
           style={[styles.wrappingRow, styles.text]}
         >
           {splitNarration(page.text, breakLevel).map((phrases, groupIndex) => (

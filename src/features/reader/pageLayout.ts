@@ -1,4 +1,4 @@
-import { spacing } from '@/design-system';
+import { sizes, spacing } from '@/design-system';
 
 // The illustrator's page, in its own units.
 const PAGE_WIDTH = 1080;
@@ -9,7 +9,6 @@ const FACE_AREA_BOTTOM = 1500;
 /** A screen with a larger width-to-height ratio shows the whole page instead of filling itself. */
 const MAX_FILLED_ASPECT_RATIO = 0.6;
 const MAX_BAND_HEIGHT_RATIO = 0.4;
-const DESIGN_SCREEN_WIDTH = 390;
 const MAX_TYPE_SCALE = 1.25;
 
 export interface Size {
@@ -52,7 +51,7 @@ export function computePageLayout(
       bottom: bandBottom,
       maxHeight: isTextEnlarged ? heightLimit : Math.min(heightLimit, heightBelowFaces),
     },
-    typeScale: Math.min(visibleWidth / DESIGN_SCREEN_WIDTH, MAX_TYPE_SCALE),
+    typeScale: Math.min(visibleWidth / sizes.designWidth, MAX_TYPE_SCALE),
     isTextEnlarged,
   };
 }
