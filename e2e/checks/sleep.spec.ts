@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { waitForPersistedQuery } from '../support/device';
 import { disconnectApi, expect, test } from '../support/fixtures';
 import { buyPlan } from '../support/plans';
 
@@ -85,7 +86,7 @@ test.describe('on the 30-story tier', () => {
     page,
   }) => {
     await playHeartbeat(page);
-    await page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('heartbeat-v'));
+    await waitForPersistedQuery(page, 'heartbeat-v');
     await disconnectApi(page);
     await page.goto('/');
     await page.getByRole('button', { name: 'Sleep Sounds' }).tap();

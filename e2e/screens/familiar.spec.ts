@@ -1,6 +1,7 @@
 import type { FamiliarItemInput } from '@/core/api/generated';
 
 import { captureScreen } from '../support/capture';
+import { waitForPersistedQuery } from '../support/device';
 import { disconnectApi, expect, test } from '../support/fixtures';
 import { selectOption, tapButton } from '../support/profileForm';
 import { LONGEST_MALAYALAM_NAME } from '../support/samples';
@@ -34,7 +35,7 @@ test.describe('a list with items', () => {
   });
 
   test('the list offline', async ({ page }) => {
-    await page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('Bruno'));
+    await waitForPersistedQuery(page, 'Bruno');
     await disconnectApi(page);
 
     await page.reload();

@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/capture';
+import { waitForPersistedQuery } from '../support/device';
 import { API_URL } from '../support/environment';
 import { disconnectApi, expect, failRequests, stallRequests, test } from '../support/fixtures';
 import { LONGEST_MALAYALAM_NAME } from '../support/samples';
@@ -51,10 +52,7 @@ test('Home with the profile switcher open', async ({ page, api, profile }) => {
 
 test('Home offline', async ({ page, profile }) => {
   await page.goto('/');
-  await page.waitForFunction(
-    (name) => localStorage.getItem('queryCache')?.includes(name),
-    profile.displayName,
-  );
+  await waitForPersistedQuery(page, profile.displayName);
   await disconnectApi(page);
 
   await page.reload();

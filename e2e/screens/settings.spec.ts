@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/capture';
+import { waitForPersistedQuery } from '../support/device';
 import { disconnectApi, expect, failRequests, test } from '../support/fixtures';
 import { selectOption, tapButton } from '../support/profileForm';
 import { LONGEST_MALAYALAM_NAME } from '../support/samples';
@@ -22,7 +23,7 @@ test.describe('with two children', () => {
   });
 
   test('Settings offline', async ({ page }) => {
-    await page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('Leo'));
+    await waitForPersistedQuery(page, 'Leo');
     await disconnectApi(page);
 
     await page.reload();

@@ -1,6 +1,7 @@
 import type { ProfileInput } from '@/core/api/generated';
 
 import { captureScreen } from '../support/capture';
+import { waitForPersistedQuery } from '../support/device';
 import { disconnectApi, expect, failRequests, stallRequests, test } from '../support/fixtures';
 import { LONGEST_MALAYALAM_NAME } from '../support/samples';
 import { exhaustTalkStarts, startFreeActivity } from '../support/talk';
@@ -87,7 +88,7 @@ test.describe('with a slow or failing server', () => {
 
   test('Talk Together offline', async ({ page }) => {
     await page.goto('/talk');
-    await page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('knock-knock'));
+    await waitForPersistedQuery(page, 'knock-knock');
     await disconnectApi(page);
     // A phone has the icons in its image cache.
     await page.route('**/media/**', (route) => route.continue());

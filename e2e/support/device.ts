@@ -11,6 +11,14 @@ export function readDeviceData(page: Page) {
   });
 }
 
+/** Waits until the persisted query cache, which is written with a delay, contains `text`. */
+export async function waitForPersistedQuery(page: Page, text: string) {
+  await page.waitForFunction(
+    (expected) => localStorage.getItem('queryCache')?.includes(expected),
+    text,
+  );
+}
+
 /** Waits until the device holds all that it needs to open its one story offline. */
 export async function waitForOfflineData(page: Page) {
   await expect.poll(() => readDeviceData(page)).toContain('"isDownloaded":true');
